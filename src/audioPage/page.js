@@ -1,0 +1,1 @@
+window.ReactNativeWebView.postMessage(JSON.stringify({ type: 'ready' }));

@@ -1,0 +1,31 @@
+import EventEmitter from 'eventemitter3';
+
+/** Hands the engine's readings to their watchers, and says which feeds are worth sending. */
+export class Feeds {
+  #watchers = new EventEmitter();
+  #latest = new Map();
+  #onWatchedChange;
+
+  constructor(onWatchedChange) {
+    this.#onWatchedChange = onWatchedChange;
+  }
+
+  watch(feed, listener) {
+    this.#watchers.on(feed, listener);
+    this.#onWatchedChange(this.#watchers.eventNames());
+    if (this.#latest.has(feed)) listener(this.#latest.get(feed));
+    return () => {
+      this.#watchers.off(feed, listener);
+      if (this.#watchers.listenerCount(feed) === 0) this.#latest.delete(feed);
+      this.#onWatchedChange(this.#watchers.eventNames());
+    };
+  }
+
+  /** `readings` holds a value for each feed that changed. */
+  deliver(readings) {
+    for (const [feed, value] of Object.entries(readings)) {
+      if (this.#watchers.listenerCount(feed) > 0) this.#latest.set(feed, value);
+      this.#watchers.emit(feed, value);
+    }
+  }
+}
