@@ -1,0 +1,4 @@
+import { INIT_PROGRAM } from '../program.js';
+
+/** The read-only sounds of the program browser. */
+export const TEMPLATE_PROGRAMS = [INIT_PROGRAM];
