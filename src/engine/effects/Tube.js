@@ -1,0 +1,45 @@
+import { BlockRamp } from '../dsp/BlockRamp.js';
+import { decibelsToGain } from './parts/conversions.js';
+import { StereoFilter } from './parts/StereoFilter.js';
+import { swingFor, TubeStage } from './parts/TubeStage.js';
+
+const MOST_DRIVE_DB = 32;
+// A wave of this size, a typical note, comes out as tall at any drive.
+const TYPICAL_PEAK = decibelsToGain(-9);
+// A lopsided wave carries a constant offset, which this takes out.
+const OFFSET_CUT = { hz: 15, q: 0.5, high: 1 };
+
+/** An overdriven valve: warm at low drive, and a fuzz at full. */
+export class Tube {
+  constructor(sampleRate) {
+    this.memoryFrames = 0;
+    this.drive = new BlockRamp(sampleRate, { isLogarithmic: true });
+    this.level = new BlockRamp(sampleRate);
+    this.leftStage = new TubeStage();
+    this.rightStage = new TubeStage();
+    this.offsetCut = new StereoFilter(sampleRate);
+    this.offsetCut.tune(OFFSET_CUT);
+  }
+
+  tune({ drive, level }) {
+    const gain = decibelsToGain(drive * MOST_DRIVE_DB);
+    this.drive.moveTo(gain);
+    this.level.moveTo((level * TYPICAL_PEAK) / swingFor(gain * TYPICAL_PEAK));
+  }
+
+  reset() {
+    this.drive.jumpToTarget();
+    this.level.jumpToTarget();
+    this.leftStage.reset();
+    this.rightStage.reset();
+    this.offsetCut.reset();
+  }
+
+  process(left, right, frames) {
+    const drives = this.drive.render(frames);
+    const levels = this.level.render(frames);
+    this.leftStage.process(left, drives, levels, frames);
+    this.rightStage.process(right, drives, levels, frames);
+    this.offsetCut.process(left, right, frames);
+  }
+}

@@ -1,0 +1,121 @@
+import { audibleStrips, isReturnSoloedAlone, RETURN_STRIP } from '../../model/audibleStrips.js';
+import { createBlock } from '../block.js';
+import { BlockRamp } from '../dsp/BlockRamp.js';
+import { EffectRack } from '../effects/EffectRack.js';
+import { Limiter } from './Limiter.js';
+import { Strip } from './Strip.js';
+import { VuNeedle } from './VuNeedle.js';
+
+/**
+ * Six strips → master effect, returned on the seventh → master level → limiter → meter.
+ * For each block, `add` the strips that sound and then `render`.
+ */
+export class Mixer {
+  constructor(sampleRate) {
+    this.bus = { left: createBlock(), right: createBlock() };
+    this.strips = Array.from({ length: RETURN_STRIP + 1 }, () => new Strip(sampleRate, this.bus));
+    this.rack = new EffectRack(sampleRate);
+    this.dryGain = new BlockRamp(sampleRate);
+    // How far the return is open, up to unity. A processed mix displaces that much of the dry one.
+    this.returnShare = new BlockRamp(sampleRate);
+    this.masterLevel = new BlockRamp(sampleRate);
+    this.limiter = new Limiter(sampleRate);
+    this.leftNeedle = new VuNeedle(sampleRate);
+    this.rightNeedle = new VuNeedle(sampleRate);
+    // Whether any strip had a signal in the last block, even a muted one.
+    this.hasInput = false;
+  }
+
+  /** No tail is left and the meter has fallen, so `render` may be skipped until a strip sounds. */
+  get isSilent() {
+    const { rack, limiter, leftNeedle, rightNeedle } = this;
+    const isMeterAtRest = limiter.isAtRest && leftNeedle.isAtRest && rightNeedle.isAtRest;
+    return !this.hasInput && rack.isSilent && isMeterAtRest;
+  }
+
+  setMix(mixer, master) {
+    const isAudible = audibleStrips(mixer, master);
+    const isReturnOnly = isReturnSoloedAlone(mixer);
+    const levels = mixer.map(({ level, mute }, strip) => {
+      const isOpen = isReturnOnly ? !mute : isAudible[strip];
+      return isOpen ? level : 0;
+    });
+    mixer.forEach(({ pan }, strip) => this.strips[strip].set(levels[strip], pan));
+    this.dryGain.moveTo(isReturnOnly ? 0 : 1);
+    this.returnShare.moveTo(Math.min(1, levels[RETURN_STRIP]));
+    this.masterLevel.moveTo(master.level);
+    this.rack.setSlot(master.effect);
+    if (this.isSilent) this.finishRamps();
+  }
+
+  setTempo(bpm) {
+    this.rack.setTempo(bpm);
+  }
+
+  /** Cuts the effect's tail. The needles are left to fall by themselves. */
+  reset() {
+    this.finishRamps();
+    this.rack.reset();
+    this.limiter.reset();
+  }
+
+  add(stripIndex, left, right, frames) {
+    this.strips[stripIndex].add(left, right, frames);
+  }
+
+  render(left, right, frames) {
+    const { bus } = this;
+    this.applyEffect(frames);
+    const levels = this.masterLevel.render(frames);
+    for (let frame = 0; frame < frames; frame++) {
+      left[frame] = bus.left[frame] * levels[frame];
+      right[frame] = bus.right[frame] * levels[frame];
+    }
+    this.limiter.process(left, right, frames);
+    this.leftNeedle.follow(left, frames);
+    this.rightNeedle.follow(right, frames);
+    this.endBlock();
+  }
+
+  /** The needles as gains, where 1 is 0 VU, and the overload light. */
+  readMeter() {
+    return {
+      left: this.leftNeedle.position,
+      right: this.rightNeedle.position,
+      isOverloaded: this.limiter.isOverloaded,
+    };
+  }
+
+  applyEffect(frames) {
+    const { rack } = this;
+    const { left, right } = this.bus;
+    const hasReturn = rack.process(left, right, frames);
+    const dryGains = this.dryGain.render(frames);
+    const returnShares = this.returnShare.render(frames);
+    for (let frame = 0; frame < frames; frame++) {
+      const displaced = hasReturn ? rack.replacedShares[frame] * returnShares[frame] : 0;
+      const gain = dryGains[frame] * (1 - displaced);
+      left[frame] *= gain;
+      right[frame] *= gain;
+    }
+    if (hasReturn) this.add(RETURN_STRIP, rack.wetLeft, rack.wetRight, frames);
+  }
+
+  endBlock() {
+    const { bus, strips } = this;
+    bus.left.fill(0);
+    bus.right.fill(0);
+    this.hasInput = false;
+    for (let strip = 0; strip < strips.length; strip++) {
+      if (strips[strip].hasSounded) this.hasInput = true;
+      strips[strip].endBlock();
+    }
+  }
+
+  finishRamps() {
+    for (let strip = 0; strip < this.strips.length; strip++) this.strips[strip].jumpToTarget();
+    this.dryGain.jumpToTarget();
+    this.returnShare.jumpToTarget();
+    this.masterLevel.jumpToTarget();
+  }
+}

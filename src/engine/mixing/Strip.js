@@ -1,0 +1,39 @@
+import { BlockRamp } from '../dsp/BlockRamp.js';
+import { leftPanGain, rightPanGain } from './pan.js';
+
+/** One channel's fader and pan. It adds its signal to `bus`, a pair of blocks. */
+export class Strip {
+  constructor(sampleRate, bus) {
+    this.bus = bus;
+    this.leftGain = new BlockRamp(sampleRate);
+    this.rightGain = new BlockRamp(sampleRate);
+    this.hasSounded = false;
+  }
+
+  set(level, pan) {
+    this.leftGain.moveTo(level * leftPanGain(pan));
+    this.rightGain.moveTo(level * rightPanGain(pan));
+  }
+
+  jumpToTarget() {
+    this.leftGain.jumpToTarget();
+    this.rightGain.jumpToTarget();
+  }
+
+  add(left, right, frames) {
+    const { left: busLeft, right: busRight } = this.bus;
+    const leftGains = this.leftGain.render(frames);
+    const rightGains = this.rightGain.render(frames);
+    for (let frame = 0; frame < frames; frame++) {
+      busLeft[frame] += left[frame] * leftGains[frame];
+      busRight[frame] += right[frame] * rightGains[frame];
+    }
+    this.hasSounded = true;
+  }
+
+  /** A strip muted between two drum hits must be shut by the next, not start to close on it. */
+  endBlock() {
+    if (!this.hasSounded) this.jumpToTarget();
+    this.hasSounded = false;
+  }
+}
