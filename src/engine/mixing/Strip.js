@@ -1,5 +1,5 @@
 import { BlockRamp } from '../dsp/BlockRamp.js';
-import { leftPanGain, rightPanGain } from './pan.js';
+import { leftGain, rightGain } from './pan.js';
 
 /** One channel's fader and pan. It adds its signal to `bus`, a pair of blocks. */
 export class Strip {
@@ -11,8 +11,8 @@ export class Strip {
   }
 
   set(level, pan) {
-    this.leftGain.moveTo(level * leftPanGain(pan));
-    this.rightGain.moveTo(level * rightPanGain(pan));
+    this.leftGain.moveTo(level * leftGain(pan));
+    this.rightGain.moveTo(level * rightGain(pan));
   }
 
   jumpToTarget() {
