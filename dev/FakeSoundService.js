@@ -7,7 +7,6 @@ import { cancellation } from '../src/services/sound/Requests.js';
 import { encodeWav } from '../src/utils/wav.js';
 
 const CHUNKS_PER_BOUNCE = 4;
-const ROUND_TRIP_MS = 6;
 const QUARTER_SECOND_TONE = Int16Array.from(
   { length: FILE_SAMPLE_RATE / 2 },
   (_, at) => 8000 * Math.sin(Math.floor(at / 2) / 16)
@@ -101,7 +100,6 @@ export function createFakeSoundService() {
 
     watch: (feed, listener) => feeds.watch(feed, listener),
     setProbe: setterOf('probe'),
-    measureRoundTrip: async () => ROUND_TRIP_MS,
 
     async capture(recipe, tempo) {
       fake.captures.push({ recipe, tempo });

@@ -16,15 +16,19 @@ export class Feeds {
     if (this.#latest.has(feed)) listener(this.#latest.get(feed));
     return () => {
       this.#watchers.off(feed, listener);
-      if (this.#watchers.listenerCount(feed) === 0) this.#latest.delete(feed);
+      if (!this.isWatched(feed)) this.#latest.delete(feed);
       this.#onWatchedChange(this.#watchers.eventNames());
     };
+  }
+
+  isWatched(feed) {
+    return this.#watchers.listenerCount(feed) > 0;
   }
 
   /** `readings` holds a value for each feed that changed. */
   deliver(readings) {
     for (const [feed, value] of Object.entries(readings)) {
-      if (this.#watchers.listenerCount(feed) > 0) this.#latest.set(feed, value);
+      if (this.isWatched(feed)) this.#latest.set(feed, value);
       this.#watchers.emit(feed, value);
     }
   }

@@ -16,10 +16,13 @@ export class PageLink extends EventEmitter {
     this.#view = view;
   };
 
+  /** Pages that were replaced are not heard. iOS reports a view that it unmounts as a dead one. */
   receive(pageNumber, message) {
     if (pageNumber !== this.mounted.getState().pageNumber) return;
-    if (message.type === 'ready') this.#handleReady();
-    else this.emit(message.type, message);
+    if (message.type !== 'ready') this.emit(message.type, message);
+    // A page that says so twice was reloaded, and has lost all that it held.
+    else if (this.isReady) this.emit('died');
+    else this.#handleReady();
   }
 
   /** Sends now or never: for what would be stale, or is sent again anyway, once a page is ready. */

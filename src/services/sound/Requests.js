@@ -1,4 +1,4 @@
-/** Questions that the page answers later: a capture, a bounce, a ping. */
+/** Work that the page answers later: a capture or a bounce. */
 export class Requests {
   #link;
   #open = new Map();

@@ -5,6 +5,7 @@ import { EngineState } from './EngineState.js';
 import { Feeds } from './Feeds.js';
 import { PageLink } from './PageLink.js';
 import { Recording } from './Recording.js';
+import { reportHealth } from './reportHealth.js';
 import { Requests } from './Requests.js';
 import { Supervisor } from './Supervisor.js';
 
@@ -64,6 +65,7 @@ export function createSoundService({ PageView, audioFocus }) {
 
   link.on('readings', ({ readings }) => feeds.deliver(readings));
   link.on('transport', ({ isPlaying }) => status.setState({ isPlaying }));
+  reportHealth(link, feeds);
   audioFocus.onLost(interrupt);
   supervisor.on('opened', () => engineState.resend());
   supervisor.on('interrupted', interrupt);
@@ -116,12 +118,6 @@ export function createSoundService({ PageView, audioFocus }) {
     /** Feeds are 'position', 'meter', 'lights', 'scope' and 'health'. Returns the unsubscriber. */
     watch: (feed, listener) => feeds.watch(feed, listener),
     setProbe: (probe) => engineState.update({ probe }),
-    /** Milliseconds for a message to reach the audio thread and come back. */
-    async measureRoundTrip() {
-      const sentAt = performance.now();
-      await requests.ask({ type: 'ping' });
-      return performance.now() - sentAt;
-    },
 
     /** Resolves to a WAV file in base64, or to null if the recipe makes no sound. */
     capture: (recipe, tempo) => ask({ type: 'capture', recipe, tempo }),

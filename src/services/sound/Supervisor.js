@@ -17,6 +17,7 @@ export class Supervisor extends EventEmitter {
   #status;
   #hasLargeBuffer = false;
   #isSoundExpected = false;
+  #isHeldBySystem = false;
   #isInBackground = false;
   #quietSeconds = 0;
   #beats = 0;
@@ -28,7 +29,7 @@ export class Supervisor extends EventEmitter {
     this.#status = status;
     link.on('ready', () => this.#openOutput());
     link.on('heartbeat', (heartbeat) => this.#handleHeartbeat(heartbeat));
-    link.on('outputInterrupted', () => this.#handleInterruption());
+    link.on('outputState', (outputState) => this.#handleOutputState(outputState));
     link.on('outputFailed', ({ reason }) => this.#repair(reason));
     link.on('died', () => {
       link.disconnect();
@@ -52,6 +53,7 @@ export class Supervisor extends EventEmitter {
   /** A silent output is no fault until someone wants it: the system may hold it, as in a call. */
   expectSound() {
     this.#isSoundExpected = true;
+    this.#isHeldBySystem = false;
   }
 
   retry() {
@@ -86,16 +88,16 @@ export class Supervisor extends EventEmitter {
     this.emit('lost');
   }
 
-  #handleHeartbeat({ sampleRate, outputLatencySeconds }) {
+  #handleHeartbeat({ sampleRate }) {
     this.#quietSeconds = 0;
     if (++this.#beats === BEATS_TO_RECOVER) this.#repairs = 0;
     if (this.#status.getState().state === 'running') return;
-    this.#status.setState({ state: 'running', failure: null, sampleRate, outputLatencySeconds });
+    this.#status.setState({ state: 'running', failure: null, sampleRate });
   }
 
-  #handleInterruption() {
-    this.#isSoundExpected = false;
-    this.emit('interrupted');
+  #handleOutputState({ isInterrupted }) {
+    this.#isHeldBySystem = isInterrupted;
+    if (isInterrupted) this.emit('interrupted');
   }
 
   #handleBackground() {
@@ -106,6 +108,7 @@ export class Supervisor extends EventEmitter {
 
   #handleForeground() {
     this.#isInBackground = false;
+    this.#isHeldBySystem = false;
     this.#quietSeconds = 0;
     this.#link.send({ type: 'setAsleep', isAsleep: false });
     this.retryIfFailed();
@@ -114,7 +117,8 @@ export class Supervisor extends EventEmitter {
   // Ticks are counted, not the wall clock, so that a stall of the app is not blamed on the page.
   #countQuietSecond() {
     const { state } = this.#status.getState();
-    if (!this.#isSoundExpected || this.#isInBackground || state === 'failed') return;
+    const isExcused = !this.#isSoundExpected || this.#isHeldBySystem || this.#isInBackground;
+    if (isExcused || state === 'failed') return;
     const limit = state === 'running' ? FROZEN_CLOCK_SECONDS : START_LIMIT_SECONDS;
     if (++this.#quietSeconds >= limit) this.#repair('The audio output is not responding');
   }

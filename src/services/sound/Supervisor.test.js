@@ -1,0 +1,189 @@
+import { act } from '@testing-library/react-native';
+import { blankProject } from '../../../test/blankProject.js';
+import {
+  HEARTBEAT,
+  mountSound,
+  page,
+  pass,
+  setAppState,
+  startSound,
+} from '../../../test/sound/startSound.js';
+
+const project = blankProject();
+
+const startCall = () => page.say({ type: 'outputState', isInterrupted: true });
+const endCall = () => page.say({ type: 'outputState', isInterrupted: false });
+
+async function startPlaying() {
+  const sound = await startSound();
+  sound.setProject(project);
+  sound.setSample('kick.wav', 'AAAA');
+  sound.play();
+  page.forget();
+  return sound;
+}
+
+async function failToStart() {
+  const sound = await mountSound();
+  sound.setProject(project);
+  await pass(30);
+  return sound;
+}
+
+describe.each([
+  ['a call', startCall],
+  ['the background', () => setAppState('background')],
+  ['a frozen clock', () => pass(3)],
+  ['a dead page', page.die],
+])('%s', (_, happen) => {
+  test('stops the transport before the listeners are told', async () => {
+    const sound = await startPlaying();
+    const wasPlaying = [];
+    sound.onInterrupted(() => wasPlaying.push(sound.status.getState().isPlaying));
+
+    await happen();
+
+    expect(wasPlaying).toEqual([false]);
+  });
+});
+
+test('a call silences the engine and lets go of the parameter pad', async () => {
+  const sound = await startPlaying();
+  sound.setPadControls({ lowpassPeak: 1 });
+  sound.noteOn('pad', 60);
+
+  await startCall();
+
+  expect(page.receivedTypes().at(-1)).toBe('silence');
+  expect(page.engineState().padControls).toBeNull();
+});
+
+test('a glance at the notifications does not stop the music', async () => {
+  const sound = await startPlaying();
+
+  await setAppState('inactive');
+
+  expect(sound.status.getState().isPlaying).toBe(true);
+});
+
+test('the output wakes on the return from the background', async () => {
+  await startPlaying();
+  await setAppState('background');
+
+  await setAppState('active');
+
+  expect(page.received().at(-1)).toEqual({ type: 'setAsleep', isAsleep: false });
+});
+
+test.each([
+  ['during a call', startCall],
+  ['in the background', () => setAppState('background')],
+])('a clock that stands still %s is left alone', async (_, happen) => {
+  await startPlaying();
+  await happen();
+
+  await pass(60);
+
+  expect(page.received('openOutput')).toEqual([]);
+  expect(page.count()).toBe(1);
+});
+
+test('an output that is held before anyone wants sound is no failure', async () => {
+  const sound = await mountSound();
+  await page.say({ type: 'ready' });
+
+  await pass(60);
+
+  expect(sound.status.getState().state).toBe('starting');
+});
+
+test('a clock that stays frozen after a call gets a new output with the project', async () => {
+  await startPlaying();
+  await startCall();
+  await endCall();
+
+  await pass(3);
+
+  expect(page.received('openOutput')).toHaveLength(1);
+  expect(page.engineState().project).toEqual(project);
+});
+
+test('the page is replaced when a new output does not help', async () => {
+  await startPlaying();
+
+  await pass(3 + 8);
+
+  expect(page.count()).toBe(2);
+});
+
+test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  'after %s a new page gets the project and its samples',
+  async (event) => {
+    await startPlaying();
+
+    await act(() => page.props()[event]());
+    await page.say({ type: 'ready' });
+
+    expect(page.count()).toBe(2);
+    expect(page.engineState().project).toEqual(project);
+    expect(page.received('setSample')).toMatchObject([
+      { sampleUri: 'kick.wav', wavBase64: 'AAAA' },
+    ]);
+  }
+);
+
+test('the end of a page that was replaced does not end the new one', async () => {
+  await startPlaying();
+  const oldProps = page.props();
+  await page.die();
+
+  await act(() => oldProps.onContentProcessDidTerminate());
+
+  expect(page.count()).toBe(2);
+});
+
+test('sound that never starts is reported with its cause', async () => {
+  const sound = await failToStart();
+
+  expect(sound.status.getState()).toMatchObject({
+    state: 'failed',
+    failure: 'The audio output is not responding',
+  });
+});
+
+test.each([
+  ['Retry', (sound) => act(() => sound.retry())],
+  ['Play', (sound) => act(() => sound.play())],
+  ['a return to the app', () => setAppState('active')],
+])('%s starts failed sound again', async (_, happen) => {
+  const sound = await failToStart();
+  const pagesBefore = page.count();
+
+  await happen(sound);
+
+  expect(page.count()).toBe(pagesBefore + 1);
+  expect(sound.status.getState().state).toBe('starting');
+});
+
+test.each([
+  ['at once each time is given up', 1, 'failed'],
+  ['now and then is always replaced', 10, 'starting'],
+])('a page that dies %s', async (_, beatsOfLife, state) => {
+  const sound = await mountSound();
+
+  for (let death = 0; death < 3; death++) {
+    await page.say({ type: 'ready' });
+    for (let beat = 0; beat < beatsOfLife; beat++) await page.say(HEARTBEAT);
+    await page.die();
+  }
+
+  expect(sound.status.getState().state).toBe(state);
+});
+
+test('the larger buffer opens a new output', async () => {
+  const sound = await startPlaying();
+
+  sound.setLargeBuffer(true);
+
+  expect(page.received('openOutput')).toEqual([{ type: 'openOutput', hasLargeBuffer: true }]);
+});

@@ -1,0 +1,52 @@
+// The sound service as it ships, with only the native libraries replaced and the clock faked.
+import { act, render } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createAudioFocus } from '../../src/services/sound/audioFocus.js';
+import AudioPageView from '../../src/services/sound/AudioPageView.js';
+import { createSoundService } from '../../src/services/sound/SoundService.js';
+import { applyChanges } from '../../src/utils/changes.js';
+import { players } from './expoAudioDouble.js';
+import { webViews } from './webViewDouble.js';
+
+jest.mock('react-native-webview', () => jest.requireActual('./webViewDouble.js'));
+jest.mock('expo-audio', () => jest.requireActual('./expoAudioDouble.js'));
+
+export const HEARTBEAT = { type: 'heartbeat', sampleRate: 44100, outputLatencySeconds: 0.02 };
+
+export const pass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+export const passFrame = () => pass(0.017);
+
+export const setAppState = (state) => act(() => AppState.addEventListener.mock.lastCall[1](state));
+
+/** The page in the newest web view. */
+export const page = {
+  props: () => webViews.at(-1).props,
+  count: () => webViews.length,
+  say: (message) =>
+    act(() => page.props().onMessage({ nativeEvent: { data: JSON.stringify(message) } })),
+  die: () => act(() => page.props().onRenderProcessGone()),
+  received: (type) => webViews.at(-1).received.filter((sent) => !type || sent.type === type),
+  receivedTypes: () => page.received().map(({ type }) => type),
+  forget: () => webViews.at(-1).received.splice(0),
+  engineState: () =>
+    page.received('change').reduce((state, { changes }) => applyChanges(state, changes), {}),
+};
+
+export async function mountSound() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  webViews.length = 0;
+  players.length = 0;
+  const files = { writeBase64: jest.fn(async () => {}), uriOf: async (path) => `file:///${path}` };
+  const audioFocus = createAudioFocus({ files });
+  const sound = createSoundService({ PageView: AudioPageView, audioFocus });
+  await render(<sound.Host />);
+  return sound;
+}
+
+export async function startSound() {
+  const sound = await mountSound();
+  await page.say({ type: 'ready' });
+  await page.say(HEARTBEAT);
+  page.forget();
+  return sound;
+}
