@@ -1,0 +1,77 @@
+// An elliptic half-band low-pass, built as two chains of three all-pass sections that take turns
+// at the samples (Valenzuela and Constantinides, 1983). At twice 44.1 kHz it is flat to 20 kHz
+// and 99 dB down from 26.1 kHz, so nothing folds back below 18 kHz.
+const EVEN_1 = 0.042010059784731414;
+const EVEN_2 = 0.3187738741986603;
+const EVEN_3 = 0.690580833769485;
+const ODD_1 = 0.15696950478286614;
+const ODD_2 = 0.5013185857452724;
+const ODD_3 = 0.8899643893558261;
+
+// Keeps a fading signal from reaching the tiny numbers that processors handle very slowly.
+const DENORMAL_GUARD = 1e-20;
+
+/** Carries one signal up to twice the sample rate, or one signal back down from it. */
+export class HalfBand {
+  memory = new Float64Array(8);
+
+  reset() {
+    this.memory.fill(0);
+  }
+
+  upsample(input, doubled, frames) {
+    for (let frame = 0; frame < frames; frame++) {
+      doubled[2 * frame] = doubled[2 * frame + 1] = input[frame];
+    }
+    this.filterPairs(doubled, frames);
+  }
+
+  /** Overwrites `doubled`. */
+  downsample(doubled, output, frames) {
+    this.filterPairs(doubled, frames);
+    for (let frame = 0; frame < frames; frame++) {
+      output[frame] = 0.5 * (doubled[2 * frame] + doubled[2 * frame + 1]);
+    }
+  }
+
+  filterPairs(doubled, frames) {
+    const { memory } = this;
+    // What each chain last took in (0), and what each of its sections last gave out (1 to 3).
+    let even0 = memory[0];
+    let even1 = memory[1];
+    let even2 = memory[2];
+    let even3 = memory[3];
+    let odd0 = memory[4];
+    let odd1 = memory[5];
+    let odd2 = memory[6];
+    let odd3 = memory[7];
+    for (let at = 0; at < 2 * frames; at += 2) {
+      const newEven0 = doubled[at + 1] + DENORMAL_GUARD;
+      const newEven1 = even0 + EVEN_1 * (newEven0 - even1);
+      const newEven2 = even1 + EVEN_2 * (newEven1 - even2);
+      even3 = even2 + EVEN_3 * (newEven2 - even3);
+      even2 = newEven2;
+      even1 = newEven1;
+      even0 = newEven0;
+
+      const newOdd0 = doubled[at] + DENORMAL_GUARD;
+      const newOdd1 = odd0 + ODD_1 * (newOdd0 - odd1);
+      const newOdd2 = odd1 + ODD_2 * (newOdd1 - odd2);
+      odd3 = odd2 + ODD_3 * (newOdd2 - odd3);
+      odd2 = newOdd2;
+      odd1 = newOdd1;
+      odd0 = newOdd0;
+
+      doubled[at] = even3;
+      doubled[at + 1] = odd3;
+    }
+    memory[0] = even0;
+    memory[1] = even1;
+    memory[2] = even2;
+    memory[3] = even3;
+    memory[4] = odd0;
+    memory[5] = odd1;
+    memory[6] = odd2;
+    memory[7] = odd3;
+  }
+}

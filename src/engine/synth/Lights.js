@@ -1,0 +1,55 @@
+import { JACKS, OUTPUT_JACK_IDS } from '../../constants/jacks.js';
+import { HIGH_VOLTS } from './volts.js';
+
+const TRIGGER_JACK_IDS = OUTPUT_JACK_IDS.filter((id) => JACKS[id].signal === 'trigger');
+
+const LAMPS = [
+  { jackId: 'lfoWaveOut', darkVolts: -HIGH_VOLTS / 2, litVolts: HIGH_VOLTS / 2 },
+  { jackId: 'lfoPulseOut', darkVolts: 0, litVolts: HIGH_VOLTS },
+  ...TRIGGER_JACK_IDS.map((jackId) => ({ jackId, darkVolts: HIGH_VOLTS, litVolts: 0 })),
+];
+
+// The narrowest pulse that the LFO's knobs can make lasts 24 frames.
+const GLANCE_FRAMES = 24;
+
+class Lamp {
+  brightness = 0;
+
+  constructor({ jackId, darkVolts, litVolts }, signal) {
+    this.jackId = jackId;
+    this.darkVolts = darkVolts;
+    this.brightnessPerVolt = 1 / (litVolts - darkVolts);
+    this.signal = signal;
+  }
+
+  watch(frames) {
+    const { signal } = this;
+    if (!signal.isCurrent) return;
+    const count = signal.isSteady ? 1 : frames;
+    for (let frame = 0; frame < count; frame += GLANCE_FRAMES) {
+      const brightness = (signal.values[frame] - this.darkVolts) * this.brightnessPerVolt;
+      if (brightness > this.brightness) this.brightness = brightness;
+    }
+  }
+}
+
+/** The lights beside the LFO and trigger outputs. Each keeps its brightest until it is taken. */
+export class Lights {
+  constructor(signalsByJackId) {
+    this.lamps = LAMPS.map((lamp) => new Lamp(lamp, signalsByJackId[lamp.jackId]));
+  }
+
+  watch(frames) {
+    for (let at = 0; at < this.lamps.length; at++) this.lamps[at].watch(frames);
+  }
+
+  take() {
+    const lights = Object.fromEntries(this.lamps.map((lamp) => [lamp.jackId, lamp.brightness]));
+    this.reset();
+    return lights;
+  }
+
+  reset() {
+    for (const lamp of this.lamps) lamp.brightness = 0;
+  }
+}

@@ -1,0 +1,168 @@
+import { INIT_PROGRAM } from '../../model/program.js';
+import { noteToHertz } from '../../utils/notes.js';
+import { createBlock } from '../block.js';
+import { Lights } from './Lights.js';
+import { LOOP_FRAMES } from './patching/InputJack.js';
+import { HERTZ_PER_VOLT, HIGH_VOLTS } from './volts.js';
+import { buildInstrument } from './wiring/buildInstrument.js';
+
+// Puts the peaks of the Init sound near -9 dBFS.
+const FULL_SCALE_PER_VOLT = 2;
+const DRUM_VOLTS_AT_FULL_SCALE = 2.5;
+const VELOCITY_RANGE_DB = 24;
+
+// These keep time, so they run even while nothing listens: a depth knob may be turned up mid-note.
+const TIMEKEEPING_JACK_IDS = ['lfoWaveOut', 'env1Out'];
+
+/** The whole synthesizer, without its insert effect. docs/instrument.md describes its circuits. */
+export class Voice {
+  /** The volts at the probed jack during the last render. */
+  probeSignal = createBlock();
+
+  constructor(sampleRate, seed) {
+    this.instrument = buildInstrument(sampleRate, seed);
+    const { signals, inputJacks } = this.instrument.bay;
+    this.signalOut = signals.signalOut;
+    this.probed = signals.signalOut;
+    this.timekeepers = TIMEKEEPING_JACK_IDS.map((id) => signals[id]);
+    this.processorTrigger = signals.processorTriggerOut;
+    this.processorJack = inputJacks.get('processorIn');
+    this.triggerJack = inputJacks.get('triggerIn');
+    this.envelope1Jack = inputJacks.get('env1TriggerIn');
+    this.gainJack = inputJacks.get('gainIn');
+    this.lights = new Lights(signals);
+    for (const [id, position] of Object.entries(INIT_PROGRAM.params)) this.setControl(id, position);
+    this.reset();
+  }
+
+  /** Nothing sounds, and nothing will until a setter is called, so rendering may be skipped. */
+  get isSilent() {
+    const { envelope1, envelope2, amplifier, outputStage } = this.instrument;
+    // Envelope 1 must finish too, or the next note would start from where it was left.
+    const isEnvelope1Done = envelope1.volts === 0 || this.envelope1Jack.hasCable;
+    const isShut = envelope2.volts === 0 && amplifier.gain === 0 && outputStage.isDrained;
+    return isShut && isEnvelope1Done && this.triggerJack.isResting && this.gainJack.isResting;
+  }
+
+  /** `position` is 0 to 1, as a program stores it. */
+  setControl(id, position) {
+    this.instrument.panel.setControl(id, position);
+  }
+
+  setCables(cables) {
+    this.instrument.bay.setCables(cables);
+  }
+
+  setModKey(isOn) {
+    this.instrument.lfo.followsKey = isOn;
+  }
+
+  setTempoSync(isOn) {
+    this.instrument.lfo.isSynced = isOn;
+  }
+
+  setTempo(bpm) {
+    this.instrument.lfo.tempo = bpm;
+  }
+
+  /** Says where the transport is now, for a synced LFO to follow. */
+  setBeat(beats) {
+    this.instrument.lfo.setBeat(beats);
+  }
+
+  /** Legato while a note is on. `velocity` is 0 to 1. */
+  noteOn(note, velocity) {
+    const { keyboard, lfo, amplifier } = this.instrument;
+    if (!keyboard.key.isClosed) lfo.startPhrase();
+    keyboard.key.set(true);
+    keyboard.glide.setKeyVolts(noteToHertz(note) / HERTZ_PER_VOLT);
+    this.setVelocity(velocity);
+    if (amplifier.gain === 0) {
+      keyboard.velocityVolts.reset();
+      keyboard.velocityGain.reset();
+    }
+  }
+
+  noteOff() {
+    this.instrument.keyboard.key.set(false);
+  }
+
+  setVelocity(velocity) {
+    const { velocityVolts, velocityGain } = this.instrument.keyboard;
+    velocityVolts.set(velocity * HIGH_VOLTS);
+    velocityGain.set(10 ** (((velocity - 1) * VELOCITY_RANGE_DB) / 20));
+  }
+
+  setButton(isDown) {
+    this.instrument.keyboard.button.set(isDown);
+  }
+
+  setSequencerVolts(channelIndex, volts) {
+    this.instrument.channels[channelIndex].volts.set(volts);
+  }
+
+  setSequencerTrigger(channelIndex, isFiring) {
+    this.instrument.channels[channelIndex].trigger.set(isFiring);
+  }
+
+  setProbe(jackId) {
+    this.probed = this.instrument.bay.signals[jackId];
+  }
+
+  /** The brightest that each light has been since the last call, from 0 to 1, by jack id. */
+  takeLights() {
+    return this.lights.take();
+  }
+
+  /** As new, but with the same controls, cables, button, tempo and sequencer voltages. */
+  reset() {
+    const { panel, rack, keyboard, channels } = this.instrument;
+    this.setVelocity(1);
+    keyboard.key.set(false);
+    for (const channel of channels) channel.trigger.set(false);
+    panel.reset();
+    rack.reset();
+    this.lights.reset();
+  }
+
+  /** `output` and `drums` are in full-scale units. */
+  render(output, drums, frames) {
+    const { rack, panel, bay } = this.instrument;
+    const blockFrames = bay.hasLoop ? LOOP_FRAMES : frames;
+    let isPanelMoving = true;
+    for (let start = 0; start < frames; start += blockFrames) {
+      const count = Math.min(blockFrames, frames - start);
+      rack.startBlock(count);
+      isPanelMoving &&= panel.render(count);
+      this.takeDrums(drums, start, count);
+      this.writeOutput(output, start, count);
+      this.runUnheardModules();
+      bay.feedDelays(count);
+      this.lights.watch(count);
+    }
+  }
+
+  takeDrums(drums, start, count) {
+    const volts = this.instrument.drums.values;
+    for (let frame = 0; frame < count; frame++) {
+      volts[frame] = DRUM_VOLTS_AT_FULL_SCALE * drums[start + frame];
+    }
+  }
+
+  writeOutput(output, start, count) {
+    const volts = this.signalOut.read();
+    const gains = this.instrument.keyboard.velocityGain.signal.read();
+    const probedVolts = this.probed.read();
+    const { probeSignal } = this;
+    for (let frame = 0; frame < count; frame++) {
+      output[start + frame] = FULL_SCALE_PER_VOLT * gains[frame] * volts[frame];
+      probeSignal[start + frame] = probedVolts[frame];
+    }
+  }
+
+  runUnheardModules() {
+    for (let at = 0; at < this.timekeepers.length; at++) this.timekeepers[at].read();
+    // The processor's light helps to set its threshold before its trigger is cabled to anything.
+    if (this.processorJack.hasCable) this.processorTrigger.read();
+  }
+}

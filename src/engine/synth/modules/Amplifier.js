@@ -1,0 +1,53 @@
+import { Signal } from '../patching/Signal.js';
+import { HIGH_VOLTS } from '../volts.js';
+
+// The filters are scaled to unity gain. In the circuit, this much reaches the amplifier.
+const FILTER_GAIN = 0.145;
+
+// The transistor's exponential curve as a series, which holds up to MAX_INPUT_VOLTS. The square
+// term gives 2.6 % of second harmonic at 0.2 V peak to peak.
+const SQUARE_TERM = 0.52;
+const CUBE_TERM = 0.133;
+const MAX_INPUT_VOLTS = 1.5;
+
+// Gain follows the base current, which is what the control voltage has left after the base's
+// diode has taken its share. It is 1.9 at 5 V.
+const KNEE_VOLTS = 0.5;
+const GAIN_PER_VOLT = (1.9 * (HIGH_VOLTS + KNEE_VOLTS)) / HIGH_VOLTS ** 2;
+const MAX_CONTROL_VOLTS = 10;
+
+/** The main amplifier: one saturated transistor used as a variable resistor. */
+export class Amplifier {
+  outputs = { amplified: Signal.doubled() };
+  gain = 0;
+
+  constructor({ audio, envelope, extraGain }) {
+    this.inputs = { audio, envelope, extraGain };
+  }
+
+  reset() {
+    this.gain = 0;
+  }
+
+  render(frames) {
+    const audio = this.inputs.audio.read();
+    const envelope = this.inputs.envelope.read();
+    const extraGain = this.inputs.extraGain.read();
+    const output = this.outputs.amplified.values;
+    let lastGain = this.gain;
+    for (let frame = 0, at = 0; frame < frames; frame++, at += 2) {
+      const control = Math.min(Math.max(envelope[frame] + extraGain[frame], 0), MAX_CONTROL_VOLTS);
+      const gain = (GAIN_PER_VOLT * control * control) / (control + KNEE_VOLTS);
+      output[at] = 0.5 * (lastGain + gain) * bend(audio[at]);
+      output[at + 1] = gain * bend(audio[at + 1]);
+      lastGain = gain;
+    }
+    this.gain = lastGain;
+    this.outputs.amplified.finish(false);
+  }
+}
+
+function bend(filteredVolts) {
+  const volts = Math.min(Math.max(FILTER_GAIN * filteredVolts, -MAX_INPUT_VOLTS), MAX_INPUT_VOLTS);
+  return volts * (1 + volts * (SQUARE_TERM + volts * CUBE_TERM));
+}

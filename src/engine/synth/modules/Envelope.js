@@ -1,0 +1,79 @@
+import { shareForSettling, shareForTimeConstant } from '../charging.js';
+import { Signal } from '../patching/Signal.js';
+
+// A curve that comes this close has arrived, so that a finished envelope costs nothing.
+const SETTLED_VOLTS = 1e-4;
+
+/**
+ * A capacitor switched between three pots. While the gate is open it charges toward `aimVolts`
+ * until it reaches `peakVolts`, and then settles on the sustain level. Otherwise it drains.
+ * Every stage starts from the charge that the last one left.
+ */
+export class Envelope {
+  outputs = { level: new Signal(), overSustain: new Signal(), inverted: new Signal() };
+  attackShare = 1;
+  decayShare = 1;
+  releaseShare = 1;
+
+  constructor(sampleRate, { gate, sustain }, { aimVolts, peakVolts }) {
+    this.sampleRate = sampleRate;
+    this.inputs = { gate, sustain };
+    this.aimVolts = aimVolts;
+    this.peakVolts = peakVolts;
+    this.reset();
+  }
+
+  setAttack(seconds) {
+    const timeConstants = -Math.log(1 - this.peakVolts / this.aimVolts);
+    this.attackShare = shareForTimeConstant(seconds / timeConstants, this.sampleRate);
+  }
+
+  setDecay(seconds) {
+    this.decayShare = shareForSettling(seconds, this.sampleRate);
+  }
+
+  setRelease(seconds) {
+    this.releaseShare = shareForSettling(seconds, this.sampleRate);
+  }
+
+  reset() {
+    this.volts = 0;
+    this.hasPeaked = false;
+  }
+
+  isSettled() {
+    const { gate, sustain } = this.inputs;
+    if (!gate.isSteady || !sustain.isSteady) return false;
+    if (gate.values[0] === 0) return this.volts === 0;
+    return this.hasPeaked && this.volts === sustain.values[0];
+  }
+
+  render(frames) {
+    const gate = this.inputs.gate.read();
+    const sustain = this.inputs.sustain.read();
+    const { level, overSustain, inverted } = this.outputs;
+    const isSteady = this.isSettled();
+    const count = isSteady ? 1 : frames;
+    let { volts } = this;
+    for (let frame = 0; frame < count; frame++) {
+      if (gate[frame] === 0) {
+        volts -= this.releaseShare * volts;
+        if (volts < SETTLED_VOLTS) volts = 0;
+        this.hasPeaked = false;
+      } else if (this.hasPeaked) {
+        volts += this.decayShare * (sustain[frame] - volts);
+        if (Math.abs(sustain[frame] - volts) < SETTLED_VOLTS) volts = sustain[frame];
+      } else {
+        volts = Math.min(volts + this.attackShare * (this.aimVolts - volts), this.peakVolts);
+        this.hasPeaked = volts === this.peakVolts;
+      }
+      level.values[frame] = volts;
+      overSustain.values[frame] = volts - sustain[frame];
+      inverted.values[frame] = sustain[frame] - volts;
+    }
+    this.volts = volts;
+    level.finish(isSteady);
+    overSustain.finish(isSteady);
+    inverted.finish(isSteady);
+  }
+}

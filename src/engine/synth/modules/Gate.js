@@ -1,0 +1,56 @@
+import { Signal } from '../patching/Signal.js';
+import { LOGIC_HIGH_VOLTS, LOGIC_LOW_VOLTS } from '../volts.js';
+
+/**
+ * Reads a trigger or clock voltage. Its gate is 1 while that is low and 0 otherwise, but it may
+ * open late, by a delay, and close late, by a hold.
+ */
+export class Gate {
+  outputs = { gate: new Signal() };
+  delayFrames = 0;
+  holdFrames = 0;
+
+  constructor(sampleRate, { trigger }) {
+    this.sampleRate = sampleRate;
+    this.inputs = { trigger };
+    this.reset();
+  }
+
+  setDelay(seconds) {
+    this.delayFrames = Math.round(seconds * this.sampleRate);
+  }
+
+  setHold(seconds) {
+    this.holdFrames = Math.round(seconds * this.sampleRate);
+  }
+
+  reset() {
+    this.isFiring = false;
+    this.isOpen = false;
+    this.framesWaited = 0;
+  }
+
+  firesAt(volts, frame) {
+    return volts[frame] < (this.isFiring ? LOGIC_HIGH_VOLTS : LOGIC_LOW_VOLTS);
+  }
+
+  render(frames) {
+    const { trigger } = this.inputs;
+    const { gate } = this.outputs;
+    const volts = trigger.read();
+    const isSteady = trigger.isSteady && this.firesAt(volts, 0) === this.isOpen;
+    const count = isSteady ? 1 : frames;
+    for (let frame = 0; frame < count; frame++) {
+      this.isFiring = this.firesAt(volts, frame);
+      const waitFrames = this.isOpen ? this.holdFrames : this.delayFrames;
+      if (this.isFiring !== this.isOpen && this.framesWaited < waitFrames) {
+        this.framesWaited++;
+      } else {
+        this.isOpen = this.isFiring;
+        this.framesWaited = 0;
+      }
+      gate.values[frame] = this.isOpen ? 1 : 0;
+    }
+    gate.finish(isSteady);
+  }
+}

@@ -1,0 +1,101 @@
+import { SYNCED_LFO_RATE } from '../../../constants/controls.js';
+import { octavesToRatios } from '../../dsp/octavesToRatios.js';
+import { Signal } from '../patching/Signal.js';
+import { Splice } from '../patching/Splice.js';
+import { HIGH_VOLTS } from '../volts.js';
+
+const PEAK_VOLTS = 2.5;
+// At either end of the shape knob, one slope takes 90 times as long as the other.
+const SHORTEST_SLOPE = 1 / 91;
+const MAX_CYCLES_PER_FRAME = 0.25;
+// The transport and the LFO round differently. Stepping back over a cycle's start would fire twice.
+const SYNC_SLACK_FRAMES = 2;
+
+/**
+ * The modulation generator. Each cycle falls with the pulse low, and then rises with it high, so
+ * a trigger fires and a held voltage begins on the beat. A cycle's first frame still belongs to
+ * the last one (phase 1), which gives a restart its clock edge too.
+ */
+export class Lfo {
+  outputs = { wave: new Signal(), pulse: new Signal() };
+  rateRatio = new Signal();
+  phase = 1;
+  freeHertz = 0;
+  cycleBeats = 1;
+  tempo = 120;
+  isSynced = false;
+  followsKey = false;
+
+  constructor(panel, { rate }) {
+    const riseShare = panel.smoothed('lfoShape', (shape) =>
+      Math.min(Math.max(shape, SHORTEST_SLOPE), 1 - SHORTEST_SLOPE)
+    );
+    this.inputs = { rate, riseShare };
+    this.sampleRate = panel.sampleRate;
+    this.splice = new Splice(panel.sampleRate);
+    panel.watch('lfoRate', (hertz, position) => {
+      this.freeHertz = hertz;
+      this.cycleBeats = SYNCED_LFO_RATE.range.toValue(position).beats;
+    });
+  }
+
+  get cyclesPerFrame() {
+    const hertz = this.isSynced ? this.tempo / 60 / this.cycleBeats : this.freeHertz;
+    return hertz / this.sampleRate;
+  }
+
+  startPhrase() {
+    if (this.followsKey) this.phase = 1;
+  }
+
+  /** A voltage at the rate jack takes the LFO off the beat on purpose, so it is left there. */
+  setBeat(beats) {
+    if (!this.isSynced || this.followsKey || this.rateRatio.values[0] !== 1) return;
+    const cycles = beats / this.cycleBeats;
+    const phase = cycles - Math.ceil(cycles) + 1;
+    const distance = Math.abs(phase - this.phase);
+    if (Math.min(distance, 1 - distance) <= SYNC_SLACK_FRAMES * this.cyclesPerFrame) return;
+    this.phase = phase;
+    this.splice.start();
+  }
+
+  reset() {
+    this.phase = 1;
+    this.rateRatio.values.fill(1);
+    this.splice.reset();
+  }
+
+  render(frames) {
+    const ratios = this.readRateRatios(frames);
+    const riseShares = this.inputs.riseShare.read();
+    const wave = this.outputs.wave.values;
+    const pulse = this.outputs.pulse.values;
+    const { cyclesPerFrame } = this;
+    let { phase } = this;
+    for (let frame = 0; frame < frames; frame++) {
+      const riseShare = riseShares[frame];
+      const isRising = phase > 1 - riseShare;
+      const depth = isRising ? (1 - phase) / riseShare : phase / (1 - riseShare);
+      wave[frame] = PEAK_VOLTS - 2 * PEAK_VOLTS * depth;
+      pulse[frame] = isRising ? HIGH_VOLTS : 0;
+      phase += Math.min(cyclesPerFrame * ratios[frame], MAX_CYCLES_PER_FRAME);
+      if (phase > 1) phase -= 1;
+    }
+    this.phase = phase;
+    this.splice.process(wave, frames);
+    this.outputs.wave.finish(false);
+    this.outputs.pulse.finish(false);
+  }
+
+  /** The rate jack gives an octave a volt. */
+  readRateRatios(frames) {
+    const { rate } = this.inputs;
+    const volts = rate.read();
+    const ratios = this.rateRatio.values;
+    const count = rate.isSteady ? 1 : frames;
+    for (let frame = 0; frame < count; frame++) ratios[frame] = volts[frame];
+    octavesToRatios(ratios, count);
+    this.rateRatio.finish(rate.isSteady);
+    return ratios;
+  }
+}

@@ -1,0 +1,37 @@
+import { shareForCutoff } from '../charging.js';
+import { Signal } from '../patching/Signal.js';
+
+const COUPLING_CUTOFF_HZ = 5;
+const SILENT_VOLTS = 5e-6;
+
+/** The capacitor that keeps steady voltage out of the output, and the volume knob. */
+export class OutputStage {
+  outputs = { signal: new Signal() };
+  capacitorVolts = 0;
+  isDrained = true;
+
+  constructor(panel, { audio }) {
+    this.inputs = { audio, volume: panel.smoothed('volume') };
+    this.share = shareForCutoff(COUPLING_CUTOFF_HZ, panel.sampleRate);
+  }
+
+  reset() {
+    this.capacitorVolts = 0;
+    this.isDrained = true;
+  }
+
+  render(frames) {
+    const audio = this.inputs.audio.read();
+    const volume = this.inputs.volume.read();
+    const output = this.outputs.signal.values;
+    const { share } = this;
+    let { capacitorVolts } = this;
+    for (let frame = 0; frame < frames; frame++) {
+      output[frame] = volume[frame] * (audio[frame] - capacitorVolts);
+      capacitorVolts = (1 - share) * capacitorVolts + share * audio[frame];
+    }
+    this.capacitorVolts = capacitorVolts;
+    this.isDrained = Math.abs(capacitorVolts) + Math.abs(audio[frames - 1]) < SILENT_VOLTS;
+    this.outputs.signal.finish(false);
+  }
+}

@@ -1,0 +1,49 @@
+/** High while an oscillator's ramp is below `width`, a share of the cycle that may be moving. */
+export class Comparator {
+  lastWidth = 0;
+
+  constructor({ phase, speed, width }) {
+    this.phase = phase;
+    this.speed = speed;
+    this.width = width;
+  }
+
+  reset() {
+    this.lastWidth = 0;
+  }
+
+  startsHigh() {
+    return this.phase.read()[0] < this.lastWidth;
+  }
+
+  /** Lists this block's flips after the first `edgeCount` edges, and returns the new count. */
+  listFlips({ edgeFrames, edgeOffsets }, edgeCount, frames) {
+    const phases = this.phase.read();
+    const speeds = this.speed.read();
+    const widths = this.width.read();
+    let count = edgeCount;
+    // How far the ramp is past the width. Both move in a straight line within a frame.
+    let lead = phases[0] - this.lastWidth;
+    for (let frame = 0; frame < frames; frame++) {
+      const restarts = phases[frame + 1] < phases[frame];
+      const nextLead = phases[frame + 1] - widths[frame];
+      const leadWithoutRestart = restarts ? nextLead + 1 : nextLead;
+      if (lead < 0 ? leadWithoutRestart >= 0 : leadWithoutRestart < 0) {
+        edgeFrames[count] = frame;
+        edgeOffsets[count++] = lead / (lead - leadWithoutRestart);
+      }
+      if (restarts) {
+        edgeFrames[count] = frame;
+        edgeOffsets[count++] = (1 - phases[frame]) / speeds[frame];
+      }
+      // A pulse so narrow that it ends in the frame where it began.
+      if (restarts && nextLead >= 0) {
+        edgeFrames[count] = frame;
+        edgeOffsets[count++] = (1 - lead) / (leadWithoutRestart - lead);
+      }
+      lead = nextLead;
+    }
+    this.lastWidth = widths[frames - 1];
+    return count;
+  }
+}

@@ -1,0 +1,67 @@
+import { BLOCK_FRAMES } from '../../block.js';
+import { octavesToRatios } from '../../dsp/octavesToRatios.js';
+import { Signal } from '../patching/Signal.js';
+import { HERTZ_PER_VOLT } from '../volts.js';
+
+const MIN_KEY_VOLTS = 0.03;
+const MAX_KEY_VOLTS = 64;
+// The wave shapers count on a cycle lasting over two frames.
+const MAX_CYCLES_PER_FRAME = 0.49;
+
+/**
+ * The heart of an oscillator: a current ramps a capacitor, and a latch empties it at the end of
+ * each cycle. The current is in proportion to the key voltage, and doubles with each octave of
+ * modulation. `phase` is the ramp, from 0 to 1, at the start of each frame and at the end of the
+ * last. `speed` is in cycles a frame.
+ */
+export class RampCore {
+  outputs = { phase: new Signal(BLOCK_FRAMES + 1), speed: new Signal() };
+  speedPerVolt = 0;
+
+  constructor(panel, { key, modulation, detune, drift }, octaveId) {
+    this.inputs = { key, modulation, detune, drift };
+    panel.watch(octaveId, (feet) => {
+      this.speedPerVolt = (HERTZ_PER_VOLT * (8 / feet)) / panel.sampleRate;
+    });
+    this.reset();
+  }
+
+  reset() {
+    this.phase = 0;
+  }
+
+  render(frames) {
+    this.writeSpeeds(frames);
+    const speeds = this.outputs.speed.values;
+    const phases = this.outputs.phase.values;
+    let { phase } = this;
+    for (let frame = 0; frame < frames; frame++) {
+      phases[frame] = phase;
+      phase += speeds[frame];
+      if (phase >= 1) phase -= 1;
+    }
+    phases[frames] = phase;
+    this.phase = phase;
+    this.outputs.phase.finish(false);
+  }
+
+  writeSpeeds(frames) {
+    const { key, modulation, detune, drift } = this.inputs;
+    const keyVolts = key.read();
+    const modulationOctaves = modulation.read();
+    const detuneOctaves = detune.read();
+    const driftOctaves = drift.read();
+    const speeds = this.outputs.speed.values;
+    const isSteady = key.isSteady && modulation.isSteady && detune.isSteady && drift.isSteady;
+    const count = isSteady ? 1 : frames;
+    for (let frame = 0; frame < count; frame++) {
+      speeds[frame] = modulationOctaves[frame] + detuneOctaves[frame] + driftOctaves[frame];
+    }
+    octavesToRatios(speeds, count);
+    for (let frame = 0; frame < count; frame++) {
+      const volts = Math.min(Math.max(keyVolts[frame], MIN_KEY_VOLTS), MAX_KEY_VOLTS);
+      speeds[frame] = Math.min(speeds[frame] * volts * this.speedPerVolt, MAX_CYCLES_PER_FRAME);
+    }
+    this.outputs.speed.finish(isSteady);
+  }
+}

@@ -1,0 +1,60 @@
+import { InputJack } from './InputJack.js';
+
+/** The jacks of the patch panel, and the cables between them. */
+export class PatchBay {
+  /** What every jack carries, by its id. */
+  signals = {};
+  inputJacks = new Map();
+  delayedJacks = [];
+
+  constructor(rack, sampleRate) {
+    this.rack = rack;
+    this.sampleRate = sampleRate;
+  }
+
+  get hasLoop() {
+    return this.delayedJacks.length > 0;
+  }
+
+  /** Returns the signal that a module behind the jack reads. */
+  addInput(jackId, normal, options) {
+    const jack = new InputJack(this.sampleRate, normal, options);
+    this.inputJacks.set(jackId, jack);
+    this.signals[jackId] = this.rack.add(jack).signal;
+    return this.signals[jackId];
+  }
+
+  addOutputs(signalsByJackId) {
+    Object.assign(this.signals, signalsByJackId);
+  }
+
+  setCables(cables) {
+    const sources = new Map(
+      cables.map(({ fromJack, toJack }) => [this.inputJacks.get(toJack), this.signals[fromJack]])
+    );
+    for (const jack of this.inputJacks.values()) jack.connect(sources.get(jack) ?? jack.normal);
+    this.delayedJacks = findLoopClosers([...sources.keys()]);
+    for (const jack of this.inputJacks.values()) jack.setDelayed(this.delayedJacks.includes(jack));
+  }
+
+  feedDelays(frames) {
+    for (let at = 0; at < this.delayedJacks.length; at++) this.delayedJacks[at].feedDelay(frames);
+  }
+}
+
+/** Tries the cables in the order they were plugged in, and returns the jacks that close a loop. */
+function findLoopClosers(cabledJacks) {
+  const openJacks = new Set(cabledJacks);
+  for (const jack of cabledJacks) {
+    if (!dependsOn(jack.source, jack, new Set(openJacks))) openJacks.delete(jack);
+  }
+  return [...openJacks];
+}
+
+function dependsOn(signal, jack, deadEnds) {
+  const module = signal.slot?.module;
+  if (module === jack) return true;
+  if (!module || deadEnds.has(module)) return false;
+  deadEnds.add(module);
+  return Object.values(module.inputs).some((input) => dependsOn(input, jack, deadEnds));
+}

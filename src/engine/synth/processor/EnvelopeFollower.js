@@ -1,0 +1,50 @@
+import { shareForTimeConstant } from '../charging.js';
+import { Signal } from '../patching/Signal.js';
+import { HIGH_VOLTS } from '../volts.js';
+
+// A signal that peaks at 2.5 V, as full-scale drums do, fills the envelope's 5 V.
+export const ENVELOPE_GAIN = 2;
+const RISE_SECONDS = 0.0005;
+const FALL_SECONDS = 0.03;
+// The trigger lets go well below where it fires, so the ripple of a low note fires it only once.
+const RELEASE_RATIO = 0.5;
+const SILENT_VOLTS = 1e-4;
+
+/** A rectifier and a capacitor that follow loudness, and a comparator that fires on it. */
+export class EnvelopeFollower {
+  outputs = { envelope: new Signal(), trigger: new Signal() };
+  thresholdVolts = 0;
+
+  constructor(panel, { signal }) {
+    this.inputs = { signal };
+    this.riseShare = shareForTimeConstant(RISE_SECONDS, panel.sampleRate);
+    this.fallShare = shareForTimeConstant(FALL_SECONDS, panel.sampleRate);
+    panel.watch('processorThreshold', (volts) => {
+      this.thresholdVolts = volts;
+    });
+    this.reset();
+  }
+
+  reset() {
+    this.volts = 0;
+    this.isFiring = false;
+  }
+
+  render(frames) {
+    const input = this.inputs.signal.read();
+    const { envelope, trigger } = this.outputs;
+    let { volts, isFiring } = this;
+    for (let frame = 0; frame < frames; frame++) {
+      const rectified = Math.min(ENVELOPE_GAIN * Math.abs(input[frame]), HIGH_VOLTS);
+      volts += (rectified > volts ? this.riseShare : this.fallShare) * (rectified - volts);
+      if (volts + rectified < SILENT_VOLTS) volts = 0;
+      isFiring = volts > this.thresholdVolts * (isFiring ? RELEASE_RATIO : 1);
+      envelope.values[frame] = volts;
+      trigger.values[frame] = isFiring ? 0 : HIGH_VOLTS;
+    }
+    this.volts = volts;
+    this.isFiring = isFiring;
+    envelope.finish(false);
+    trigger.finish(false);
+  }
+}

@@ -1,0 +1,88 @@
+// The circuits that make and shape control voltages, with their jacks and internal wiring.
+import { Envelope } from '../modules/Envelope.js';
+import { Gate } from '../modules/Gate.js';
+import { Lfo } from '../modules/Lfo.js';
+import { LightCellAmplifier } from '../modules/LightCellAmplifier.js';
+import { ModulationSum } from '../modules/ModulationSum.js';
+import { Noise } from '../modules/Noise.js';
+import { TrackAndHold } from '../modules/TrackAndHold.js';
+import { NO_VOLTS, Signal } from '../patching/Signal.js';
+import { HIGH_VOLTS } from '../volts.js';
+
+const HIGH = Signal.constant(HIGH_VOLTS);
+const LOGIC = { isLogic: true };
+
+const ENVELOPE_1 = { aimVolts: HIGH_VOLTS, peakVolts: 0.99 * HIGH_VOLTS };
+const ENVELOPE_2 = { aimVolts: 8.87, peakVolts: 5.2 };
+const FULL_SUSTAIN_VOLTS = 4.9;
+
+/** Attack, decay, sustain and release, with a hold that lengthens the gate. */
+export function wireEnvelope2({ rack, panel, bay, sampleRate }) {
+  const trigger = bay.addInput('triggerIn', bay.signals.keyTriggerOut, LOGIC);
+  const gate = new Gate(sampleRate, { trigger });
+  const sustain = panel.smoothed('env2Sustain', (share) => share * FULL_SUSTAIN_VOLTS);
+  const envelope = new Envelope(sampleRate, { ...rack.add(gate), sustain }, ENVELOPE_2);
+  panel.watch('env2Hold', (seconds) => gate.setHold(seconds));
+  panel.watch('env2Attack', (seconds) => envelope.setAttack(seconds));
+  panel.watch('env2Decay', (seconds) => envelope.setDecay(seconds));
+  panel.watch('env2Release', (seconds) => envelope.setRelease(seconds));
+  bay.addOutputs({ env2InvertedOut: rack.add(envelope).inverted });
+  return envelope;
+}
+
+/** Delay, attack and release. It has no decay: past 99 % the attack's curve goes on to the top. */
+export function wireEnvelope1({ rack, panel, bay, sampleRate }) {
+  const trigger = bay.addInput('env1TriggerIn', bay.signals.triggerIn, LOGIC);
+  const gate = new Gate(sampleRate, { trigger });
+  const envelope = new Envelope(sampleRate, { ...rack.add(gate), sustain: HIGH }, ENVELOPE_1);
+  panel.watch('env1Delay', (seconds) => gate.setDelay(seconds));
+  panel.watch('env1Attack', (seconds) => {
+    envelope.setAttack(seconds);
+    envelope.setDecay(seconds);
+  });
+  panel.watch('env1Release', (seconds) => envelope.setRelease(seconds));
+  const { level, inverted } = rack.add(envelope);
+  bay.addOutputs({ env1Out: level, env1InvertedOut: inverted });
+  return envelope;
+}
+
+export function wireLfo({ rack, panel, bay }) {
+  const lfo = new Lfo(panel, { rate: bay.addInput('lfoRateIn', NO_VOLTS) });
+  const { wave, pulse } = rack.add(lfo);
+  bay.addOutputs({ lfoWaveOut: wave, lfoPulseOut: pulse });
+  bay.addInput('modulationIn', wave);
+  return lfo;
+}
+
+export function wireNoise({ rack, bay, sampleRate, nextSeed }) {
+  const { white, pink } = rack.add(new Noise(sampleRate, nextSeed()));
+  bay.addOutputs({ whiteOut: white, pinkOut: pink });
+}
+
+export function wireTrackAndHold({ rack, bay, sampleRate }) {
+  const signal = bay.addInput('holdSignalIn', NO_VOLTS);
+  const trigger = bay.addInput('holdClockIn', HIGH, LOGIC);
+  const hold = rack.add(new Gate(sampleRate, { trigger })).gate;
+  bay.addOutputs({ holdOut: rack.add(new TrackAndHold({ signal, hold })).held });
+}
+
+export function wireModulationAmplifier({ rack, bay, sampleRate }) {
+  const amplifier = new LightCellAmplifier(sampleRate, {
+    signal: bay.addInput('modAmpIn', NO_VOLTS),
+    control: bay.addInput('modAmpControlIn', bay.signals.env1Out),
+  });
+  bay.addOutputs({ modAmpOut: rack.add(amplifier).signal });
+}
+
+/** `base` in octaves, plus what the two depth knobs of 'pitch', 'highpass' or 'lowpass' let in. */
+export function wireDepthKnobs({ rack, panel, bay }, target, { base, envelope }) {
+  const perVolt = (octaves) => octaves / HIGH_VOLTS;
+  const sum = new ModulationSum({
+    base,
+    lfo: bay.signals.modulationIn,
+    lfoDepth: panel.smoothed(`${target}LfoDepth`, perVolt),
+    envelope,
+    envelopeDepth: panel.smoothed(`${target}EnvDepth`, perVolt),
+  });
+  return rack.add(sum).octaves;
+}

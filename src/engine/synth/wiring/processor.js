@@ -1,0 +1,22 @@
+import { OpAmp } from '../modules/OpAmp.js';
+import { NO_VOLTS } from '../patching/Signal.js';
+import { CutFilter } from '../processor/CutFilter.js';
+import { EnvelopeFollower } from '../processor/EnvelopeFollower.js';
+import { PitchFollower } from '../processor/PitchFollower.js';
+
+/** The signal processor: gain, low cut and high cut, then followers of loudness and pitch. */
+export function wireProcessor({ rack, panel, bay }) {
+  const signal = bay.addInput('processorIn', NO_VOLTS);
+  const gain = panel.smoothed('processorGain', (decibels) => 10 ** (decibels / 20));
+  const boosted = rack.add(new OpAmp({ signal, gain })).signal;
+  const { above } = rack.add(new CutFilter(panel, { signal: boosted }, 'processorLowCut'));
+  const band = rack.add(new CutFilter(panel, { signal: above }, 'processorHighCut')).below;
+  const { envelope, trigger } = rack.add(new EnvelopeFollower(panel, { signal: band }));
+  bay.addOutputs({
+    processorAmpOut: boosted,
+    processorBandOut: band,
+    processorPitchOut: rack.add(new PitchFollower(panel, { signal: band, envelope })).pitch,
+    processorEnvelopeOut: envelope,
+    processorTriggerOut: trigger,
+  });
+}
