@@ -8,7 +8,7 @@ const RELEASE_SECONDS = 0.12;
 const RECOVERY_SECONDS = 5 * RELEASE_SECONDS;
 // However slow the attack, this much of a peak counts at once. The start of a note would otherwise
 // get the whole make-up gain, up to 22 dB, and overload the output.
-const INSTANT_SHARE = 0.5;
+const INSTANT_SHARE = 0.58;
 
 /** Evens out loudness: above the threshold, 4 dB more in gives 1 dB more out, on both sides. */
 export class Compressor {

@@ -106,6 +106,7 @@ export class EffectRack {
       wetRight[frame] = right[frame] * fades[frame] + FAINT_NOISE[frame];
     }
     this.effect.process(wetLeft, wetRight, frames);
+    if (this.fade.isSettled) return;
     for (let frame = 0; frame < frames; frame++) {
       wetLeft[frame] *= fades[frame];
       wetRight[frame] *= fades[frame];

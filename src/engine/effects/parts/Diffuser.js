@@ -12,16 +12,17 @@ export class Diffuser {
   }
 
   reset() {
-    for (let stage = 0; stage < this.stages.length; stage++) this.stages[stage].line.reset();
+    for (let stage = 0; stage < this.stages.length; stage++) this.stages[stage].line.wipe();
   }
 
   process(signal, frames) {
     for (let stage = 0; stage < this.stages.length; stage++) {
       const { line, delayFrames } = this.stages[stage];
+      const { samples, mask, blockStart } = line;
       for (let frame = 0; frame < frames; frame++) {
-        const delayed = line.read(frame - delayFrames);
+        const delayed = samples[(blockStart + frame - delayFrames) & mask];
         const stored = signal[frame] + SMEAR * delayed;
-        line.write(frame, stored);
+        samples[(blockStart + frame) & mask] = stored;
         signal[frame] = delayed - SMEAR * stored;
       }
       line.advance(frames);

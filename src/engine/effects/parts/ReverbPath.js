@@ -1,8 +1,10 @@
 import { createBlock } from '../../block.js';
-import { BlockRamp } from '../../dsp/BlockRamp.js';
+import { Ramp } from '../../dsp/Ramp.js';
 import { DelayLine } from './DelayLine.js';
 
-const WANDER_SECONDS = 0.0004;
+// How much longer a path gets: a fixed time, plus a share that keeps the paths out of step.
+const WANDER_SECONDS = 0.0006;
+const WANDER_SHARE = 0.006;
 // Frames of delay gained or lost each frame: a detuning of under 2 cents.
 const WANDER_SPEED = 0.001;
 
@@ -14,45 +16,55 @@ const WANDER_SPEED = 0.001;
 export class ReverbPath {
   constructor(sampleRate, seconds, dullingShare) {
     this.seconds = seconds;
-    this.shortestFrames = (seconds - WANDER_SECONDS) * sampleRate;
-    this.longestFrames = (seconds * 1.004 + WANDER_SECONDS) * sampleRate;
+    this.shortestFrames = Math.round(seconds * sampleRate);
+    this.longestFrames = Math.round((seconds * (1 + WANDER_SHARE) + WANDER_SECONDS) * sampleRate);
     this.dullingShare = dullingShare;
     this.line = new DelayLine(this.longestFrames);
-    this.gain = new BlockRamp(sampleRate);
-    this.signal = createBlock();
+    this.gain = new Ramp(sampleRate, 0);
+    this.arrived = createBlock();
     this.reset();
   }
 
   reset() {
-    this.line.reset();
+    this.line.wipe();
     this.gain.jumpToTarget();
-    this.delayFrames = (this.shortestFrames + this.longestFrames) / 2;
+    // The length is kept in two parts, which spares splitting it on every frame.
+    this.wholeFrames = this.shortestFrames;
+    this.fraction = 0;
     this.wander = WANDER_SPEED;
     this.dulled = 0;
   }
 
-  /** Fills `signal` with what arrives at the far end. */
+  /** Fills `arrived` with what reaches the far end in this block. */
   receive(frames) {
-    const { line, signal, dullingShare, shortestFrames, longestFrames } = this;
-    let { delayFrames, wander, dulled } = this;
+    const { arrived, dullingShare } = this;
+    const { samples, mask, blockStart } = this.line;
+    const dulledKept = 1 - dullingShare;
+    let { wholeFrames, fraction, wander, dulled } = this;
+    let gain = this.gain.value;
+    this.gain.advance(frames);
+    const gainStep = (this.gain.value - gain) / frames;
     for (let frame = 0; frame < frames; frame++) {
-      delayFrames += wander;
-      if (delayFrames > longestFrames || delayFrames < shortestFrames) wander = -wander;
-      dulled += (line.readBetween(frame, delayFrames) - dulled) * dullingShare;
-      signal[frame] = dulled;
+      fraction += wander;
+      if (fraction > 1) {
+        fraction -= 1;
+        wholeFrames += 1;
+        if (wholeFrames >= this.longestFrames) wander = -WANDER_SPEED;
+      } else if (fraction < 0) {
+        fraction += 1;
+        wholeFrames -= 1;
+        if (wholeFrames < this.shortestFrames) wander = WANDER_SPEED;
+      }
+      const position = blockStart + frame - wholeFrames;
+      const newer = samples[position & mask];
+      const older = samples[(position - 1) & mask];
+      dulled = dulled * dulledKept + (newer + (older - newer) * fraction) * dullingShare;
+      gain += gainStep;
+      arrived[frame] = dulled * gain;
     }
-    this.delayFrames = delayFrames;
+    this.wholeFrames = wholeFrames;
+    this.fraction = fraction;
     this.wander = wander;
     this.dulled = dulled;
-  }
-
-  /** Sends `signal` on its way again, together with new sound. */
-  send(input, frames) {
-    const { line, signal } = this;
-    const gains = this.gain.render(frames);
-    for (let frame = 0; frame < frames; frame++) {
-      line.write(frame, (signal[frame] + input[frame]) * gains[frame]);
-    }
-    line.advance(frames);
   }
 }

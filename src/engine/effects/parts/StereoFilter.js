@@ -57,13 +57,14 @@ export class StereoFilter {
     let lowStore = this.stores[firstStore + 1];
     for (let frame = 0; frame < frames; frame++) {
       const speed = speeds[frame];
-      const feedback = dampings[frame] + speed;
-      const loopScale = 1 / (1 + speed * feedback);
-      const high = (signal[frame] - lowStore - feedback * bandStore) * loopScale;
-      const band = bandStore + speed * high;
+      const damping = dampings[frame];
+      const input = signal[frame];
+      const loopScale = 1 / (1 + speed * (speed + damping));
+      const band = loopScale * bandStore + loopScale * speed * (input - lowStore);
       const low = lowStore + speed * band;
-      bandStore = band + speed * high;
-      lowStore = low + speed * band;
+      const high = input - damping * band - low;
+      bandStore = 2 * band - bandStore;
+      lowStore += 2 * speed * band;
       signal[frame] = low * lowGains[frame] + band * bandGains[frame] + high * highGains[frame];
     }
     this.stores[firstStore] = bandStore;
