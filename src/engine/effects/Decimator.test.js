@@ -1,0 +1,13 @@
+import { createInsert, noise, play } from '../../../test/audio/effects.js';
+import { levelAtDb, sine } from '../../../test/audio/measure.js';
+
+test.each([44100, 48000])('mirrors a tone about its own rate at %d Hz', (rate) => {
+  const insert = createInsert('decimator', { rate: 4000, bits: 16 }, rate);
+  const { left } = play(insert, sine(1000, 0.2, 1, rate));
+  expect(levelAtDb(left, 3000, rate)).toBeGreaterThan(-12);
+});
+
+test('rounds to steps of a quarter at 3 bits', () => {
+  const { left } = play(createInsert('decimator', { bits: 3 }), noise(0.1, 1));
+  expect(new Set(left.map(Math.abs))).toEqual(new Set([0, 0.25, 0.5, 0.75, 1]));
+});
