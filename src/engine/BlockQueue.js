@@ -1,0 +1,40 @@
+import { BLOCK_FRAMES, createBlock } from './block.js';
+
+/**
+ * Serves any number of frames from whole blocks, so the samples do not depend on the size of the
+ * device's buffer. `renderBlock` fills `left` and `right`.
+ */
+export class BlockQueue {
+  constructor(renderBlock) {
+    this.renderBlock = renderBlock;
+    this.left = createBlock();
+    this.right = createBlock();
+    this.framesServed = BLOCK_FRAMES;
+  }
+
+  read(outLeft, outRight, frames) {
+    const { left, right } = this;
+    for (let done = 0; done < frames;) {
+      if (this.framesServed === BLOCK_FRAMES) {
+        this.renderBlock(left, right);
+        this.framesServed = 0;
+      }
+      const count = Math.min(frames - done, BLOCK_FRAMES - this.framesServed);
+      copyFrames(left, this.framesServed, outLeft, done, count);
+      copyFrames(right, this.framesServed, outRight, done, count);
+      this.framesServed += count;
+      done += count;
+    }
+  }
+}
+
+/** Like `target.set(source.subarray(…))`, which would allocate. */
+export function copyFrames(source, sourceStart, target, targetStart, count) {
+  if (count === source.length) {
+    target.set(source, targetStart);
+    return;
+  }
+  for (let frame = 0; frame < count; frame++) {
+    target[targetStart + frame] = source[sourceStart + frame];
+  }
+}

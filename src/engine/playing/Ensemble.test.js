@@ -1,0 +1,248 @@
+import {
+  arrange,
+  DRONE,
+  patternOf,
+  SAMPLES,
+  setSound,
+  writeDrum,
+  writeKnobs,
+} from '../../../test/audio/compose.js';
+import { noteHeard, pitchHz } from '../../../test/audio/hear.js';
+import {
+  between,
+  centsBetween,
+  levelAtDb,
+  onsets,
+  peak,
+  rmsDb,
+} from '../../../test/audio/measure.js';
+import { openRig } from '../../../test/audio/rig.js';
+import { blankProject } from '../../../test/blankProject.js';
+import { programFromTemplate } from '../../model/program.js';
+import { noteToHertz } from '../../utils/notes.js';
+import { Mixer } from '../mixing/Mixer.js';
+import { Voice } from '../synth/Voice.js';
+
+const STRIPS = { keyboard: 0, sequencer: 4, pad: 5 };
+const SINGING = { set: { osc1Level: 0, lowpassCutoff: 200, lowpassPeak: 1 } };
+
+function open(sound = {}, compose = () => {}, rate = undefined) {
+  const project = blankProject((draft) => {
+    setSound(draft, sound);
+    compose(draft);
+  });
+  return openRig(project, { samples: SAMPLES, rate });
+}
+
+const soloing = (layer) => (project) => (project.mixer[STRIPS[layer]].solo = true);
+const nextNote = (rig) => noteHeard(rig.listen(0.15).left);
+const isAudible = ({ left }) => peak(left.slice(left.length / 2)) > 0.001;
+
+function press(rig, ...notes) {
+  notes.forEach((note) => rig.engine.noteOn('keyboard', note));
+  return rig;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('keys', () => {
+  test.each([44100, 48000])('A4 is 440 Hz on a device that runs at %d Hz', (rate) => {
+    const { left } = press(open({}, undefined, rate), 69).listen(0.5);
+    expect(Math.abs(centsBetween(pitchHz(left, rate), 440))).toBeLessThan(1);
+  });
+
+  test('the last key held wins', () => {
+    expect(nextNote(press(open(), 72, 60, 67))).toBe(67);
+  });
+
+  test('letting go returns to a key still held', () => {
+    const rig = press(open(), 72, 60, 67);
+    rig.engine.noteOff('keyboard', 67);
+    expect(nextNote(rig)).toBe(60);
+  });
+
+  test('letting go of an earlier key changes nothing', () => {
+    const rig = press(open(), 60, 67);
+    rig.engine.noteOff('keyboard', 60);
+    expect(nextNote(rig)).toBe(67);
+  });
+
+  test('legato does not attack again', () => {
+    const rig = press(open({ set: { env2Sustain: 0, env2Decay: 0.05 } }), 60);
+    rig.listen(0.2);
+    expect(onsets(press(rig, 67).listen(0.1).left)).toEqual([]);
+  });
+
+  test('a key lifted after the program has changed ends its note', () => {
+    const rig = press(open(), 60);
+    rig.edit((project) => setSound(project, { set: { osc1Wave: 'pulse' } }));
+    rig.listen(0.1);
+    rig.engine.noteOff('keyboard', 60);
+    expect(isAudible(rig.listen(0.2))).toBe(false);
+  });
+
+  test('releasing all ends the keys and the pad', () => {
+    const rig = press(open(), 60, 64);
+    rig.engine.noteOn('pad', 67);
+    rig.listen(0.1);
+    rig.engine.releaseAll();
+    expect(isAudible(rig.listen(0.2))).toBe(false);
+  });
+
+  test('the softest pad note is 24 dB below the hardest', () => {
+    const [softDb, hardDb] = [0, 1].map((velocity) => {
+      const rig = open();
+      rig.engine.noteOn('pad', 60, velocity);
+      return rmsDb(rig.listen(0.2).left);
+    });
+    expect(softDb - hardDb).toBeCloseTo(-24, 0);
+  });
+
+  test('the button plays a sleeping voice through its cable', () => {
+    const rig = open({ cables: [['buttonOut', 'triggerIn']] });
+    rig.engine.setButton(true);
+    expect(isAudible(rig.listen(0.1))).toBe(true);
+  });
+});
+
+describe('three voices', () => {
+  test('the keyboard and the pad sound at once', () => {
+    const rig = press(open(), 60);
+    rig.engine.noteOn('pad', 66);
+    const { left } = rig.listen(0.5);
+    expect(Math.min(...[60, 66].map((note) => levelAtDb(left, noteToHertz(note))))).toBeGreaterThan(
+      -25
+    );
+  });
+
+  test.each(['keyboard', 'pad'])('the %s plays on its own strip', (player) => {
+    const rig = open({}, soloing(player));
+    rig.engine.noteOn(player, 60);
+    expect(isAudible(rig.listen(0.1))).toBe(true);
+  });
+
+  test('the pad’s own insert effect rings on after its gate has shut', () => {
+    const rig = open({ effect: { type: 'reverb1' } }, soloing('pad'));
+    rig.engine.noteOn('pad', 60);
+    rig.listen(0.2);
+    rig.engine.noteOff('pad', 60);
+    expect(isAudible(rig.listen(1))).toBe(true);
+  });
+});
+
+describe('a drone', () => {
+  const layersHeard = (listen) =>
+    Object.keys(STRIPS).filter((layer) => isAudible(listen(open(DRONE, soloing(layer)))));
+
+  test('comes from the keyboard voice alone while stopped', () => {
+    expect(layersHeard((rig) => rig.listen(0.1))).toEqual(['keyboard']);
+  });
+
+  test('comes from the sequencer voice alone while playing', () => {
+    expect(layersHeard((rig) => rig.play(0.1))).toEqual(['sequencer']);
+  });
+
+  test.each([
+    ['bar', null],
+    ['slot', 9],
+  ])('is silent on an empty %s', (_, patternIndex) => {
+    const rig = open(DRONE, (project) => arrange(project, [patternIndex, 1]));
+    expect(isAudible(rig.play(0.5))).toBe(false);
+  });
+
+  test('on a gated voice lasts for its note, hold and release', () => {
+    const rig = open(
+      { ...DRONE, set: { wheel: 5, env2Hold: 0.1, env2Release: 0.2 } },
+      soloing('pad')
+    );
+    rig.engine.noteOn('pad', 60);
+    rig.listen(0.1);
+    rig.engine.noteOff('pad', 60);
+    const { left } = rig.listen(0.5);
+    expect(peak(between(left, 0.28, 0.3))).toBeGreaterThan(0.1);
+    expect(peak(between(left, 0.32, 0.5))).toBe(0);
+  });
+});
+
+describe('sleep', () => {
+  test('an idle project runs no voice and no mixer', () => {
+    const rig = press(open({ effect: { type: 'reverb2', time: 0.2 } }), 60);
+    rig.play(0.1);
+    rig.engine.releaseAll();
+    rig.engine.stop();
+    rig.listen(3);
+    const renders = [Voice, Mixer].map(({ prototype }) => jest.spyOn(prototype, 'render'));
+    rig.listen(1);
+    expect(renders.map(({ mock }) => mock.calls.length)).toEqual([0, 0]);
+  });
+
+  test('a pattern of drums alone runs no voice', () => {
+    const rig = open({}, (project) => writeDrum(patternOf(project), 0, 'xxxx'));
+    const render = jest.spyOn(Voice.prototype, 'render');
+    rig.play(1);
+    expect(render.mock.calls.length).toBe(0);
+  });
+
+  test('a singing filter is still singing when its voice wakes', () => {
+    const rig = open(SINGING);
+    rig.listen(2);
+    const { left } = press(rig, 60).listen(0.5);
+    expect(peak(between(left, 0, 0.01))).toBeGreaterThan(0.7 * peak(between(left, 0.4, 0.5)));
+  });
+
+  test('a filter set singing by an edit has built up before the next note', () => {
+    const rig = open();
+    rig.edit((project) => setSound(project, SINGING));
+    rig.listen(1);
+    rig.engine.noteOn('pad', 60);
+    const { left } = rig.listen(0.5);
+    expect(peak(between(left, 0, 0.01))).toBeGreaterThan(0.7 * peak(between(left, 0.4, 0.5)));
+  });
+});
+
+describe('an audition', () => {
+  const OCTAVE_UP = programFromTemplate({ set: { osc1Octave: 4 } });
+
+  function audition(program, compose) {
+    const rig = open({}, compose);
+    rig.engine.setAudition(program);
+    return rig;
+  }
+
+  test('plays on the keyboard', () => {
+    expect(nextNote(press(audition(OCTAVE_UP), 60))).toBe(72);
+  });
+
+  test('leaves the project’s sound on the other voices', () => {
+    const rig = audition(OCTAVE_UP);
+    rig.engine.noteOn('pad', 60);
+    expect(nextNote(rig)).toBe(60);
+  });
+
+  test('gives the keyboard back when it ends', () => {
+    const rig = audition(OCTAVE_UP);
+    rig.engine.setAudition(null);
+    expect(nextNote(press(rig, 60))).toBe(60);
+  });
+
+  test('does not follow the sequencer', () => {
+    const rig = audition(OCTAVE_UP, (project) =>
+      writeKnobs(patternOf(project), 'cv:bothPitchIn', [0.4])
+    );
+    rig.play(0.2);
+    expect(nextNote(press(rig, 60))).toBe(72);
+  });
+
+  test('hears nothing at the drum jack', () => {
+    const program = programFromTemplate({
+      set: { osc1Level: 0 },
+      cables: [['drumsOut', 'audioIn']],
+    });
+    const rig = audition(program, (project) => {
+      writeDrum(patternOf(project), 0, 'x', { sampleUri: 'tone' });
+      soloing('keyboard')(project);
+    });
+    rig.play(0.5);
+    expect(isAudible(press(rig, 60).listen(0.3))).toBe(false);
+  });
+});

@@ -1,0 +1,113 @@
+import { BLOCK_FRAMES, createBlock } from '../block.js';
+import { InsertEffect } from '../effects/InsertEffect.js';
+import { Voice } from '../synth/Voice.js';
+import { Gate } from './Gate.js';
+import { StereoGain } from './StereoGain.js';
+import { VoiceSettings } from './VoiceSettings.js';
+
+/** Time for a voice to settle after a change. A filter takes up to 0.3 s to start singing. */
+const SETTLE_SECONDS = 0.5;
+
+// -80 dBFS.
+const INAUDIBLE_LEVEL = 1e-4;
+
+export const NO_DRUMS = createBlock();
+
+/**
+ * One mixer strip's synth: voice → gate → volume and pan → insert effect. A voice that nobody can
+ * hear sleeps: it is not run, and so it keeps its state.
+ */
+export class Layer {
+  constructor(sampleRate, stripIndex) {
+    this.stripIndex = stripIndex;
+    this.voice = new Voice(sampleRate, stripIndex + 1);
+    this.settings = new VoiceSettings(sampleRate, this.voice);
+    this.gate = new Gate(sampleRate);
+    this.placement = new StereoGain(sampleRate);
+    this.insert = new InsertEffect(sampleRate);
+    this.left = createBlock();
+    this.right = createBlock();
+    this.settleBlocks = Math.ceil((SETTLE_SECONDS * sampleRate) / BLOCK_FRAMES);
+    this.awakeFramesLeft = 0;
+    this.lastVoiceSample = 0;
+  }
+
+  get isHeard() {
+    return !this.gate.isShut && !this.voice.isSilent;
+  }
+
+  get isAwake() {
+    return this.awakeFramesLeft > 0 || this.gate.hasNote || this.isHeard;
+  }
+
+  /** Keeps the voice running for `frames`, and then until it has settled. */
+  wake(frames = 0) {
+    const settleFrames = this.settleBlocks * BLOCK_FRAMES;
+    this.awakeFramesLeft = Math.max(this.awakeFramesLeft, frames + settleFrames);
+  }
+
+  setProgram(program) {
+    const before = this.settings.program;
+    if (program.insertEffect !== before?.insertEffect) this.insert.setSlot(program.insertEffect);
+    this.settings.setProgram(program);
+    this.wake();
+  }
+
+  follow(routing, knobs) {
+    this.settings.follow(routing, knobs);
+  }
+
+  noteOn(note, velocity) {
+    this.gate.hold();
+    if (Math.abs(this.lastVoiceSample) < INAUDIBLE_LEVEL) this.skipFades();
+    this.voice.noteOn(note, velocity);
+  }
+
+  noteOff() {
+    if (!this.gate.isHeld) return;
+    const { env1Release, env2Hold, env2Release } = this.settings.frames;
+    this.voice.noteOff();
+    this.gate.release(env2Hold + env2Release);
+    this.wake(Math.max(env1Release, env2Hold + env2Release));
+  }
+
+  /** Silence needs no fade, and one would blunt the attack that follows it. */
+  skipFades() {
+    this.gate.gain.jumpToTarget();
+    this.placement.jumpToTarget();
+  }
+
+  /** Leaves the voice as new, and asleep. The insert effect rings on. */
+  resetVoice() {
+    this.voice.reset();
+    this.gate.reset();
+    this.placement.jumpToTarget();
+    this.awakeFramesLeft = 0;
+    this.lastVoiceSample = 0;
+  }
+
+  runUnheard(blocks) {
+    for (let block = 0; block < blocks; block++) {
+      this.voice.render(this.left, NO_DRUMS, BLOCK_FRAMES);
+    }
+    this.lastVoiceSample = this.left[BLOCK_FRAMES - 1];
+  }
+
+  /** Returns whether `left` and `right` hold any sound. */
+  render(drumBus, frames) {
+    const { left, right, isHeard } = this;
+    if (!isHeard) this.skipFades();
+    if (this.isAwake) {
+      this.voice.render(left, drumBus, frames);
+      this.lastVoiceSample = left[frames - 1];
+      this.gate.process(left, frames);
+      this.awakeFramesLeft = Math.max(0, this.awakeFramesLeft - frames);
+    }
+    if (!isHeard && this.insert.isSilent) return false;
+    if (!isHeard) left.fill(0);
+    right.set(left);
+    this.placement.process(left, right, frames);
+    this.insert.process(left, right, frames);
+    return true;
+  }
+}

@@ -1,0 +1,56 @@
+import { JACKS } from '../../constants/jacks.js';
+import { BLOCK_FRAMES } from '../block.js';
+import { Trace } from './Trace.js';
+
+// Just above the LFO's fastest rate.
+const LOWEST_AUDIO_HERTZ = 25;
+
+// Anything faster would scroll past too quickly to read.
+const FASTEST_SCROLLING_HERTZ = 3;
+
+/** Shows one jack's voltage: a few cycles of audio, or the last seconds of a slow voltage. */
+export class Scope {
+  constructor(sampleRate) {
+    this.fast = new Trace(sampleRate);
+    this.slow = new Trace(sampleRate / BLOCK_FRAMES);
+    this.framesToSlowValue = 0;
+    this.jackId = null;
+    this.isEmpty = true;
+  }
+
+  setJack(jackId) {
+    if (jackId !== this.jackId) this.isEmpty = true;
+    this.jackId = jackId;
+  }
+
+  record(volts, frames) {
+    if (this.isEmpty) {
+      this.fast.clear(volts[0]);
+      this.slow.clear(volts[0]);
+      this.isEmpty = false;
+    }
+    this.fast.record(volts, frames);
+    if (this.framesToSlowValue <= 0) {
+      this.slow.record(volts, 1);
+      this.framesToSlowValue += BLOCK_FRAMES;
+    }
+    this.framesToSlowValue -= frames;
+  }
+
+  /** Null until a jack has been recorded. */
+  read() {
+    return this.isEmpty ? null : { jackId: this.jackId, ...this.draw() };
+  }
+
+  draw() {
+    const { fast, slow } = this;
+    const fastCycles = fast.findCycles();
+    if (JACKS[this.jackId].signal === 'audio' || fastCycles?.hertz > LOWEST_AUDIO_HERTZ) {
+      if (fastCycles) fast.fitTo(fastCycles);
+      return fast.draw(fastCycles);
+    }
+    const slowCycles = slow.findCycles();
+    if (slowCycles) slow.fitTo(slowCycles);
+    return slow.draw(slowCycles?.hertz > FASTEST_SCROLLING_HERTZ ? slowCycles : null);
+  }
+}

@@ -1,0 +1,93 @@
+import { PATTERN_COUNT, SEQUENCER_CHANNEL_COUNT } from '../../constants/studio.js';
+import { STEP_RANGES } from '../../model/destinations.js';
+import { NO_ROUTING, routingOf, switchAt } from './routing.js';
+
+/** Plays a pattern's three channels on the voices: their knobs, triggers, notes and ties. */
+export class Sequencer {
+  constructor(ensemble) {
+    this.ensemble = ensemble;
+    this.patterns = Array(PATTERN_COUNT).fill(null);
+    this.routings = Array(PATTERN_COUNT).fill(NO_ROUTING);
+    this.knobs = new Float64Array(SEQUENCER_CHANNEL_COUNT);
+    // The switch that holds each channel's trigger down, or 'off'.
+    this.heldBy = Array(SEQUENCER_CHANNEL_COUNT).fill('off');
+  }
+
+  setPatterns(patterns) {
+    patterns.forEach((pattern, slot) => {
+      if (pattern !== this.patterns[slot]) this.routings[slot] = routingOf(pattern);
+    });
+    this.patterns = patterns;
+  }
+
+  /** Sets the sequencer voice alone to the knobs under `playhead`, and plays nothing. */
+  preset(playhead) {
+    this.knobs.fill(0);
+    const routing = this.readKnobs(playhead);
+    this.ensemble.sequenced.follow(routing, this.knobs);
+  }
+
+  startStep(playhead) {
+    if (playhead.pattern === null) {
+      this.rest();
+      return;
+    }
+    const routing = this.readKnobs(playhead);
+    this.ensemble.follow(routing, this.knobs);
+    for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) {
+      const stepSwitch = switchUnder(playhead, index);
+      if (stepSwitch !== 'tie') this.release(index);
+      if (stepSwitch !== 'off') this.fire(index, stepSwitch);
+    }
+  }
+
+  /** A note lasts half its step, unless the step under `next` ties it on. */
+  passMiddle(next) {
+    for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) {
+      if (this.heldBy[index] === 'on' && switchUnder(next, index) !== 'tie') this.release(index);
+    }
+  }
+
+  endStep(next) {
+    for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) {
+      if (switchUnder(next, index) !== 'tie') this.release(index);
+    }
+  }
+
+  rest() {
+    for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) this.release(index);
+    this.ensemble.follow(NO_ROUTING, this.knobs.fill(0));
+  }
+
+  /** Fills `knobs`, and returns where they go. A channel that rests keeps its last knob. */
+  readKnobs(playhead) {
+    if (playhead.pattern === null) return NO_ROUTING;
+    for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) {
+      const step = playhead.channelStep(index);
+      if (step !== null) this.knobs[index] = playhead.pattern.channels[index].steps[step];
+    }
+    return this.routings[playhead.patternIndex - 1];
+  }
+
+  fire(index, stepSwitch) {
+    const { ensemble } = this;
+    this.heldBy[index] = stepSwitch;
+    ensemble.setTrigger(index, true);
+    if (index === ensemble.routing.noteChannel) {
+      ensemble.sequenced.noteOn(STEP_RANGES.note.toValue(this.knobs[index]), 1);
+    }
+  }
+
+  release(index) {
+    if (this.heldBy[index] === 'off') return;
+    const { ensemble } = this;
+    this.heldBy[index] = 'off';
+    ensemble.setTrigger(index, false);
+    if (index === ensemble.routing.noteChannel) ensemble.sequenced.noteOff();
+  }
+}
+
+function switchUnder(playhead, channelIndex) {
+  if (playhead.pattern === null) return 'off';
+  return switchAt(playhead.pattern.channels[channelIndex], playhead.channelStep(channelIndex));
+}

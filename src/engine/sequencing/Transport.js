@@ -1,0 +1,134 @@
+import { DRUM_PART_COUNT, SEQUENCER_CHANNEL_COUNT, STEPS_PER_BAR } from '../../constants/studio.js';
+import { songLength } from '../../model/songLength.js';
+import { Cue } from './Cue.js';
+import { Playhead } from './Playhead.js';
+import { Sequencer } from './Sequencer.js';
+import { StepClock, TICKS } from './StepClock.js';
+
+// How fast the cue is prepared, in blocks for each block heard. While Play waits, six finish it
+// within 85 ms at about the cost of a busy song.
+const CUE_BLOCKS_STOPPED = 1;
+const CUE_BLOCKS_STARTING = 6;
+
+const CUE_DEPENDS_ON = ['program', 'tempo', 'patterns', 'mode', 'currentPattern', 'arrangement'];
+
+/** Play and stop, and the steps that they send to the sequencer and the drums. */
+export class Transport {
+  constructor(sampleRate, ensemble, drums) {
+    this.ensemble = ensemble;
+    this.drums = drums;
+    this.clock = new StepClock(sampleRate);
+    this.sequencer = new Sequencer(ensemble);
+    this.cue = new Cue(ensemble.sequenced, this.sequencer);
+    this.playhead = new Playhead();
+    this.nextStep = new Playhead();
+    this.project = null;
+    this.songBars = 0;
+    this.stepLimit = Infinity;
+    // 'stopped', 'starting' (Play waits for the cue) or 'running'.
+    this.state = 'stopped';
+  }
+
+  get isPlaying() {
+    return this.state !== 'stopped';
+  }
+
+  setProject(project) {
+    const before = this.project;
+    const hasChanged = (key) => project[key] !== before?.[key];
+    this.project = project;
+    this.clock.setTiming(project.tempo, project.swing);
+    this.sequencer.setPatterns(project.patterns);
+    if (hasChanged('arrangement')) this.songBars = songLength(project.arrangement);
+    if (CUE_DEPENDS_ON.some(hasChanged)) this.cue.startOver();
+  }
+
+  play(bars) {
+    if (this.isPlaying) return;
+    this.state = 'starting';
+    this.stepLimit = bars * STEPS_PER_BAR;
+    this.ensemble.sequenced.gate.endRelease();
+  }
+
+  /** Playback begins only at the start of a block, so its blocks are cut as a bounce's are. */
+  startBlock() {
+    if (this.state === 'running' || this.project === null) return;
+    const blocks = this.state === 'starting' ? CUE_BLOCKS_STARTING : CUE_BLOCKS_STOPPED;
+    this.cue.prepare(this.project, blocks);
+    if (this.state === 'starting' && this.cue.isReady) this.run();
+  }
+
+  run() {
+    this.state = 'running';
+    this.cue.startOver();
+    this.clock.restart();
+    this.ensemble.setTransportRunning(true);
+  }
+
+  stop() {
+    if (this.state === 'running') this.sequencer.rest();
+    this.state = 'stopped';
+    this.playhead.rewind();
+    this.ensemble.setTransportRunning(false);
+  }
+
+  /** Plays what is due now. Returns how many frames, `maxFrames` at most, pass before more is. */
+  playDue(maxFrames) {
+    const { clock } = this;
+    while (this.state === 'running' && clock.framesToTick === 0) {
+      this.playTick(clock.tick);
+      clock.passTick();
+    }
+    return this.state === 'running' ? Math.min(maxFrames, clock.framesToTick) : maxFrames;
+  }
+
+  advance(frames) {
+    if (this.state === 'running') this.clock.advance(frames);
+  }
+
+  /** A layer that wakes between two steps needs the beat, for its synced LFO to fall in with it. */
+  shareBeatWith(layer) {
+    if (this.state === 'running') layer.voice.setBeat(this.clock.beats);
+  }
+
+  playTick(tick) {
+    if (tick === TICKS.start) {
+      this.startStep();
+      return;
+    }
+    this.nextStep.moveAfter(this.playhead, this.project);
+    if (tick === TICKS.middle) this.sequencer.passMiddle(this.nextStep);
+    else this.sequencer.endStep(this.nextStep);
+  }
+
+  startStep() {
+    const { playhead } = this;
+    playhead.moveAfter(playhead, this.project);
+    const isPastSong = playhead.bar !== null && playhead.bar > this.songBars;
+    if (isPastSong || playhead.clockStep >= this.stepLimit) {
+      this.stop();
+      return;
+    }
+    this.ensemble.setBeat(this.clock.beats);
+    this.sequencer.startStep(playhead);
+    for (let partIndex = 0; partIndex < DRUM_PART_COUNT; partIndex++) {
+      const step = playhead.partStep(partIndex);
+      if (step !== null && playhead.pattern.parts[partIndex].steps[step]) {
+        this.drums.hit(playhead.patternIndex, partIndex);
+      }
+    }
+  }
+
+  readPosition() {
+    const { playhead } = this;
+    const rows = (length, stepOf) => Array.from({ length }, (_, index) => stepOf(index));
+    return {
+      isPlaying: this.isPlaying,
+      bar: playhead.bar,
+      patternIndex: playhead.patternIndex,
+      step: this.state === 'running' ? playhead.clockStep % STEPS_PER_BAR : null,
+      channelSteps: rows(SEQUENCER_CHANNEL_COUNT, (index) => playhead.channelStep(index)),
+      partSteps: rows(DRUM_PART_COUNT, (index) => playhead.partStep(index)),
+    };
+  }
+}
