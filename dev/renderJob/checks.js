@@ -1,0 +1,38 @@
+/** A mistake in a job. Its message is one line, for whoever wrote the job. */
+export class JobError extends Error {}
+
+const MOST_NAMES_LISTED = 16;
+
+const quoted = (value) => JSON.stringify(value);
+const tidied = (name) => String(name).trim().replace(/\s+/g, ' ').toLowerCase();
+
+/** The one of `names` that `given` spells, whatever its letter case and spaces. */
+export function checkName(what, given, names) {
+  const name = names.find((candidate) => tidied(candidate) === tidied(given));
+  if (name !== undefined) return name;
+  const hint = names.length <= MOST_NAMES_LISTED ? `: use one of ${names.join(', ')}` : '';
+  throw new JobError(`Unknown ${what} ${quoted(given)}${hint}`);
+}
+
+/** A number in range. It may be in quotes, with a decimal point or comma. */
+export function checkNumber(what, given, { min, max, isWhole = false }) {
+  const isText = typeof given === 'string' && given.trim() !== '';
+  const value = isText ? Number(given.replace(',', '.')) : given;
+  const isNumber = isWhole ? Number.isInteger(value) : Number.isFinite(value);
+  if (isNumber && value >= min && value <= max) return value;
+  const kind = isWhole ? 'a whole number' : 'a number';
+  throw new JobError(`${what} must be ${kind} from ${min} to ${max}, not ${quoted(given)}`);
+}
+
+export function checkBoolean(what, given) {
+  return checkName(what, given, [true, false]);
+}
+
+/** `object` with its keys spelt as in `names`. `keyKind` says what they are, for a message. */
+export function checkKeys(what, object, keyKind, names) {
+  if (typeof object !== 'object' || object === null || Array.isArray(object)) {
+    throw new JobError(`${what} must be an object, not ${quoted(object)}`);
+  }
+  const entries = Object.entries(object);
+  return Object.fromEntries(entries.map(([key, value]) => [checkName(keyKind, key, names), value]));
+}
