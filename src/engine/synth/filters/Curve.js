@@ -2,7 +2,7 @@ const SEGMENTS = 8192;
 
 /**
  * A costly function, stored as short straight segments from `-reach` to `reach`. One look-up gives
- * both things that Newton's method needs: the value and the slope. The end segments run on for ever.
+ * both things that Newton's method needs, the value and the slope. The end segments run on for ever.
  */
 export class Curve {
   constructor(valueAt, reach) {

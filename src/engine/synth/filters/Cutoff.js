@@ -1,19 +1,27 @@
+import clamp from 'lodash/clamp.js';
 import memoize from 'lodash/memoize.js';
 import { BLOCK_FRAMES } from '../../block.js';
 import { Curve } from './Curve.js';
 
 const CENTRE_HZ = 500;
-const REACH_OCTAVES = Math.log2(20000 / CENTRE_HZ);
 
 export const cutoffOctaves = (cutoffHz) => Math.log2(cutoffHz / CENTRE_HZ);
 
-// Stepping through time pulls high frequencies flat. The tangent puts the cutoff back in tune.
+const REACH_OCTAVES = cutoffOctaves(20000);
+
+/**
+ * How far a frequency turns in half a step, in radians. Solving in steps pulls high frequencies
+ * flat, and the tangent puts this one back in tune.
+ */
+export const paceOf = (hertz, stepRate) => Math.tan((Math.PI * hertz) / stepRate);
+
+// The curve runs level beyond the knob's range, so looking a cutoff up also limits it.
 const paceCurveFor = memoize((stepRate) => {
-  const paceAt = (octaves) => Math.tan((Math.PI * CENTRE_HZ * 2 ** octaves) / stepRate);
-  return new Curve(paceAt, REACH_OCTAVES);
+  const hertzAt = (octaves) => CENTRE_HZ * 2 ** clamp(octaves, -REACH_OCTAVES, REACH_OCTAVES);
+  return new Curve((octaves) => paceOf(hertzAt(octaves), stepRate), 2 * REACH_OCTAVES);
 });
 
-/** Turns a cutoff for each frame into a pace for each of its two steps: radians per half step. */
+/** Turns each frame's cutoff, in octaves from the centre, into a pace for each of its two steps. */
 export class Cutoff {
   constructor(stepRate) {
     this.curve = paceCurveFor(stepRate);
@@ -23,19 +31,41 @@ export class Cutoff {
 
   reset() {
     this.lastPace = 0;
+    this.lastOctaves = NaN;
+    this.isSteady = false;
   }
 
   follow(octaves, frames) {
+    const wasSteady = this.isSteady;
+    this.isSteady = this.staysPut(octaves, frames);
+    if (!this.isSteady) this.lookUp(octaves, frames);
+    else if (!wasSteady) this.hold();
+  }
+
+  staysPut(octaves, frames) {
+    const { lastOctaves } = this;
+    for (let frame = 0; frame < frames; frame++) {
+      if (octaves[frame] !== lastOctaves) return false;
+    }
+    return true;
+  }
+
+  hold() {
+    for (let step = 0; step < this.paces.length; step++) this.paces[step] = this.lastPace;
+  }
+
+  lookUp(octaves, frames) {
     const { curve, paces } = this;
+    const { slopes, intercepts } = curve;
     let { lastPace } = this;
     for (let frame = 0; frame < frames; frame++) {
-      const inRange = Math.max(-REACH_OCTAVES, Math.min(octaves[frame], REACH_OCTAVES));
-      const segment = curve.segmentAt(inRange);
-      const pace = curve.intercepts[segment] + curve.slopes[segment] * inRange;
+      const segment = curve.segmentAt(octaves[frame]);
+      const pace = intercepts[segment] + slopes[segment] * octaves[frame];
       paces[2 * frame] = (lastPace + pace) / 2;
       paces[2 * frame + 1] = pace;
       lastPace = pace;
     }
     this.lastPace = lastPace;
+    this.lastOctaves = octaves[frames - 1];
   }
 }

@@ -9,151 +9,181 @@ import {
   parallel,
   solveLimiter,
 } from './components.js';
+import { cutoffOctaves, paceOf } from './Cutoff.js';
+import { END_FARADS, LIMITER, MID_FARADS, RETURN, WIRING } from './earlyParts.js';
+import { Filter } from './Filter.js';
+import { MOST_TRIES, safeInverse } from './newton.js';
+import { END_WEIGHT, MID_WEIGHT, TOP_WEIGHT, junction } from './transistors.js';
 
-const TRANSISTOR = { forwardBeta: 206.7, reverseBeta: 4.21 };
-const MID_FARADS = 3.3e-9;
-const END_FARADS = 1e-9;
-const BUFFER_GAIN = 1.082;
-const OP_AMP_BANDWIDTH_HZ = 3e6;
-const LIMITER = {
-  gainOhms: 270e3,
-  legOhms: 4.7e3,
-  legFarads: 10e-6,
-  diodesEachWay: 1,
-  reachVolts: 0.1,
-};
-const RETURN = { seriesOhms: 5.6e3, leadFarads: 1e-9, shuntOhms: 220 };
-const PAD_OHMS = 47;
-const WIRING = {
-  highpass: { topShare: 0, footShare: divider(20e3, PAD_OHMS), footOhms: PAD_OHMS, loadOhms: 2247 },
-  lowpass: { topShare: divider(2.2e3, PAD_OHMS), footShare: 0, footOhms: 0, loadOhms: 6420 },
-};
-const ALPHA = TRANSISTOR.forwardBeta / (TRANSISTOR.forwardBeta + 1);
-const MID_WEIGHT = 2 + 1 / TRANSISTOR.forwardBeta + 1 / TRANSISTOR.reverseBeta;
-const RATIO = MID_WEIGHT - ALPHA;
-const BUFFERED_VOLTS = BUFFER_GAIN * THERMAL_VOLTS;
+const SETTLED_SQUARE_VOLTS = 1e-9;
+const LONGEST_FIX_VOLTS = 0.01;
+const LIMITER_REACH_VOLTS = 0.1;
 
-const limiterFor = memoize((stepGain) => solveLimiter(LIMITER, parallel(OP_AMP_GAIN, stepGain)));
+// The lead capacitor matters only at high cutoffs, so that is where it is kept in tune.
+const LEAD_TUNED_HZ = 6000;
 
-function junction(x) {
-  let y = (x - 16) * (x - 16) * (1 / 512) + 0.5;
-  y *= y;
-  y *= y;
-  y *= y;
-  return y * y;
-}
+// With the cutoff near the top, the real filter sings above hearing, and the harmonics of that
+// whistle would fold down here as a loud false tone. So the pot eases back to where it only rings.
+const EASING = { fromOctaves: cutoffOctaves(11000), toOctaves: cutoffOctaves(15000), toPeak: 0.7 };
 
-export class EarlyFilter {
-  static pairGain =
-    WIRING.highpass.footShare *
-    WIRING.lowpass.topShare *
-    (BUFFER_GAIN / divider(LIMITER.gainOhms, LIMITER.legOhms)) ** 2;
+// Within one step, the op-amp's bandwidth holds its gain down to `stepGain`.
+const limiterFor = memoize((stepGain) =>
+  solveLimiter(LIMITER, 1 / (1 / OP_AMP_GAIN + 1 / stepGain), LIMITER_REACH_VOLTS)
+);
 
-  constructor(stepRate, kind) {
-    const wiring = WIRING[kind];
-    const halfStep = 0.5 / stepRate;
-    const siemens = Math.sqrt((MID_FARADS * END_FARADS) / RATIO) / halfStep;
-    const midOhms = halfStep / MID_FARADS + parallel(RETURN.seriesOhms, RETURN.shuntOhms);
-    const endOhms = halfStep / END_FARADS + wiring.footOhms;
-    const stepGain = 2 * Math.PI * OP_AMP_BANDWIDTH_HZ * halfStep;
-    this.halfStep = halfStep;
-    this.loadOhms = wiring.loadOhms;
-    this.topShare = wiring.topShare / THERMAL_VOLTS;
-    this.footShare = wiring.footShare / THERMAL_VOLTS;
-    this.midDrive = siemens * midOhms;
-    this.endDrive = siemens * endOhms;
-    this.midCharging = (2 * halfStep) / MID_FARADS / midOhms;
-    this.endCharging = (2 * halfStep) / END_FARADS / endOhms;
-    this.legCharging = (2 * halfStep) / (LIMITER.legOhms * LIMITER.legFarads);
-    this.opAmpLag = 2 / stepGain;
+/**
+ * The early high-pass or low-pass. Two transistors charge two capacitors, a limiter amplifies the
+ * second, and the PEAK pot returns that output to the foot of the first. newton.js has the method.
+ */
+export class EarlyFilter extends Filter {
+  constructor(sampleRate, kind) {
+    super(sampleRate);
+    const { stepRate } = this;
+    this.wiring = WIRING[kind];
+
+    // Within one step, a capacitor acts as a resistor, in series with whatever is at its foot.
+    const midCapacitorOhms = 1 / (2 * stepRate * MID_FARADS);
+    const endCapacitorOhms = 1 / (2 * stepRate * END_FARADS);
+    const midOhms = midCapacitorOhms + parallel(RETURN.seriesOhms, RETURN.shuntOhms);
+    const endOhms = endCapacitorOhms + this.wiring.footOhms;
+    const stepGain = (Math.PI * LIMITER.bandwidthHz) / stepRate;
+    this.drivePerPace = endOhms / Math.sqrt(midCapacitorOhms * endCapacitorOhms * TOP_WEIGHT);
+    this.topWeight = (TOP_WEIGHT * midOhms) / endOhms;
+    this.midWeight = (MID_WEIGHT * midOhms) / endOhms;
+    this.endWeight = (END_WEIGHT * midOhms) / endOhms;
+    this.midCharging = (2 * midCapacitorOhms) / midOhms;
+    this.endCharging = (2 * endCapacitorOhms) / endOhms;
+    this.legCharging = 1 / (stepRate * LIMITER.legOhms * LIMITER.legFarads);
+    this.opAmpLag = 2 / (stepGain * LIMITER.bufferGain);
     this.limiter = limiterFor(stepGain);
-    this.setPeak({ value: 0 });
     this.reset();
   }
 
-  reset() {
-    this.mid = 0;
-    this.midTrend = 0;
-    this.endDrop = 0;
-    this.midHeld = 0;
-    this.endHeld = 0;
-    this.leadHeld = 0;
-    this.opAmpHeld = 0;
-    this.legVolts = 0;
-    this.couplingVolts = 0;
+  get passbandGain() {
+    const { limiter, wiring } = this;
+    return (wiring.topShare + wiring.footShare) * limiter.slopes[limiter.segmentAt(0)];
   }
 
-  setPeak({ value: peak }) {
-    const above = ohmsAboveWiper(peak);
-    const below = ohmsBelowWiper(peak);
-    const restOhms = parallel(above, below) + RETURN.shuntOhms;
-    const lead = (RETURN.seriesOhms * RETURN.leadFarads) / this.halfStep;
-    const total = restOhms * (1 + lead) + RETURN.seriesOhms;
-    const share = (divider(above, below) * RETURN.shuntOhms) / total / THERMAL_VOLTS;
+  discharge() {
+    this.mid = this.nextMid = this.lastMid = this.endRise = this.nextEndRise = this.opAmpGuess = 0;
+    this.midHeld = this.endHeld = this.leadHeld = this.opAmpHeld = 0;
+    this.legVolts = this.couplingVolts = 0;
+  }
+
+  aimPeak(octaves, frames) {
+    const { fromOctaves, toOctaves, toPeak } = EASING;
+    let eased = this.peakKnob > toPeak ? 1 : 0;
+    for (let frame = 0; frame < frames && eased > 0; frame++) {
+      eased = Math.min(eased, (octaves[frame] - fromOctaves) / (toOctaves - fromOctaves));
+    }
+    this.peak.moveTo(Math.min(this.peakKnob, 1 - eased * (1 - toPeak)));
+  }
+
+  turnPot() {
+    const aboveOhms = ohmsAboveWiper(this.peak.value);
+    const belowOhms = ohmsBelowWiper(this.peak.value);
+    const { seriesOhms, leadFarads, shuntOhms } = RETURN;
+    const lead =
+      (2 * Math.PI * LEAD_TUNED_HZ * seriesOhms * leadFarads) /
+      paceOf(LEAD_TUNED_HZ, this.stepRate);
+    const restOhms = parallel(aboveOhms, belowOhms) + shuntOhms;
+    const pathOhms = seriesOhms + restOhms * (1 + lead);
+    const share = (divider(aboveOhms, belowOhms) * shuntOhms) / pathOhms;
     this.returnNow = share * (1 + lead);
     this.returnNext = share * (1 - lead);
-    this.returnDecay = (restOhms * (1 - lead) + RETURN.seriesOhms) / total;
-    const potOhms = above + parallel(below, RETURN.seriesOhms + RETURN.shuntOhms);
-    this.couplingCharging =
-      (2 * this.halfStep) / (parallel(potOhms, this.loadOhms) * COUPLING_FARADS);
+    this.returnDecay = (seriesOhms + restOhms * (1 - lead)) / pathOhms;
+
+    const potOhms = aboveOhms + parallel(belowOhms, seriesOhms + shuntOhms);
+    const loadOhms = parallel(potOhms, this.wiring.loadOhms);
+    this.couplingCharging = 1 / (this.stepRate * loadOhms * COUPLING_FARADS);
   }
 
-  step(signal, paces, at) {
-    const { limiter, returnNow } = this;
-    const input = signal[at];
-    const midDrive = this.midDrive * paces[at];
-    const endDrive = this.endDrive * paces[at];
-    const limiterBias = this.opAmpHeld - this.legVolts;
-    const outputBias = this.legVolts - this.couplingVolts;
-    const midBase =
-      this.midHeld +
-      this.leadHeld +
-      returnNow * outputBias -
-      midDrive * RATIO * junction(this.topShare * input);
-    const endBase = this.endHeld + this.footShare * input;
-    let mid = this.mid + this.midTrend;
-    let end = endBase + this.endDrop;
-    let driven = 0;
-    for (let tries = 0; tries < 30; tries++) {
-      const limiterVolts = BUFFERED_VOLTS * end + limiterBias;
-      const segment = limiter.segmentAt(limiterVolts);
-      const gain = limiter.slopes[segment];
-      driven = limiter.intercepts[segment] + gain * limiterVolts;
-      const midFlow = junction(mid);
-      const endFlow = junction(end);
-      const a = midDrive * MID_WEIGHT * midFlow;
-      const b = midDrive * ALPHA * endFlow;
-      const c = endDrive * midFlow;
-      const d = endDrive * endFlow;
-      const midError = midBase - mid + (a - b) + returnNow * driven;
-      const endError = endBase - end + (d - c);
-      const feedback = b + returnNow * BUFFERED_VOLTS * gain;
-      const open = (1 + a) * (1 + d);
-      const scale = 1 / Math.max(open - feedback * c, 0.1 * open);
-      const midStep = (midError * (1 + d) + feedback * endError) * scale;
-      const endStep = (endError * (1 + a) + c * midError) * scale;
-      const size = Math.abs(endStep) + 0.25 * Math.abs(midStep);
-      if (size > 0.5) {
-        mid += (midStep * 0.5) / size;
-        end += (endStep * 0.5) / size;
-        continue;
+  solve(signal, firstStep, endStep) {
+    const { limiter, drivePerPace, topWeight, midWeight, endWeight, opAmpLag } = this;
+    const { midCharging, endCharging, legCharging, couplingCharging } = this;
+    const { returnNow, returnNext, returnDecay } = this;
+    const { topShare, footShare } = this.wiring;
+    const { paces } = this.cutoff;
+    let { mid, nextMid, lastMid, endRise, nextEndRise, opAmpGuess } = this;
+    let { midHeld, endHeld, leadHeld, opAmpHeld, legVolts, couplingVolts } = this;
+
+    for (let step = firstStep; step < endStep; step++) {
+      const drive = drivePerPace * paces[step];
+      const topPull = topWeight * drive * (topShare > 0 ? junction(topShare * signal[step]) : 1);
+      const foot = footShare * signal[step];
+      let swing = 0;
+      let gain = 0;
+      let amplified = 0;
+      let output = 0;
+      let midFix = 0;
+      let endFix = 0;
+
+      for (let tries = 1; ; tries++) {
+        // The limiter and the transistors, at the guess.
+        const end = foot + endRise;
+        swing = end - legVolts;
+        const segment = limiter.segmentAt(swing + opAmpGuess);
+        gain = limiter.slopes[segment];
+        amplified = limiter.intercepts[segment] + gain * (swing + opAmpHeld);
+        output = amplified + (legVolts - couplingVolts);
+        const midFlow = drive * junction(mid);
+        const endFlow = drive * junction(end);
+        const midPush = midWeight * midFlow;
+        const endPull = endWeight * endFlow;
+
+        const midError =
+          THERMAL_VOLTS * (midPush - endPull - topPull) +
+          (midHeld + leadHeld - mid) +
+          returnNow * output;
+        const endError = THERMAL_VOLTS * (endFlow - midFlow) + (endHeld - endRise);
+        const feedback = endPull + returnNow * gain;
+        const scale = safeInverse((1 + midPush) * (1 + endFlow) - feedback * midFlow);
+        midFix = (midError * (1 + endFlow) + endError * feedback) * scale;
+        endFix = (endError * (1 + midPush) + midError * midFlow) * scale;
+        const miss = endFix * endFix + midPush * midFix * midFix;
+        if (miss < SETTLED_SQUARE_VOLTS) break;
+
+        const trust = Math.min(1, LONGEST_FIX_VOLTS / Math.sqrt(miss));
+        midFix *= trust;
+        endFix *= trust;
+        if (tries === MOST_TRIES) break;
+        mid += midFix;
+        endRise += endFix;
+        opAmpGuess = opAmpHeld;
       }
-      mid += midStep;
-      end += endStep;
-      driven += gain * BUFFERED_VOLTS * endStep;
-      if (size < 0.002) break;
+
+      // Every capacitor takes its charge for the next step.
+      const solvedMid = mid + midFix;
+      const endTrend = endFix - (endHeld - endRise);
+      output += gain * endFix;
+      const returned = returnNow * output + leadHeld;
+      midHeld += midCharging * (solvedMid - midHeld - returned);
+      endHeld += endCharging * endTrend;
+      leadHeld = returnNext * output - returnDecay * returned;
+      opAmpGuess = opAmpLag * amplified - opAmpHeld;
+      opAmpHeld = opAmpGuess + opAmpLag * (gain * endFix);
+      legVolts += legCharging * swing;
+      couplingVolts += couplingCharging * output;
+      signal[step] = output;
+
+      mid = nextMid;
+      nextMid = 3 * solvedMid - 2 * lastMid;
+      lastMid = solvedMid;
+      endRise = nextEndRise;
+      nextEndRise = endHeld + 3 * endTrend;
     }
-    const output = driven + outputBias;
-    const returned = returnNow * output + this.leadHeld;
-    this.midTrend = mid - this.mid;
+
     this.mid = mid;
-    this.endDrop = end - endBase;
-    this.endHeld += this.endCharging * this.endDrop;
-    this.midHeld += this.midCharging * (mid - returned - this.midHeld);
-    this.leadHeld = this.returnNext * output - this.returnDecay * returned;
-    this.opAmpHeld = this.opAmpLag * driven - this.opAmpHeld;
-    this.legVolts += this.legCharging * (BUFFERED_VOLTS * end - this.legVolts);
-    this.couplingVolts += this.couplingCharging * output;
-    signal[at] = output;
+    this.nextMid = nextMid;
+    this.lastMid = lastMid;
+    this.endRise = endRise;
+    this.nextEndRise = nextEndRise;
+    this.opAmpGuess = opAmpGuess;
+    this.midHeld = midHeld;
+    this.endHeld = endHeld;
+    this.leadHeld = leadHeld;
+    this.opAmpHeld = opAmpHeld;
+    this.legVolts = legVolts;
+    this.couplingVolts = couplingVolts;
   }
 }

@@ -1,3 +1,4 @@
+import once from 'lodash/once.js';
 import {
   COUPLING_FARADS,
   OP_AMP_GAIN,
@@ -9,96 +10,126 @@ import {
   solveLimiter,
 } from './components.js';
 import { Curve } from './Curve.js';
+import { Filter } from './Filter.js';
+import { LIMITER, PAD_SHARE, PEAK_SERIES_OHMS, WIRING } from './lateParts.js';
+import { MOST_TRIES, safeInverse } from './newton.js';
 
-const PAD = { seriesOhms: 10e3, shuntOhms: 220 };
-const PEAK_SERIES_OHMS = 8.2e3;
-const LIMITER = { gainOhms: 10e3, legOhms: 3.3e3, diodesEachWay: 3, reachVolts: 4 };
-const PAD_SHARE = divider(PAD.seriesOhms, PAD.shuntOhms);
-const SUMMING_PAD_SHARE = divider(PAD.seriesOhms, parallel(PAD.seriesOhms, PAD.shuntOhms));
-const WIRING = {
-  highpass: { topShare: 0, footShare: 1, firstPad: PAD_SHARE, loadOhms: 10220 },
-  lowpass: { topShare: 1, footShare: 0, firstPad: SUMMING_PAD_SHARE, loadOhms: 3520 },
-};
-const limiter = solveLimiter(LIMITER, OP_AMP_GAIN);
-const tanh = new Curve(Math.tanh, 8);
+const SETTLED_SQUARE_VOLTS = 3e-5;
+const LONGEST_FIX_VOLTS = 2;
+const LIMITER_REACH_VOLTS = 4;
+const TANH_REACH = 8;
 
-export class LateFilter {
-  static pairGain = -1;
+const sharedLimiter = once(() => solveLimiter(LIMITER, OP_AMP_GAIN, LIMITER_REACH_VOLTS));
+const sharedTanh = once(() => new Curve(Math.tanh, TANH_REACH));
 
-  constructor(stepRate, kind) {
-    const wiring = WIRING[kind];
-    this.stepRate = stepRate;
-    this.loadOhms = wiring.loadOhms;
-    this.topShare = wiring.topShare;
-    this.footShare = wiring.footShare;
-    this.firstPad = wiring.firstPad / (2 * THERMAL_VOLTS);
-    this.secondPad = PAD_SHARE / (2 * THERMAL_VOLTS);
-    this.slewVolts = 1 / Math.sqrt(this.firstPad * this.secondPad);
-    this.setPeak({ value: 0 });
+/**
+ * The late high-pass or low-pass. Two transconductors (OTAs) each charge a capacitor by the tanh of
+ * their input, and the PEAK pot returns the second to the foot of the first through a limiter.
+ * newton.js has the method.
+ */
+export class LateFilter extends Filter {
+  constructor(sampleRate, kind) {
+    super(sampleRate);
+    this.wiring = WIRING[kind];
+    this.firstPerVolt = this.wiring.firstPadShare / (2 * THERMAL_VOLTS);
+    this.secondPerVolt = PAD_SHARE / (2 * THERMAL_VOLTS);
+    // The cutoff sets the bias current in proportion to the capacitors, so their size drops out.
+    this.slewVoltsPerPace = 1 / Math.sqrt(this.firstPerVolt * this.secondPerVolt);
+    this.limiter = sharedLimiter();
+    this.tanh = sharedTanh();
     this.reset();
   }
 
-  reset() {
-    this.mid = 0;
-    this.midTrend = 0;
-    this.endDrop = 0;
-    this.midHeld = 0;
-    this.endHeld = 0;
-    this.couplingVolts = 0;
+  /** The low-pass inverts. */
+  get passbandGain() {
+    return this.wiring.footShare - this.wiring.topShare;
   }
 
-  setPeak({ value: peak }) {
-    const above = PEAK_SERIES_OHMS + ohmsAboveWiper(peak);
-    const below = ohmsBelowWiper(peak);
-    this.wiperShare = divider(above, below);
-    this.couplingCharging =
-      1 / (this.stepRate * parallel(above + below, this.loadOhms) * COUPLING_FARADS);
+  discharge() {
+    this.mid = this.nextMid = this.lastMid = this.endRise = this.nextEndRise = 0;
+    this.midHeld = this.endHeld = this.couplingVolts = 0;
   }
 
-  step(signal, paces, at) {
-    const { firstPad, secondPad, wiperShare } = this;
-    const slew = this.slewVolts * paces[at];
-    const top = this.topShare * signal[at];
-    const endBase = this.endHeld + this.footShare * signal[at];
-    let mid = this.mid + this.midTrend;
-    let end = endBase + this.endDrop;
-    let returned = 0;
-    for (let tries = 0; tries < 30; tries++) {
-      const wiper = wiperShare * (end - this.couplingVolts);
-      const first = firstPad * (top + mid);
-      const second = secondPad * (mid - end);
-      const segment = limiter.segmentAt(wiper);
-      const firstSegment = tanh.segmentAt(first);
-      const secondSegment = tanh.segmentAt(second);
-      returned = limiter.intercepts[segment] + limiter.slopes[segment] * wiper;
-      const firstFlow = tanh.intercepts[firstSegment] + tanh.slopes[firstSegment] * first;
-      const secondFlow = tanh.intercepts[secondSegment] + tanh.slopes[secondSegment] * second;
-      const a = slew * firstPad * tanh.slopes[firstSegment];
-      const c = slew * secondPad * tanh.slopes[secondSegment];
-      const feedback = wiperShare * limiter.slopes[segment];
-      const midError = this.midHeld - mid + returned - slew * firstFlow;
-      const endError = endBase - end + slew * secondFlow;
-      const open = (1 + a) * (1 + c);
-      const scale = 1 / Math.max(open - feedback * c, 0.1 * open);
-      const midStep = (midError * (1 + c) + feedback * endError) * scale;
-      const endStep = (endError * (1 + a) + c * midError) * scale;
-      const size = Math.abs(endStep) + 0.25 * Math.abs(midStep);
-      if (size > 1) {
-        mid += midStep / size;
-        end += endStep / size;
-        continue;
+  turnPot() {
+    const aboveOhms = PEAK_SERIES_OHMS + ohmsAboveWiper(this.peak.value);
+    const belowOhms = ohmsBelowWiper(this.peak.value);
+    const loadOhms = parallel(aboveOhms + belowOhms, this.wiring.loadOhms);
+    this.wiperShare = divider(aboveOhms, belowOhms);
+    this.couplingCharging = 1 / (this.stepRate * loadOhms * COUPLING_FARADS);
+  }
+
+  solve(signal, firstStep, endStep) {
+    const { limiter, tanh, firstPerVolt, secondPerVolt, slewVoltsPerPace } = this;
+    const { wiperShare, couplingCharging } = this;
+    const { topShare, footShare } = this.wiring;
+    const { paces } = this.cutoff;
+    let { mid, nextMid, lastMid, endRise, nextEndRise, midHeld, endHeld, couplingVolts } = this;
+
+    for (let step = firstStep; step < endStep; step++) {
+      const slewVolts = slewVoltsPerPace * paces[step];
+      const top = topShare * signal[step];
+      const foot = footShare * signal[step];
+      let output = 0;
+      let returned = 0;
+      let feedback = 0;
+      let midFix = 0;
+      let endFix = 0;
+
+      for (let tries = 1; ; tries++) {
+        // The limiter and the transconductors, at the guess.
+        const end = foot + endRise;
+        output = end - couplingVolts;
+        const segment = limiter.segmentAt(wiperShare * output);
+        feedback = wiperShare * limiter.slopes[segment];
+        returned = limiter.intercepts[segment] + feedback * output;
+        const firstInput = firstPerVolt * (top + mid);
+        const secondInput = secondPerVolt * (mid - end);
+        const first = tanh.segmentAt(firstInput);
+        const second = tanh.segmentAt(secondInput);
+        const firstFlow = tanh.intercepts[first] + tanh.slopes[first] * firstInput;
+        const secondFlow = tanh.intercepts[second] + tanh.slopes[second] * secondInput;
+        const firstGain = slewVolts * firstPerVolt * tanh.slopes[first];
+        const secondGain = slewVolts * secondPerVolt * tanh.slopes[second];
+
+        const midError = returned - slewVolts * firstFlow + (midHeld - mid);
+        const endError = slewVolts * secondFlow + (endHeld - endRise);
+        const scale = safeInverse((1 + firstGain) * (1 + secondGain) - feedback * secondGain);
+        midFix = (midError * (1 + secondGain) + endError * feedback) * scale;
+        endFix = (endError * (1 + firstGain) + midError * secondGain) * scale;
+        const miss = endFix * endFix + slewVolts * midFix * midFix;
+        if (miss < SETTLED_SQUARE_VOLTS) break;
+
+        const trust = Math.min(1, LONGEST_FIX_VOLTS / Math.sqrt(miss));
+        midFix *= trust;
+        endFix *= trust;
+        if (tries === MOST_TRIES) break;
+        mid += midFix;
+        endRise += endFix;
       }
-      mid += midStep;
-      end += endStep;
-      returned += feedback * endStep;
-      if (size < 0.01) break;
+
+      // Every capacitor takes its charge for the next step.
+      const solvedMid = mid + midFix;
+      const endTrend = endFix - (endHeld - endRise);
+      output += endFix;
+      midHeld = 2 * (solvedMid - returned - feedback * endFix) - midHeld;
+      endHeld += 2 * endTrend;
+      couplingVolts += couplingCharging * output;
+      signal[step] = output;
+
+      mid = nextMid;
+      nextMid = 3 * solvedMid - 2 * lastMid;
+      lastMid = solvedMid;
+      endRise = nextEndRise;
+      nextEndRise = endHeld + 3 * endTrend;
     }
-    this.midTrend = mid - this.mid;
+
     this.mid = mid;
-    this.endDrop = end - endBase;
-    this.endHeld += 2 * this.endDrop;
-    this.midHeld = 2 * (mid - returned) - this.midHeld;
-    signal[at] = end - this.couplingVolts;
-    this.couplingVolts += this.couplingCharging * signal[at];
+    this.nextMid = nextMid;
+    this.lastMid = lastMid;
+    this.endRise = endRise;
+    this.nextEndRise = nextEndRise;
+    this.midHeld = midHeld;
+    this.endHeld = endHeld;
+    this.couplingVolts = couplingVolts;
   }
 }

@@ -24,7 +24,8 @@ export const ohmsBelowWiper = (peak) => PEAK_POT.trackOhms * peak;
  * Output volts against input volts of a non-inverting amplifier with diodes both ways across its
  * gain resistor. Its gain falls as the diodes conduct, which is what limits the resonance.
  */
-export function solveLimiter({ gainOhms, legOhms, diodesEachWay, reachVolts }, openLoopGain) {
+export function solveLimiter(limiter, openLoopGain, reachVolts) {
+  const { bufferGain, gainOhms, legOhms, diodesEachWay } = limiter;
   const kneeVolts = diodesEachWay * DIODE.slopeFactor * THERMAL_VOLTS;
   const pairAmps = 2 * DIODE.saturationAmps;
   const inputPerAmp = legOhms * (1 + 1 / openLoopGain);
@@ -43,5 +44,5 @@ export function solveLimiter({ gainOhms, legOhms, diodesEachWay, reachVolts }, o
     return diodeVolts + legOhms * ampsAt(diodeVolts);
   }
 
-  return new Curve(outputAt, reachVolts);
+  return new Curve((volts) => outputAt(bufferGain * volts), reachVolts);
 }

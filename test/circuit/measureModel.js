@@ -1,0 +1,86 @@
+// Measures one of the app's filters as measureNetlist.js measures its netlist.
+import ceil from 'lodash/ceil.js';
+import round from 'lodash/round.js';
+import { BLOCK_FRAMES, createBlock } from '../../src/engine/block.js';
+import { cutoffOctaves } from '../../src/engine/synth/filters/Cutoff.js';
+import { CIRCUITS } from '../../src/engine/synth/filters/FilterPair.js';
+import { RATE, decibels, sine } from '../audio/measure.js';
+import {
+  CYCLES_MEASURED,
+  HARMONICS,
+  KICK_VOLTS,
+  SETTLE_SECONDS,
+  SILENCE_VOLTS,
+  SILENT,
+  forKind,
+  reportHarmonics,
+  reportOscillation,
+  rmsAboutMean,
+  zeroCrossingHertz,
+} from './method.js';
+
+const STEP_RATE = 2 * RATE;
+const SMALL_SIGNAL_VOLTS = 1e-5;
+
+// Tenths of a second are whole numbers of frames.
+const secondsFor = (hertz) => SETTLE_SECONDS + ceil(CYCLES_MEASURED / hertz, 1);
+
+function settledOutput(circuit, { filter: kind, cutoffHz, peak }, signal) {
+  const filter = new CIRCUITS[circuit](RATE, kind);
+  const octaves = createBlock().fill(cutoffOctaves(cutoffHz));
+  filter.setPeak(peak);
+  filter.reset();
+  for (let start = 0; start < signal.length; start += 2 * BLOCK_FRAMES) {
+    const block = signal.subarray(start, start + 2 * BLOCK_FRAMES);
+    filter.process(block, octaves, block.length / 2);
+  }
+  return signal.subarray(SETTLE_SECONDS * STEP_RATE);
+}
+
+/** The peak volts of one partial. The Hann window makes a part cycle at the end harmless. */
+function partialVolts(samples, hertz) {
+  let inPhase = 0;
+  let quadrature = 0;
+  samples.forEach((volts, at) => {
+    const windowed = volts * (1 - Math.cos((2 * Math.PI * at) / samples.length));
+    const radians = (2 * Math.PI * hertz * at) / STEP_RATE;
+    inPhase += windowed * Math.cos(radians);
+    quadrature += windowed * Math.sin(radians);
+  });
+  return (2 * Math.hypot(inPhase, quadrature)) / samples.length;
+}
+
+const filteredSine = (circuit, testCase, hertz, volts) =>
+  settledOutput(circuit, testCase, sine(hertz, secondsFor(hertz), volts, STEP_RATE));
+
+function response(circuit, testCase) {
+  const gainAt = (hertz) =>
+    partialVolts(filteredSine(circuit, testCase, hertz, SMALL_SIGNAL_VOLTS), hertz) /
+    SMALL_SIGNAL_VOLTS;
+  return { gainDb: testCase.frequenciesHz.map((hertz) => round(decibels(gainAt(hertz)), 3)) };
+}
+
+function harmonics(circuit, testCase) {
+  const { inputHz, inputVolts } = testCase;
+  const output = filteredSine(circuit, testCase, inputHz, inputVolts);
+  return reportHarmonics(HARMONICS.map((n) => decibels(partialVolts(output, n * inputHz))));
+}
+
+/** One triangular pulse, half a cutoff period long, and then silence. */
+function kick(cutoffHz) {
+  const quarterSteps = STEP_RATE / cutoffHz / 4;
+  const silence = new Float64Array(Math.round(secondsFor(cutoffHz / 2) * STEP_RATE));
+  return silence.map((_, at) => KICK_VOLTS * Math.max(0, 1 - Math.abs(at / quarterSteps - 1)));
+}
+
+function oscillation(circuit, testCase) {
+  const output = settledOutput(circuit, testCase, kick(testCase.cutoffHz));
+  if (rmsAboutMean(output) < SILENCE_VOLTS) return SILENT;
+  const hertz = zeroCrossingHertz(Array.from(output, (volts, at) => [at / STEP_RATE, volts]));
+  const wholeCycleSteps = output.length - (output.length % (STEP_RATE / hertz));
+  return reportOscillation(hertz, rmsAboutMean(output.subarray(0, Math.round(wholeCycleSteps))));
+}
+
+/** What the `early` or `late` filter gives for a case, in the form of the case's `expected`. */
+export const measureModel = (circuit, testCase) =>
+  forKind({ response, harmonics, oscillation }, testCase)(circuit, testCase);
