@@ -18,6 +18,9 @@ async function bundle(entry, define = {}) {
   return outputFiles[0].text;
 }
 
-const script = await bundle('page.js');
+const script = await bundle('page.js', {
+  WORKLET_SOURCE: JSON.stringify(await bundle('worklet.js')),
+  WORKER_SOURCE: JSON.stringify(await bundle('worker.js')),
+});
 const html = `<!doctype html><meta charset="utf-8"><title>Sound</title><script>${script}</script>`;
 await writeFile(inPageFolder('page.generated.js'), `export default ${JSON.stringify(html)};\n`);
