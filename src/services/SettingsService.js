@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
+const DEFAULTS = { largeBuffer: false, dismissedHints: [] };
+
+/** A store of what belongs to the device and not to a project. `setState` also saves. */
+export function createSettingsService() {
+  const storage = createJSONStorage(() => AsyncStorage);
+  return createStore(persist(() => DEFAULTS, { name: 'settings', version: 1, storage }));
+}

@@ -1,0 +1,22 @@
+import { randomUUID as createId } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { createKitService } from './projects/KitService.js';
+import { createProjectService } from './projects/ProjectService.js';
+import { createSampleService } from './projects/SampleService.js';
+import { createSettingsService } from './SettingsService.js';
+
+/** Builds and starts everything that the screens use, from a device's parts or their stand-ins. */
+export function createServices(parts) {
+  const { sound, files, backButton } = parts;
+  const settings = createSettingsService();
+  const samples = createSampleService({ files, sound, createId });
+  const kit = createKitService({ files, sound });
+  const projects = createProjectService({ files, samples, createId });
+  const haptics = { tap: () => impactAsync(ImpactFeedbackStyle.Light) };
+
+  parts.lockLandscape();
+  projects.loadList();
+  settings.subscribe(({ largeBuffer }) => sound.setLargeBuffer(largeBuffer));
+
+  return { sound, settings, samples, kit, projects, haptics, backButton, createId };
+}

@@ -1,0 +1,24 @@
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import * as secureStore from 'expo-secure-store';
+import { BackHandler } from 'react-native';
+import { createAudioFocus } from '../sound/audioFocus.js';
+import AudioPageView from '../sound/AudioPageView.js';
+import { createSoundService } from '../sound/SoundService.js';
+import { documentFiles } from './documentFiles.js';
+import { fileHandover } from './fileHandover.js';
+
+/** What only a phone or tablet has. `createServices` builds the rest on top of it. */
+export function createDeviceParts() {
+  return {
+    sound: createSoundService({
+      PageView: AudioPageView,
+      audioFocus: createAudioFocus({ files: documentFiles }),
+    }),
+    files: documentFiles,
+    handover: fileHandover,
+    secureStore,
+    backButton: BackHandler,
+    lockLandscape: () => lockAsync(OrientationLock.LANDSCAPE),
+    platformUrl: process.env.EXPO_PUBLIC_PLATFORM_URL,
+  };
+}

@@ -1,0 +1,116 @@
+import { produce } from 'immer';
+import keyBy from 'lodash/keyBy.js';
+import omit from 'lodash/omit.js';
+import { AppState } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import { duplicateProject } from '../../model/duplicateProject.js';
+import { UnreadableError } from '../../model/formats/storedFormat.js';
+import { unusedName } from '../../model/names.js';
+import { dropUnusedRecipes, projectFolder } from '../../model/samples.js';
+import { createAutosave } from './autosave.js';
+import * as rows from './projectRows.js';
+
+const now = () => new Date().toISOString();
+
+/** The stored projects, and their files. */
+export function createProjectService({ files, samples, createId }) {
+  const list = createStore(() => ({ summariesById: null, error: null }));
+  const autosave = createAutosave(write);
+
+  const summariesById = () => list.getState().summariesById;
+  const takenNames = () => Object.values(summariesById()).map(({ name }) => name);
+
+  function showInList(summary) {
+    list.setState({ summariesById: { ...summariesById(), [summary.id]: summary } });
+  }
+
+  async function read(id) {
+    try {
+      return autosave.unsavedCopy(id) ?? (await rows.readProject(id));
+    } catch (error) {
+      if (error instanceof UnreadableError) {
+        showInList({ ...summariesById()[id], problem: error.reason });
+      }
+      throw error;
+    }
+  }
+
+  async function write(project) {
+    await rows.writeProject(project);
+    showInList(rows.summarize(project));
+  }
+
+  /** The row is written last, so that a project is never listed without its samples. */
+  async function add(project, writeSamples) {
+    try {
+      await writeSamples();
+      await write(project);
+      return project;
+    } catch (error) {
+      await files.removeFolder(projectFolder(project.id));
+      throw error;
+    }
+  }
+
+  function saveSoon(project) {
+    autosave.saveSoon({ ...project, updatedAt: now() });
+  }
+
+  /** Saves the project's last edits at once, and brings its place in the list up to date. */
+  function close(id) {
+    const edited = autosave.unsavedCopy(id);
+    if (edited) showInList(rows.summarize(edited));
+    return autosave.saveNow();
+  }
+
+  AppState.addEventListener('change', (state) => {
+    if (state !== 'active') autosave.saveNow();
+  });
+
+  return {
+    list,
+    saveStatus: autosave.status,
+    saveNow: autosave.saveNow,
+    saveSoon,
+    close,
+
+    async loadList() {
+      try {
+        list.setState({ summariesById: keyBy(await rows.readSummaries(), 'id'), error: null });
+      } catch (error) {
+        list.setState({ error });
+      }
+    },
+
+    /** `build({ name, createId, now })` makes the project; its recipes are captured here. */
+    create(name, build) {
+      const project = build({ name: unusedName(name, takenNames()), createId, now: now() });
+      return add(project, () => samples.captureAll(project));
+    },
+
+    async open(id) {
+      const project = produce(await read(id), dropUnusedRecipes);
+      await samples.sweep(project);
+      return project;
+    },
+
+    async rename(id, name) {
+      saveSoon({ ...(await read(id)), name });
+      await close(id);
+    },
+
+    async duplicate(id) {
+      const original = await read(id);
+      const name = unusedName(original.name, takenNames(), ' copy');
+      const copy = duplicateProject(original, { name, createId, now: now() });
+      return add(copy, () => samples.copyAll(id, copy.id));
+    },
+
+    async remove(id) {
+      await autosave.discard(id);
+      await rows.removeProject(id);
+      list.setState({ summariesById: omit(summariesById(), id) });
+      await files.removeFolder(projectFolder(id));
+    },
+  };
+}

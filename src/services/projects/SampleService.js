@@ -1,0 +1,39 @@
+import { newSampleUri, sampleFolder, usedSampleUris } from '../../model/samples.js';
+
+/** The drum samples' files. */
+export function createSampleService({ files, sound, createId }) {
+  async function captureTo(sampleUri, recipe, tempo) {
+    const wavBase64 = await sound.capture(recipe, tempo);
+    if (wavBase64 === null) return null;
+    await files.writeBase64(sampleUri, wavBase64);
+    return sampleUri;
+  }
+
+  return {
+    /** Renders a recipe to a new file. Gives its sampleUri, or null if the recipe is silent. */
+    capture: (project, recipe) =>
+      captureTo(newSampleUri(project.id, createId()), recipe, project.tempo),
+
+    async captureAll({ recipes, tempo }) {
+      for (const [sampleUri, recipe] of Object.entries(recipes)) {
+        await captureTo(sampleUri, recipe, tempo);
+      }
+    },
+
+    async copyAll(fromProjectId, toProjectId) {
+      const [from, to] = [fromProjectId, toProjectId].map(sampleFolder);
+      for (const name of await files.list(from)) {
+        await files.copy(`${from}/${name}`, `${to}/${name}`);
+      }
+    },
+
+    /** Deletes the files that no part plays. Undo needs them, so this waits for the next opening. */
+    async sweep(project) {
+      const folder = sampleFolder(project.id);
+      const used = usedSampleUris(project);
+      for (const name of await files.list(folder)) {
+        if (!used.has(`${folder}/${name}`)) await files.remove(`${folder}/${name}`);
+      }
+    },
+  };
+}
