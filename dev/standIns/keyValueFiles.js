@@ -1,0 +1,74 @@
+import { decode, encode } from 'base64-arraybuffer';
+import range from 'lodash/range.js';
+import uniq from 'lodash/uniq.js';
+
+/**
+ * Stands in for the document folder, in a store with `get`, `set`, `del` and `keys`. A file is kept
+ * as the chunks that were appended to it, so that appending costs the same at any length.
+ */
+export function createKeyValueFiles(store) {
+  const fileKey = (path) => `file:${path}`;
+  const chunkKey = (path, index) => `chunk:${index}:${path}`;
+
+  async function entryOf(path) {
+    const entry = await store.get(fileKey(path));
+    if (!entry) throw new Error(`No such file: ${path}`);
+    return entry;
+  }
+
+  async function pathsUnder(folder) {
+    const prefix = fileKey(`${folder}/`);
+    const keys = await store.keys();
+    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  }
+
+  async function addChunk(path, { size, chunkCount }, buffer) {
+    await store.set(chunkKey(path, chunkCount), new Uint8Array(buffer));
+    await store.set(fileKey(path), { size: size + buffer.byteLength, chunkCount: chunkCount + 1 });
+  }
+
+  async function readBytes(path) {
+    const { size, chunkCount } = await entryOf(path);
+    const bytes = new Uint8Array(size);
+    let offset = 0;
+    for (const index of range(chunkCount)) {
+      const chunk = await store.get(chunkKey(path, index));
+      bytes.set(chunk, offset);
+      offset += chunk.length;
+    }
+    return bytes;
+  }
+
+  async function remove(path) {
+    const entry = await store.get(fileKey(path));
+    await store.del(fileKey(path));
+    await Promise.all(range(entry?.chunkCount ?? 0).map((at) => store.del(chunkKey(path, at))));
+  }
+
+  async function write(path, buffer) {
+    await remove(path);
+    await addChunk(path, { size: 0, chunkCount: 0 }, buffer);
+  }
+
+  return {
+    readBytes,
+    remove,
+    exists: async (path) => (await store.get(fileKey(path))) !== undefined,
+    size: async (path) => (await store.get(fileKey(path)))?.size ?? 0,
+    list: async (folder) => uniq((await pathsUnder(folder)).map((path) => path.split('/')[0])),
+    readBase64: async (path) => encode((await readBytes(path)).buffer),
+    writeBase64: (path, text) => write(path, decode(text)),
+    appendBase64: async (path, text) => addChunk(path, await entryOf(path), decode(text)),
+    copy: async (from, to) => write(to, (await readBytes(from)).buffer),
+
+    async removeFolder(folder) {
+      for (const path of await pathsUnder(folder)) await remove(`${folder}/${path}`);
+    },
+
+    async overwriteStart(path, bytes) {
+      const firstChunk = await store.get(chunkKey(path, 0));
+      firstChunk.set(bytes);
+      await store.set(chunkKey(path, 0), firstChunk);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { runExpo } from './expo.js';
+
+runExpo(['start', ...process.argv.slice(2), 'dev']);

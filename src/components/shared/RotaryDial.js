@@ -1,0 +1,53 @@
+import { useId } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { FADES, PALETTE } from '../../constants/palette.js';
+
+const SWEEP_RADIANS = 1.5 * Math.PI;
+const ARC_RADIUS = 46;
+const CAP_RADIUS = 35;
+
+function pointAt(position, radius) {
+  const angle = (position - 0.5) * SWEEP_RADIANS;
+  return `${(radius * Math.sin(angle)).toFixed(1)} ${(-radius * Math.cos(angle)).toFixed(1)}`;
+}
+
+function arcBetween(one, other) {
+  const [from, to] = [Math.min(one, other), Math.max(one, other)];
+  const isLong = (to - from) * SWEEP_RADIANS > Math.PI;
+  const shape = `${ARC_RADIUS} ${ARC_RADIUS} 0 ${Number(isLong)} 1`;
+  return `M ${pointAt(from, ARC_RADIUS)} A ${shape} ${pointAt(to, ARC_RADIUS)}`;
+}
+
+const TRACK = arcBetween(0, 1);
+const STROKE = { fill: 'none', strokeWidth: 6, strokeLinecap: 'round' };
+
+/** The picture of a knob. `children` are SVG, drawn on its cap within 18 units of the origin. */
+export default function RotaryDial({ position, isCentred, size, color, children }) {
+  const capFade = useId().replace(/\W/g, '');
+  const pointer = `M ${pointAt(position, children ? 27 : 14)} L ${pointAt(position, 30)}`;
+  return (
+    <Svg width={size} height={size} viewBox="-50 -50 100 100" style={styles.dial}>
+      <Defs>
+        <LinearGradient id={capFade} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={FADES.knob[0]} />
+          <Stop offset="1" stopColor={FADES.knob[1]} />
+        </LinearGradient>
+      </Defs>
+      <Path d={TRACK} stroke={PALETTE.border} {...STROKE} />
+      <Path d={arcBetween(isCentred ? 0.5 : 0, position)} stroke={color} {...STROKE} />
+      <Circle
+        r={CAP_RADIUS}
+        fill={`url(#${capFade})`}
+        stroke={PALETTE.borderStrong}
+        strokeWidth={3}
+      />
+      <Path d={pointer} stroke={PALETTE.text} {...STROKE} />
+      {children}
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  dial: { pointerEvents: 'none' },
+});

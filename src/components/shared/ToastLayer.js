@@ -1,0 +1,37 @@
+import { useEffect, useId } from 'react';
+import { StyleSheet } from 'react-native';
+import { Toaster } from 'sonner-native';
+import { create } from 'zustand';
+import { CORNER, PALETTE } from '../../constants/palette.js';
+
+const BELOW_TOP_BAR = 56;
+
+const useLayers = create(() => ({ ids: [] }));
+
+/** Shows toasts. A sheet covers the app's layer, so each brings its own and the newest shows them. */
+export default function ToastLayer() {
+  const id = useId();
+  const isNewest = useLayers(({ ids }) => ids.at(-1) === id);
+
+  useEffect(() => {
+    useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+
+  if (!isNewest) return null;
+  return (
+    <Toaster theme="dark" offset={BELOW_TOP_BAR} visibleToasts={2} toastOptions={toastStyles} />
+  );
+}
+
+const toastStyles = StyleSheet.create({
+  toastContainerStyle: { maxWidth: 460, alignSelf: 'center' },
+  style: {
+    backgroundColor: PALETTE.card,
+    borderColor: PALETTE.purpleText,
+    borderWidth: 1,
+    borderRadius: CORNER.card,
+  },
+  titleStyle: { color: PALETTE.text },
+  descriptionStyle: { color: PALETTE.textMuted },
+});

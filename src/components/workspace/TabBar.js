@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { GAP, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
+import AppText from '../shared/AppText.js';
+import Icon from '../shared/Icon.js';
+import Tappable from '../shared/Tappable.js';
+import { useSafePadding } from '../shared/useSafePadding.js';
+
+/** `tabs` are `{ name, icon }`. */
+export default function TabBar({ tabs, currentName, onSelect }) {
+  const { paddingLeft, paddingRight, paddingBottom } = useSafePadding();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingLeft, paddingRight, paddingBottom }]}>
+      {tabs.map(({ name, icon }) => {
+        const isOn = name === currentName;
+        const color = isOn ? PALETTE.purpleText : PALETTE.textMuted;
+        return (
+          <Tappable
+            key={name}
+            role="tab"
+            name={name}
+            isOn={isOn}
+            onPress={() => onSelect(name)}
+            style={styles.tab}
+          >
+            {isOn && <View style={styles.marker} />}
+            <Icon name={icon} color={color} />
+            <AppText kind="strong" color={color} numberOfLines={1} style={styles.name}>
+              {name}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: PALETTE.bar,
+    borderTopWidth: 1,
+    borderTopColor: PALETTE.border,
+  },
+  tab: {
+    flex: 1,
+    height: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  name: { fontSize: 13 },
+  marker: {
+    position: 'absolute',
+    top: 0,
+    left: GAP.lg,
+    right: GAP.lg,
+    height: 2,
+    backgroundColor: PALETTE.purpleText,
+  },
+});

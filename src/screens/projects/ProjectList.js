@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { FlatList } from 'react-native-gesture-handler';
+import ProjectCard from '../../components/projects/ProjectCard.js';
+import ConfirmSheet from '../../components/shared/ConfirmSheet.js';
+import NameSheet from '../../components/shared/NameSheet.js';
+import { useSafePadding } from '../../components/shared/useSafePadding.js';
+import { GAP } from '../../constants/palette.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { useTask } from '../useTask.js';
+
+export default function ProjectList({ summaries, onOpen }) {
+  const { projects } = useServices();
+  const { run } = useTask();
+  const { paddingBottom } = useSafePadding(GAP.md);
+  const [toRename, setToRename] = useState(null);
+  const [toDelete, setToDelete] = useState(null);
+
+  const handleOpen = ({ id, name }) =>
+    run(`“${name}” could not be opened`, async () => onOpen(await projects.open(id)));
+  const handleDuplicate = ({ id, name }) =>
+    run(`“${name}” could not be duplicated`, () => projects.duplicate(id));
+  const handleRename = (newName) =>
+    run(`“${toRename.name}” could not be renamed`, () => projects.rename(toRename.id, newName));
+  const handleDelete = () =>
+    run(`“${toDelete.name}” could not be deleted`, () => projects.remove(toDelete.id));
+
+  const renderCard = ({ item }) => (
+    <ProjectCard
+      summary={item}
+      onOpen={() => handleOpen(item)}
+      onRename={() => setToRename(item)}
+      onDuplicate={() => handleDuplicate(item)}
+      onDelete={() => setToDelete(item)}
+    />
+  );
+
+  return (
+    <>
+      <FlatList
+        data={summaries}
+        renderItem={renderCard}
+        windowSize={5}
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+      />
+      {toRename && (
+        <NameSheet
+          title="Rename project"
+          initialName={toRename.name}
+          submitLabel="Rename"
+          onSubmit={handleRename}
+          onClose={() => setToRename(null)}
+        />
+      )}
+      {toDelete && (
+        <ConfirmSheet
+          title="Delete project?"
+          message={`“${toDelete.name}” will be deleted with its patterns, samples and exports. This cannot be undone.`}
+          confirmLabel="Delete"
+          onConfirm={handleDelete}
+          onClose={() => setToDelete(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: 12, gap: GAP.sm },
+});

@@ -1,0 +1,66 @@
+import orderBy from 'lodash/orderBy.js';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import ProjectsHeader from '../../components/projects/ProjectsHeader.js';
+import EmptyState from '../../components/shared/EmptyState.js';
+import PillButton from '../../components/shared/PillButton.js';
+import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useSafePadding } from '../../components/shared/useSafePadding.js';
+import { GAP, PALETTE } from '../../constants/palette.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { createProject } from '../../model/project.js';
+import { useTask } from '../useTask.js';
+import ProjectList from './ProjectList.js';
+
+export default function ProjectsScreen({ onOpen }) {
+  const { projects } = useServices();
+  const { summariesById, error } = useStore(projects.list);
+  const task = useTask();
+  const margin = useIsCompact() ? 12 : GAP.xl;
+  const { paddingLeft, paddingRight } = useSafePadding(margin);
+  const summaries = orderBy(summariesById, ({ updatedAt = '' }) => updatedAt, 'desc');
+
+  const handleNew = () =>
+    task.run('The project could not be created', async () =>
+      onOpen(await projects.create('Untitled', createProject))
+    );
+  const newButton = (
+    <PillButton label="New project" icon="plus" tone="selected" onPress={handleNew} />
+  );
+
+  function renderContent() {
+    if (error) {
+      return (
+        <EmptyState
+          icon="database-alert"
+          title="Projects could not be read"
+          message={error.message}
+        >
+          <PillButton label="Retry" tone="main" onPress={projects.loadList} />
+        </EmptyState>
+      );
+    }
+    if (!summariesById) return <ActivityIndicator color={PALETTE.teal} style={styles.fill} />;
+    if (summaries.length > 0) return <ProjectList summaries={summaries} onOpen={onOpen} />;
+    return (
+      <EmptyState
+        icon="sine-wave"
+        title="No projects yet"
+        message="Patch a sound, capture it as a drum and build a beat. Everything saves by itself."
+      >
+        {newButton}
+      </EmptyState>
+    );
+  }
+
+  return (
+    <View style={[styles.fill, { paddingLeft, paddingRight, paddingTop: margin }]}>
+      <ProjectsHeader subtitle="Your projects">{summaries.length > 0 && newButton}</ProjectsHeader>
+      {renderContent()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

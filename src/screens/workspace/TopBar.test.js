@@ -1,0 +1,76 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { turn } from '../../../test/app/fingers.js';
+import { openProject, press } from '../../../test/app/renderApp.js';
+
+async function typeTempo(text) {
+  await fireEvent.changeText(screen.getByLabelText('Tempo'), text);
+  await fireEvent(screen.getByLabelText('Tempo'), 'blur');
+}
+
+test('a tempo past the limit shows and plays the limit', async () => {
+  const { fake } = await openProject();
+
+  await typeTempo('350');
+
+  expect(screen.getByLabelText('Tempo')).toHaveDisplayValue('300');
+  expect(fake.project.tempo).toBe(300);
+});
+
+test('text with no number leaves the tempo as it was, and says why', async () => {
+  await openProject();
+
+  await typeTempo('fast');
+
+  expect(screen.getByLabelText('Tempo')).toHaveDisplayValue('120');
+  expect(await screen.findByText(/Type the tempo as one number/)).toBeOnTheScreen();
+});
+
+test('the swing knob sets a whole percentage', async () => {
+  const { fake } = await openProject();
+
+  await turn(screen.getByLabelText('Swing'), 41.3);
+
+  expect(fake.project.swing).toBe(21);
+});
+
+test('the pattern number switches pattern', async () => {
+  const { fake } = await openProject();
+
+  await press('Current pattern: 1');
+  await press('7');
+
+  expect(fake.project.currentPattern).toBe(7);
+});
+
+test('Play lights up while the transport runs', async () => {
+  await openProject();
+
+  await press('Play');
+
+  expect(screen.getByLabelText('Play')).toBeSelected();
+});
+
+test('Undo is disabled until there is an edit', async () => {
+  await openProject();
+
+  expect(screen.getByLabelText('Undo')).toBeDisabled();
+});
+
+test('Undo takes an edit back', async () => {
+  const { fake } = await openProject();
+  await typeTempo('90');
+
+  await press('Undo');
+
+  expect(fake.project.tempo).toBe(120);
+});
+
+test('Redo brings an undone edit back', async () => {
+  const { fake } = await openProject();
+  await typeTempo('90');
+  await press('Undo');
+
+  await press('Redo');
+
+  expect(fake.project.tempo).toBe(90);
+});

@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { useSafePadding } from '../../components/shared/useSafePadding.js';
+import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import TabBar from '../../components/workspace/TabBar.js';
+import { GAP, PALETTE } from '../../constants/palette.js';
+import { ProjectWhileShown } from '../../contexts/OpenProjectContext.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { TABS } from './tabs.js';
+
+const Tabs = createBottomTabNavigator();
+
+const renderTabBar = ({ state, navigation }) => (
+  <TabBar tabs={TABS} currentName={state.routeNames[state.index]} onSelect={navigation.navigate} />
+);
+
+const renderTab = ({ children }) => <ProjectWhileShown>{children}</ProjectWhileShown>;
+
+export default function WorkspaceTabs() {
+  const { sound } = useServices();
+  const margin = useIsCompact() ? GAP.xs : GAP.sm;
+  const { paddingLeft, paddingRight } = useSafePadding(margin);
+  const sceneStyle = {
+    paddingLeft,
+    paddingRight,
+    paddingVertical: margin,
+    backgroundColor: PALETTE.page,
+  };
+
+  return (
+    <NavigationContainer theme={DarkTheme} documentTitle={{ enabled: false }}>
+      <Tabs.Navigator
+        backBehavior="none"
+        tabBar={renderTabBar}
+        screenLayout={renderTab}
+        screenOptions={{ headerShown: false, sceneStyle }}
+        // A finger on a tab that has been hidden may never report that it lifted.
+        screenListeners={{ blur: () => sound.releaseAll() }}
+      >
+        {TABS.map(({ name, Screen }) => (
+          <Tabs.Screen key={name} name={name} component={Screen} />
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,40 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import App from '../../App.js';
+import { createServices } from '../../src/services/createServices.js';
+import { writeProject } from '../../src/services/projects/projectRows.js';
+import { blankProject } from '../blankProject.js';
+import { createTestParts } from './testParts.js';
+
+export const TABLET = { width: 1180, height: 820 };
+export const PHONE = { width: 844, height: 390 };
+
+// The clock runs by itself and can be moved on, and no test inherits another's pending autosave.
+// JSZip needs the three real ones.
+beforeEach(() => {
+  const doNotFake = ['nextTick', 'queueMicrotask', 'setImmediate'];
+  jest.useFakeTimers({ advanceTimers: true, doNotFake });
+});
+afterEach(() => jest.useRealTimers());
+
+/** Presses the control that a screen reader calls `name`, once it is there. */
+export const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
+
+/** Starts the app on whatever is in storage. `fake` is what the sound service has been told. */
+export async function startApp({ size = TABLET, parts = createTestParts() } = {}) {
+  Dimensions.set({ window: { ...size, scale: 2, fontScale: 1 } });
+  const services = createServices(parts);
+  await render(<App services={services} />);
+  return { services, parts, fake: parts.sound.fake };
+}
+
+/** Starts the app and opens a project, blank but for `edit`, on the named `tab`. */
+export async function openProject({ edit, tab, ...options } = {}) {
+  const project = blankProject(edit);
+  await writeProject(project);
+  const app = await startApp(options);
+  await press(`Open ${project.name}`);
+  await screen.findByLabelText('Play');
+  if (tab) await press(tab);
+  return app;
+}

@@ -1,0 +1,50 @@
+import { test as playwrightTest, expect } from '@playwright/test';
+import { projectFormat } from '../../src/model/formats/projectFormat.js';
+import { blankProject } from '../blankProject.js';
+import { createFingers } from './fingers.js';
+
+const PAST_AUTOSAVE_MS = 2500;
+
+export { expect };
+
+/** Playwright's `test`, with `fingers`. An uncaught error in the app fails it. */
+export const test = playwrightTest.extend({
+  fingers: async ({ page }, provide) => provide(await createFingers(page)),
+
+  page: async ({ page }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error));
+    await provide(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export const control = (page, role, name) => page.getByRole(role, { name, exact: true });
+
+export const button = (page, name) => control(page, 'button', name);
+
+export const openTab = (page, name) => control(page, 'tab', name).tap();
+
+/** Starts the app with one stored project, blank but for `edit`, and opens it. */
+export async function openProject(page, edit) {
+  const project = blankProject(edit);
+  await page.addInitScript(
+    ([key, text]) => {
+      if (window === window.top && localStorage.length === 0) localStorage.setItem(key, text);
+    },
+    [`project:${project.id}`, projectFormat.write(project)]
+  );
+  await page.goto('/');
+  await button(page, `Open ${project.name}`).tap();
+  await button(page, 'Play').waitFor();
+}
+
+/** Lets autosave run, starts the app afresh and opens the latest project. */
+export async function restart(page) {
+  await page.waitForTimeout(PAST_AUTOSAVE_MS);
+  await page.reload();
+  await button(page, /^Open /)
+    .first()
+    .tap();
+  await button(page, 'Play').waitFor();
+}
