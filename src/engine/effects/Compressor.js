@@ -1,5 +1,5 @@
 import { BlockRamp } from '../dsp/BlockRamp.js';
-import { decibelsToGain, lagShare } from './parts/conversions.js';
+import { decibelsToGain, lagShare } from '../dsp/conversions.js';
 
 // The make-up gain leaves peaks of this level as they are: louder ones fall and quieter ones rise.
 const PIVOT_LEVEL = decibelsToGain(-6);

@@ -2,7 +2,7 @@ import { EFFECTS } from '../../constants/effects.js';
 import { DELAY_NOTE_VALUES } from '../../constants/noteValues.js';
 import { MIN_TEMPO } from '../../constants/studio.js';
 import { BlockRamp } from '../dsp/BlockRamp.js';
-import { beatsToSeconds } from './parts/conversions.js';
+import { beatsToSeconds } from '../dsp/conversions.js';
 import { EchoLoop } from './parts/EchoLoop.js';
 
 const MOST_FEEDBACK = 0.75;

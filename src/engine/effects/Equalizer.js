@@ -1,4 +1,4 @@
-import { decibelsToGain } from './parts/conversions.js';
+import { decibelsToGain } from '../dsp/conversions.js';
 import { StereoFilter } from './parts/StereoFilter.js';
 
 const LOW_SHELF_HZ = 250;

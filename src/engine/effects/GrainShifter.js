@@ -1,6 +1,6 @@
 import { MIN_TEMPO } from '../../constants/studio.js';
 import { BlockRamp } from '../dsp/BlockRamp.js';
-import { beatsToSeconds } from './parts/conversions.js';
+import { beatsToSeconds } from '../dsp/conversions.js';
 
 const STEPS_PER_BEAT = 4;
 const GRAINS_PER_STEP = 4;
@@ -56,14 +56,12 @@ export class GrainShifter {
       left[frame] += (leftGrain[index] * fade - left[frame]) * mixes[frame];
       right[frame] += (rightGrain[index] * fade - right[frame]) * mixes[frame];
       this.position = position + 1;
-      if (this.position >= this.grainFrames) this.startNextPass();
+      if (this.position >= this.grainFrames) {
+        this.position -= this.grainFrames;
+        this.pass = (this.pass + 1) % this.passesPerGrain;
+        this.isCatching = this.pass === 0 || this.grainFrames !== this.wantedGrainFrames;
+        this.grainFrames = this.wantedGrainFrames;
+      }
     }
-  }
-
-  startNextPass() {
-    this.position -= this.grainFrames;
-    this.pass = (this.pass + 1) % this.passesPerGrain;
-    this.isCatching = this.pass === 0 || this.grainFrames !== this.wantedGrainFrames;
-    this.grainFrames = this.wantedGrainFrames;
   }
 }

@@ -1,8 +1,8 @@
 import { BlockRamp } from '../dsp/BlockRamp.js';
-import { decibelsToGain, lowpassShare } from './parts/conversions.js';
+import { decibelsToGain, lowpassShare } from '../dsp/conversions.js';
 import { Diffuser } from './parts/Diffuser.js';
+import { LowCut } from './parts/LowCut.js';
 import { ReverbPath } from './parts/ReverbPath.js';
-import { StereoFilter } from './parts/StereoFilter.js';
 
 // No length is a simple multiple of another, so that echoes never pile up into a flutter.
 export const HALL = {
@@ -22,7 +22,7 @@ export const PLATE = {
 // A reverb's time is how long its tail takes to fall this far.
 const DECAY_DB = -60;
 // Deep bass would only turn the tail to mud.
-const LOW_CUT = { hz: 90, q: Math.SQRT1_2, high: 1 };
+const LOW_CUT_HZ = 120;
 // Eight unrelated signals add up to this much more than one.
 const SCATTER_GAIN = Math.sqrt(8);
 
@@ -35,8 +35,7 @@ export class Reverb {
     const dullingShare = lowpassShare(room.dullingHz, sampleRate);
     this.paths = room.pathsMs.map((ms) => new ReverbPath(sampleRate, ms / 1000, dullingShare));
     this.memoryFrames = Math.ceil(this.paths.at(-1).longestFrames);
-    this.lowCut = new StereoFilter(sampleRate);
-    this.lowCut.tune(LOW_CUT);
+    this.lowCut = new LowCut(sampleRate, LOW_CUT_HZ);
     this.leftDiffuser = new Diffuser(sampleRate, room.leftDiffusersMs);
     this.rightDiffuser = new Diffuser(sampleRate, room.rightDiffusersMs);
     this.level = new BlockRamp(sampleRate);

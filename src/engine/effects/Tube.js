@@ -1,13 +1,13 @@
 import { BlockRamp } from '../dsp/BlockRamp.js';
-import { decibelsToGain } from './parts/conversions.js';
-import { StereoFilter } from './parts/StereoFilter.js';
+import { decibelsToGain } from '../dsp/conversions.js';
+import { LowCut } from './parts/LowCut.js';
 import { swingFor, TubeStage } from './parts/TubeStage.js';
 
 const MOST_DRIVE_DB = 32;
 // A wave of this size, a typical note, comes out as tall at any drive.
 const TYPICAL_PEAK = decibelsToGain(-9);
 // A lopsided wave carries a constant offset, which this takes out.
-const OFFSET_CUT = { hz: 15, q: 0.5, high: 1 };
+const OFFSET_CUT_HZ = 10;
 
 /** An overdriven valve: warm at low drive, and a fuzz at full. */
 export class Tube {
@@ -17,8 +17,7 @@ export class Tube {
     this.level = new BlockRamp(sampleRate);
     this.leftStage = new TubeStage();
     this.rightStage = new TubeStage();
-    this.offsetCut = new StereoFilter(sampleRate);
-    this.offsetCut.tune(OFFSET_CUT);
+    this.offsetCut = new LowCut(sampleRate, OFFSET_CUT_HZ);
   }
 
   tune({ drive, level }) {

@@ -1,4 +1,4 @@
-import { lagShare } from '../effects/parts/conversions.js';
+import { lagShare } from '../dsp/conversions.js';
 
 // Up to this level, about -2 dBFS, samples pass untouched.
 const KNEE_LEVEL = 0.8;

@@ -1,4 +1,4 @@
-import { decibelsToGain } from '../effects/parts/conversions.js';
+import { decibelsToGain } from '../dsp/conversions.js';
 
 // A VU meter shows the average size of the wave. 0 VU is that of a sine that peaks at -18 dBFS.
 const ZERO_VU_AVERAGE = (decibelsToGain(-18) * 2) / Math.PI;

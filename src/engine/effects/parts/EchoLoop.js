@@ -1,4 +1,4 @@
-import { lowpassShare } from './conversions.js';
+import { lowpassShare } from '../../dsp/conversions.js';
 import { DelayLine } from './DelayLine.js';
 
 const CROSSFADE_SECONDS = 0.03;
