@@ -99,17 +99,21 @@ export class EffectRack {
 
   renderWet(left, right, frames) {
     const { wetLeft, wetRight } = this;
-    const fades = this.fade.render(frames);
+    this.fade.render(frames);
     // The input fades as well, or a delay that starts in mid-note would echo a click.
-    for (let frame = 0; frame < frames; frame++) {
-      wetLeft[frame] = left[frame] * fades[frame] + FAINT_NOISE[frame];
-      wetRight[frame] = right[frame] * fades[frame] + FAINT_NOISE[frame];
-    }
+    this.fadeIntoWet(left, right, frames);
     this.effect.process(wetLeft, wetRight, frames);
-    if (this.fade.isSettled) return;
+    if (!this.fade.isSettled) this.fadeIntoWet(wetLeft, wetRight, frames);
+  }
+
+  fadeIntoWet(left, right, frames) {
+    const { wetLeft, wetRight } = this;
+    const fades = this.fade.values;
     for (let frame = 0; frame < frames; frame++) {
-      wetLeft[frame] *= fades[frame];
-      wetRight[frame] *= fades[frame];
+      const fade = fades[frame];
+      const noise = FAINT_NOISE[frame];
+      wetLeft[frame] = left[frame] * fade + noise;
+      wetRight[frame] = right[frame] * fade + noise;
     }
   }
 }

@@ -25,7 +25,10 @@ export class InsertEffect {
 
   /** Works in place. Delays and reverbs are added to the dry sound, and the rest replace it. */
   process(left, right, frames) {
-    if (!this.rack.process(left, right, frames)) return;
+    if (this.rack.process(left, right, frames)) this.mixWet(left, right, frames);
+  }
+
+  mixWet(left, right, frames) {
     const { wetLeft, wetRight, replacedShares } = this.rack;
     for (let frame = 0; frame < frames; frame++) {
       const dryGain = 1 - replacedShares[frame];

@@ -49,9 +49,11 @@ export class TalkingModulator {
       formant.right.set(right);
       formant.filter.process(formant.left, formant.right, frames);
     }
-    const low = formants[0];
-    const middle = formants[1];
-    const high = formants[2];
+    this.sumFormants(left, right, frames);
+  }
+
+  sumFormants(left, right, frames) {
+    const { 0: low, 1: middle, 2: high } = this.formants;
     for (let frame = 0; frame < frames; frame++) {
       left[frame] = low.left[frame] + middle.left[frame] + high.left[frame];
       right[frame] = low.right[frame] + middle.right[frame] + high.right[frame];

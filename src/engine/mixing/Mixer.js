@@ -26,11 +26,16 @@ export class Mixer {
     this.hasInput = false;
   }
 
+  /** The master effect is ringing, or holds an echo that is still to come. */
+  get hasTail() {
+    return !this.rack.isSilent;
+  }
+
   /** No tail is left and the meter has fallen, so `render` may be skipped until a strip sounds. */
   get isSilent() {
-    const { rack, limiter, leftNeedle, rightNeedle } = this;
+    const { limiter, leftNeedle, rightNeedle } = this;
     const isMeterAtRest = limiter.isAtRest && leftNeedle.isAtRest && rightNeedle.isAtRest;
-    return !this.hasInput && rack.isSilent && isMeterAtRest;
+    return !this.hasInput && !this.hasTail && isMeterAtRest;
   }
 
   setMix(mixer, master) {
@@ -64,13 +69,16 @@ export class Mixer {
   }
 
   render(left, right, frames) {
-    const { bus } = this;
-    this.applyEffect(frames);
-    const levels = this.masterLevel.render(frames);
-    for (let frame = 0; frame < frames; frame++) {
-      left[frame] = bus.left[frame] * levels[frame];
-      right[frame] = bus.right[frame] * levels[frame];
+    const { bus, rack } = this;
+    const hasReturn = rack.process(bus.left, bus.right, frames);
+    const dryGains = this.dryGain.render(frames);
+    const returnShares = this.returnShare.render(frames);
+    scaleInto(bus.left, bus.right, bus, dryGains, frames);
+    if (hasReturn) {
+      displace(bus, rack.replacedShares, returnShares, frames);
+      this.add(RETURN_STRIP, rack.wetLeft, rack.wetRight, frames);
     }
+    scaleInto(left, right, bus, this.masterLevel.render(frames), frames);
     this.limiter.process(left, right, frames);
     this.leftNeedle.follow(left, frames);
     this.rightNeedle.follow(right, frames);
@@ -84,21 +92,6 @@ export class Mixer {
       right: this.rightNeedle.position,
       isOverloaded: this.limiter.isOverloaded,
     };
-  }
-
-  applyEffect(frames) {
-    const { rack } = this;
-    const { left, right } = this.bus;
-    const hasReturn = rack.process(left, right, frames);
-    const dryGains = this.dryGain.render(frames);
-    const returnShares = this.returnShare.render(frames);
-    for (let frame = 0; frame < frames; frame++) {
-      const displaced = hasReturn ? rack.replacedShares[frame] * returnShares[frame] : 0;
-      const gain = dryGains[frame] * (1 - displaced);
-      left[frame] *= gain;
-      right[frame] *= gain;
-    }
-    if (hasReturn) this.add(RETURN_STRIP, rack.wetLeft, rack.wetRight, frames);
   }
 
   endBlock() {
@@ -117,5 +110,21 @@ export class Mixer {
     this.dryGain.jumpToTarget();
     this.returnShare.jumpToTarget();
     this.masterLevel.jumpToTarget();
+  }
+}
+
+function scaleInto(left, right, bus, gains, frames) {
+  for (let frame = 0; frame < frames; frame++) {
+    left[frame] = bus.left[frame] * gains[frame];
+    right[frame] = bus.right[frame] * gains[frame];
+  }
+}
+
+/** Takes out as much of the dry mix as the return is about to put back, processed. */
+function displace({ left, right }, replacedShares, returnShares, frames) {
+  for (let frame = 0; frame < frames; frame++) {
+    const gain = 1 - replacedShares[frame] * returnShares[frame];
+    left[frame] *= gain;
+    right[frame] *= gain;
   }
 }
