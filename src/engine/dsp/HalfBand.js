@@ -9,7 +9,7 @@ const ODD_2 = 0.5013185857452724;
 const ODD_3 = 0.8899643893558261;
 
 // Keeps a fading signal from reaching the tiny numbers that processors handle very slowly.
-const DENORMAL_GUARD = 1e-20;
+export const DENORMAL_GUARD = 1e-20;
 
 /** Carries one signal up to twice the sample rate, or one signal back down from it. */
 export class HalfBand {
@@ -20,21 +20,14 @@ export class HalfBand {
   }
 
   upsample(input, doubled, frames) {
-    for (let frame = 0; frame < frames; frame++) {
-      doubled[2 * frame] = doubled[2 * frame + 1] = input[frame];
-    }
-    this.filterPairs(doubled, frames);
+    this.resample(input, doubled, frames, true);
   }
 
-  /** Overwrites `doubled`. */
   downsample(doubled, output, frames) {
-    this.filterPairs(doubled, frames);
-    for (let frame = 0; frame < frames; frame++) {
-      output[frame] = 0.5 * (doubled[2 * frame] + doubled[2 * frame + 1]);
-    }
+    this.resample(doubled, output, frames, false);
   }
 
-  filterPairs(doubled, frames) {
+  resample(input, output, frames, isGoingUp) {
     const { memory } = this;
     // What each chain last took in (0), and what each of its sections last gave out (1 to 3).
     let even0 = memory[0];
@@ -45,8 +38,8 @@ export class HalfBand {
     let odd1 = memory[5];
     let odd2 = memory[6];
     let odd3 = memory[7];
-    for (let at = 0; at < 2 * frames; at += 2) {
-      const newEven0 = doubled[at + 1] + DENORMAL_GUARD;
+    for (let frame = 0, at = 0; frame < frames; frame++, at += 2) {
+      const newEven0 = input[isGoingUp ? frame : at + 1] + DENORMAL_GUARD;
       const newEven1 = even0 + EVEN_1 * (newEven0 - even1);
       const newEven2 = even1 + EVEN_2 * (newEven1 - even2);
       even3 = even2 + EVEN_3 * (newEven2 - even3);
@@ -54,7 +47,7 @@ export class HalfBand {
       even1 = newEven1;
       even0 = newEven0;
 
-      const newOdd0 = doubled[at] + DENORMAL_GUARD;
+      const newOdd0 = input[isGoingUp ? frame : at] + DENORMAL_GUARD;
       const newOdd1 = odd0 + ODD_1 * (newOdd0 - odd1);
       const newOdd2 = odd1 + ODD_2 * (newOdd1 - odd2);
       odd3 = odd2 + ODD_3 * (newOdd2 - odd3);
@@ -62,8 +55,12 @@ export class HalfBand {
       odd1 = newOdd1;
       odd0 = newOdd0;
 
-      doubled[at] = even3;
-      doubled[at + 1] = odd3;
+      if (isGoingUp) {
+        output[at] = even3;
+        output[at + 1] = odd3;
+      } else {
+        output[frame] = 0.5 * (even3 + odd3);
+      }
     }
     memory[0] = even0;
     memory[1] = even1;

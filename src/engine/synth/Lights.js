@@ -22,10 +22,11 @@ class Lamp {
     this.signal = signal;
   }
 
-  watch(frames) {
+  /** A light does not make its module run: it stays dark while nothing else does. */
+  watch() {
     const { signal } = this;
-    if (!signal.isCurrent) return;
-    const count = signal.isSteady ? 1 : frames;
+    if (!signal.isResting && !signal.slot.hasRendered) return;
+    const count = signal.isSteady ? 1 : signal.slot.span.frames;
     for (let frame = 0; frame < count; frame += GLANCE_FRAMES) {
       const brightness = (signal.values[frame] - this.darkVolts) * this.brightnessPerVolt;
       if (brightness > this.brightness) this.brightness = brightness;
@@ -39,8 +40,8 @@ export class Lights {
     this.lamps = LAMPS.map((lamp) => new Lamp(lamp, signalsByJackId[lamp.jackId]));
   }
 
-  watch(frames) {
-    for (let at = 0; at < this.lamps.length; at++) this.lamps[at].watch(frames);
+  watch() {
+    for (let at = 0; at < this.lamps.length; at++) this.lamps[at].watch();
   }
 
   take() {

@@ -2,13 +2,12 @@ import { INIT_PROGRAM } from '../../model/program.js';
 import { noteToHertz } from '../../utils/notes.js';
 import { createBlock } from '../block.js';
 import { Lights } from './Lights.js';
-import { LOOP_FRAMES } from './patching/InputJack.js';
+import { LOOP_FRAMES } from './patching/Rack.js';
 import { HERTZ_PER_VOLT, HIGH_VOLTS } from './volts.js';
 import { buildInstrument } from './wiring/buildInstrument.js';
 
 // Puts the peaks of the Init sound near -9 dBFS.
 const FULL_SCALE_PER_VOLT = 2;
-const DRUM_VOLTS_AT_FULL_SCALE = 2.5;
 const VELOCITY_RANGE_DB = 24;
 
 // These keep time, so they run even while nothing listens: a depth knob may be turned up mid-note.
@@ -16,14 +15,12 @@ const TIMEKEEPING_JACK_IDS = ['lfoWaveOut', 'env1Out'];
 
 /** The whole synthesizer, without its insert effect. docs/instrument.md describes its circuits. */
 export class Voice {
-  /** The volts at the probed jack during the last render. */
-  probeSignal = createBlock();
-
   constructor(sampleRate, seed) {
     this.instrument = buildInstrument(sampleRate, seed);
     const { signals, inputJacks } = this.instrument.bay;
     this.signalOut = signals.signalOut;
     this.probed = signals.signalOut;
+    this.probedSlices = createBlock();
     this.timekeepers = TIMEKEEPING_JACK_IDS.map((id) => signals[id]);
     this.processorTrigger = signals.processorTriggerOut;
     this.processorJack = inputJacks.get('processorIn');
@@ -44,6 +41,11 @@ export class Voice {
     return isShut && isEnvelope1Done && this.triggerJack.isResting && this.gainJack.isResting;
   }
 
+  /** The volts at the probed jack during the last render. */
+  get probeSignal() {
+    return this.instrument.bay.hasLoop ? this.probedSlices : this.probed.values;
+  }
+
   /** `position` is 0 to 1, as a program stores it. */
   setControl(id, position) {
     this.instrument.panel.setControl(id, position);
@@ -58,11 +60,11 @@ export class Voice {
   }
 
   setTempoSync(isOn) {
-    this.instrument.lfo.isSynced = isOn;
+    this.instrument.lfo.setSynced(isOn);
   }
 
   setTempo(bpm) {
-    this.instrument.lfo.tempo = bpm;
+    this.instrument.lfo.setTempo(bpm);
   }
 
   /** Says where the transport is now, for a synced LFO to follow. */
@@ -116,53 +118,54 @@ export class Voice {
 
   /** As new, but with the same controls, cables, button, tempo and sequencer voltages. */
   reset() {
-    const { panel, rack, keyboard, channels } = this.instrument;
+    const { rack, keyboard, channels } = this.instrument;
     this.setVelocity(1);
     keyboard.key.set(false);
     for (const channel of channels) channel.trigger.set(false);
-    panel.reset();
     rack.reset();
     this.lights.reset();
   }
 
   /** `output` and `drums` are in full-scale units. */
   render(output, drums, frames) {
-    const { rack, panel, bay } = this.instrument;
-    const blockFrames = bay.hasLoop ? LOOP_FRAMES : frames;
-    let isPanelMoving = true;
-    for (let start = 0; start < frames; start += blockFrames) {
-      const count = Math.min(blockFrames, frames - start);
-      rack.startBlock(count);
-      isPanelMoving &&= panel.render(count);
-      this.takeDrums(drums, start, count);
+    const { rack, panel, bay, drumBus } = this.instrument;
+    const sliceFrames = bay.hasLoop ? LOOP_FRAMES : frames;
+    drumBus.samples = drums;
+    rack.block.moveTo(0, frames);
+    panel.update();
+    for (let start = 0; start < frames; start += sliceFrames) {
+      const count = Math.min(sliceFrames, frames - start);
+      rack.slice.moveTo(start, count);
       this.writeOutput(output, start, count);
       this.runUnheardModules();
+      if (bay.hasLoop) this.keepProbedSlice(start, count);
       bay.feedDelays(count);
-      this.lights.watch(count);
     }
-  }
-
-  takeDrums(drums, start, count) {
-    const volts = this.instrument.drums.values;
-    for (let frame = 0; frame < count; frame++) {
-      volts[frame] = DRUM_VOLTS_AT_FULL_SCALE * drums[start + frame];
-    }
+    this.lights.watch();
   }
 
   writeOutput(output, start, count) {
+    const velocityGain = this.instrument.keyboard.velocityGain.outputs.signal;
     const volts = this.signalOut.read();
-    const gains = this.instrument.keyboard.velocityGain.signal.read();
-    const probedVolts = this.probed.read();
-    const { probeSignal } = this;
+    const gains = velocityGain.read();
+    const gainFrames = velocityGain.isSteady ? 1 : count;
+    let gain = 0;
     for (let frame = 0; frame < count; frame++) {
-      output[start + frame] = FULL_SCALE_PER_VOLT * gains[frame] * volts[frame];
-      probeSignal[start + frame] = probedVolts[frame];
+      if (frame < gainFrames) gain = FULL_SCALE_PER_VOLT * gains[frame];
+      output[start + frame] = gain * volts[frame];
     }
   }
 
   runUnheardModules() {
-    for (let at = 0; at < this.timekeepers.length; at++) this.timekeepers[at].read();
+    for (let at = 0; at < this.timekeepers.length; at++) this.timekeepers[at].update();
     // The processor's light helps to set its threshold before its trigger is cabled to anything.
-    if (this.processorJack.hasCable) this.processorTrigger.read();
+    if (this.processorJack.hasCable) this.processorTrigger.update();
+    this.probed.update();
+  }
+
+  keepProbedSlice(start, count) {
+    const { probedSlices } = this;
+    const volts = this.probed.read();
+    for (let frame = 0; frame < count; frame++) probedSlices[start + frame] = volts[frame];
   }
 }

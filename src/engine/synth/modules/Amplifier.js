@@ -18,7 +18,7 @@ const MAX_CONTROL_VOLTS = 10;
 
 /** The main amplifier: one saturated transistor used as a variable resistor. */
 export class Amplifier {
-  outputs = { amplified: Signal.doubled() };
+  outputs = { amplified: new Signal(2) };
   gain = 0;
 
   constructor({ audio, envelope, extraGain }) {
@@ -30,19 +30,24 @@ export class Amplifier {
   }
 
   render(frames) {
+    const { envelope, extraGain } = this.inputs;
     const audio = this.inputs.audio.read();
-    const envelope = this.inputs.envelope.read();
-    const extraGain = this.inputs.extraGain.read();
+    const envelopeVolts = envelope.read();
+    const extraVolts = extraGain.read();
     const output = this.outputs.amplified.values;
-    let lastGain = this.gain;
+    const controlFrames = envelope.isSteady && extraGain.isSteady ? 1 : frames;
+    let { gain } = this;
     for (let frame = 0, at = 0; frame < frames; frame++, at += 2) {
-      const control = Math.min(Math.max(envelope[frame] + extraGain[frame], 0), MAX_CONTROL_VOLTS);
-      const gain = (GAIN_PER_VOLT * control * control) / (control + KNEE_VOLTS);
+      const lastGain = gain;
+      if (frame < controlFrames) {
+        const sum = envelopeVolts[frame] + extraVolts[frame];
+        const controlVolts = Math.min(Math.max(sum, 0), MAX_CONTROL_VOLTS);
+        gain = (GAIN_PER_VOLT * controlVolts * controlVolts) / (controlVolts + KNEE_VOLTS);
+      }
       output[at] = 0.5 * (lastGain + gain) * bend(audio[at]);
       output[at + 1] = gain * bend(audio[at + 1]);
-      lastGain = gain;
     }
-    this.gain = lastGain;
+    this.gain = gain;
     this.outputs.amplified.finish(false);
   }
 }

@@ -2,14 +2,17 @@ import { SeededRandom } from '../../dsp/SeededRandom.js';
 import { FilterPair } from '../filters/FilterPair.js';
 import { Signal } from '../patching/Signal.js';
 
-// The circuit's own hiss. A filter at full peak needs it to start singing.
-const NOISE_FLOOR_VOLTS = 2e-4;
+// The circuit's own hiss, which a filter at full peak needs to start singing. A random nudge every
+// few samples is as white as one on each, and cheaper.
+const HISS_VOLTS = 3e-4;
+const SAMPLES_PER_NUDGE = 16;
 
 /** Mixes the oscillators and the audio jack, and runs them through both filters. */
 export class FilterSection {
-  outputs = { filtered: Signal.doubled() };
+  outputs = { filtered: new Signal(2) };
   highpassPeak = 0;
   lowpassPeak = 0;
+  nextNudge = 0;
 
   constructor(panel, { osc1, osc2, audio, highpassOctaves, lowpassOctaves }, seed) {
     const osc1Level = panel.smoothed('osc1Level');
@@ -28,6 +31,7 @@ export class FilterSection {
 
   reset() {
     this.random.reset();
+    this.nextNudge = 0;
     this.filters.reset();
   }
 
@@ -35,23 +39,39 @@ export class FilterSection {
     const { highpassOctaves, lowpassOctaves } = this.inputs;
     const { filtered } = this.outputs;
     this.mix(filtered.values, frames);
+    this.addHiss(filtered.values, frames);
     this.filters.process(filtered.values, highpassOctaves.read(), lowpassOctaves.read(), frames);
     filtered.finish(false);
   }
 
   mix(volts, frames) {
-    const { inputs, random } = this;
-    const osc1 = inputs.osc1.unlessMutedBy(inputs.osc1Level).read();
-    const osc2 = inputs.osc2.unlessMutedBy(inputs.osc2Level).read();
-    const osc1Levels = inputs.osc1Level.read();
-    const osc2Levels = inputs.osc2Level.read();
-    const audio = inputs.audio.read();
+    const { osc1Level, osc2Level, audio } = this.inputs;
+    const osc1 = this.inputs.osc1.unlessMutedBy(osc1Level).read();
+    const osc2 = this.inputs.osc2.unlessMutedBy(osc2Level).read();
+    const osc1Levels = osc1Level.read();
+    const osc2Levels = osc2Level.read();
+    const knobFrames = osc1Level.isSteady && osc2Level.isSteady ? 1 : frames;
+    let level1 = 0;
+    let level2 = 0;
     for (let frame = 0, at = 0; frame < frames; frame++, at += 2) {
-      const level1 = osc1Levels[frame];
-      const level2 = osc2Levels[frame];
-      const hiss = NOISE_FLOOR_VOLTS * random.nextSigned();
-      volts[at] = level1 * osc1[at] + level2 * osc2[at] + audio[at] + hiss;
-      volts[at + 1] = level1 * osc1[at + 1] + level2 * osc2[at + 1] + audio[at + 1] + hiss;
+      if (frame < knobFrames) {
+        level1 = osc1Levels[frame];
+        level2 = osc2Levels[frame];
+      }
+      volts[at] = level1 * osc1[at] + level2 * osc2[at];
+      volts[at + 1] = level1 * osc1[at + 1] + level2 * osc2[at + 1];
     }
+
+    const audioVolts = audio.read();
+    if (audio.isZero) return;
+    for (let at = 0; at < 2 * frames; at++) volts[at] += audioVolts[at];
+  }
+
+  addHiss(volts, frames) {
+    let at = this.nextNudge;
+    for (; at < 2 * frames; at += SAMPLES_PER_NUDGE) {
+      volts[at] += HISS_VOLTS * this.random.nextSigned();
+    }
+    this.nextNudge = at - 2 * frames;
   }
 }

@@ -4,7 +4,7 @@ import { Signal } from '../patching/Signal.js';
 import { Splice } from '../patching/Splice.js';
 import { HIGH_VOLTS } from '../volts.js';
 
-const PEAK_VOLTS = 2.5;
+const SWING_VOLTS = HIGH_VOLTS;
 // At either end of the shape knob, one slope takes 90 times as long as the other.
 const SHORTEST_SLOPE = 1 / 91;
 const MAX_CYCLES_PER_FRAME = 0.25;
@@ -20,6 +20,7 @@ export class Lfo {
   outputs = { wave: new Signal(), pulse: new Signal() };
   rateRatio = new Signal();
   phase = 1;
+  cyclesPerFrame = 0;
   freeHertz = 0;
   cycleBeats = 1;
   tempo = 120;
@@ -36,12 +37,23 @@ export class Lfo {
     panel.watch('lfoRate', (hertz, position) => {
       this.freeHertz = hertz;
       this.cycleBeats = SYNCED_LFO_RATE.range.toValue(position).beats;
+      this.retune();
     });
   }
 
-  get cyclesPerFrame() {
+  setSynced(isSynced) {
+    this.isSynced = isSynced;
+    this.retune();
+  }
+
+  setTempo(bpm) {
+    this.tempo = bpm;
+    this.retune();
+  }
+
+  retune() {
     const hertz = this.isSynced ? this.tempo / 60 / this.cycleBeats : this.freeHertz;
-    return hertz / this.sampleRate;
+    this.cyclesPerFrame = hertz / this.sampleRate;
   }
 
   startPhrase() {
@@ -70,15 +82,21 @@ export class Lfo {
     const riseShares = this.inputs.riseShare.read();
     const wave = this.outputs.wave.values;
     const pulse = this.outputs.pulse.values;
+    const controlFrames = this.rateRatio.isSteady && this.inputs.riseShare.isSteady ? 1 : frames;
     const { cyclesPerFrame } = this;
     let { phase } = this;
+    let speed = 0;
+    let riseShare = 0;
     for (let frame = 0; frame < frames; frame++) {
-      const riseShare = riseShares[frame];
+      if (frame < controlFrames) {
+        speed = Math.min(cyclesPerFrame * ratios[frame], MAX_CYCLES_PER_FRAME);
+        riseShare = riseShares[frame];
+      }
       const isRising = phase > 1 - riseShare;
       const depth = isRising ? (1 - phase) / riseShare : phase / (1 - riseShare);
-      wave[frame] = PEAK_VOLTS - 2 * PEAK_VOLTS * depth;
-      pulse[frame] = isRising ? HIGH_VOLTS : 0;
-      phase += Math.min(cyclesPerFrame * ratios[frame], MAX_CYCLES_PER_FRAME);
+      wave[frame] = SWING_VOLTS * (0.5 - depth);
+      pulse[frame] = isRising ? SWING_VOLTS : 0;
+      phase += speed;
       if (phase > 1) phase -= 1;
     }
     this.phase = phase;

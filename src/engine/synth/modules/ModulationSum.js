@@ -15,21 +15,28 @@ export class ModulationSum {
     const { base, lfoDepth, envelopeDepth } = this.inputs;
     const lfo = this.inputs.lfo.unlessMutedBy(lfoDepth);
     const envelope = this.inputs.envelope.unlessMutedBy(envelopeDepth);
-    const baseOctaves = base.read();
     const lfoVolts = lfo.read();
-    const lfoOctavesPerVolt = lfoDepth.read();
     const envelopeVolts = envelope.read();
-    const envelopeOctavesPerVolt = envelopeDepth.read();
+    const bases = base.read();
+    const lfoDepths = lfoDepth.read();
+    const envelopeDepths = envelopeDepth.read();
     const octaves = this.outputs.octaves.values;
 
     const areKnobsSteady = base.isSteady && lfoDepth.isSteady && envelopeDepth.isSteady;
     const isSteady = areKnobsSteady && lfo.isSteady && envelope.isSteady;
+    const knobFrames = areKnobsSteady ? 1 : frames;
     const count = isSteady ? 1 : frames;
+    let baseOctaves = 0;
+    let perLfoVolt = 0;
+    let perEnvelopeVolt = 0;
     for (let frame = 0; frame < count; frame++) {
+      if (frame < knobFrames) {
+        baseOctaves = bases[frame];
+        perLfoVolt = lfoDepths[frame];
+        perEnvelopeVolt = envelopeDepths[frame];
+      }
       octaves[frame] =
-        baseOctaves[frame] +
-        lfoVolts[frame] * lfoOctavesPerVolt[frame] +
-        envelopeVolts[frame] * envelopeOctavesPerVolt[frame];
+        baseOctaves + perLfoVolt * lfoVolts[frame] + perEnvelopeVolt * envelopeVolts[frame];
     }
     this.outputs.octaves.finish(isSteady);
   }

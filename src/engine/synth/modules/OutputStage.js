@@ -22,12 +22,15 @@ export class OutputStage {
 
   render(frames) {
     const audio = this.inputs.audio.read();
-    const volume = this.inputs.volume.read();
+    const volumes = this.inputs.volume.read();
     const output = this.outputs.signal.values;
     const { share } = this;
+    const knobFrames = this.inputs.volume.isSteady ? 1 : frames;
+    let volume = 0;
     let { capacitorVolts } = this;
     for (let frame = 0; frame < frames; frame++) {
-      output[frame] = volume[frame] * (audio[frame] - capacitorVolts);
+      if (frame < knobFrames) volume = volumes[frame];
+      output[frame] = volume * (audio[frame] - capacitorVolts);
       capacitorVolts = (1 - share) * capacitorVolts + share * audio[frame];
     }
     this.capacitorVolts = capacitorVolts;

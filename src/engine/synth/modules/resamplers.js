@@ -1,12 +1,13 @@
-import { BLOCK_FRAMES } from '../../block.js';
 import { HalfBand } from '../../dsp/HalfBand.js';
 import { Signal } from '../patching/Signal.js';
 
+const RUNG_OUT_VOLTS = 1e-15;
+
 /** Takes a jack's signal into the audio path, which runs at twice the rate. */
 export class Upsampler {
-  outputs = { doubled: Signal.doubled() };
+  outputs = { doubled: new Signal(2) };
   halfBand = new HalfBand();
-  wasZero = true;
+  hasRungOut = true;
 
   constructor({ signal }) {
     this.inputs = { signal };
@@ -14,18 +15,18 @@ export class Upsampler {
 
   reset() {
     this.halfBand.reset();
-    this.wasZero = true;
+    this.hasRungOut = true;
   }
 
   render(frames) {
     const { signal } = this.inputs;
     const { doubled } = this.outputs;
     const volts = signal.read();
-    const isIdle = signal.isZero && this.wasZero;
+    const isIdle = signal.isZero && this.hasRungOut;
     if (isIdle) doubled.values[0] = 0;
     else this.halfBand.upsample(volts, doubled.values, frames);
     doubled.finish(isIdle);
-    this.wasZero = signal.isZero && Math.abs(doubled.values[2 * frames - 1]) < 1e-15;
+    this.hasRungOut = signal.isZero && Math.abs(doubled.values[2 * frames - 1]) < RUNG_OUT_VOLTS;
   }
 }
 
@@ -33,7 +34,6 @@ export class Upsampler {
 export class Downsampler {
   outputs = { signal: new Signal() };
   halfBand = new HalfBand();
-  scratch = new Float64Array(2 * BLOCK_FRAMES);
 
   constructor({ doubled }) {
     this.inputs = { doubled };
@@ -44,9 +44,7 @@ export class Downsampler {
   }
 
   render(frames) {
-    const volts = this.inputs.doubled.read();
-    for (let at = 0; at < 2 * frames; at++) this.scratch[at] = volts[at];
-    this.halfBand.downsample(this.scratch, this.outputs.signal.values, frames);
+    this.halfBand.downsample(this.inputs.doubled.read(), this.outputs.signal.values, frames);
     this.outputs.signal.finish(false);
   }
 }

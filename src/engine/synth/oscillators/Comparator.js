@@ -25,8 +25,9 @@ export class Comparator {
     // How far the ramp is past the width. Both move in a straight line within a frame.
     let lead = phases[0] - this.lastWidth;
     for (let frame = 0; frame < frames; frame++) {
-      const restarts = phases[frame + 1] < phases[frame];
-      const nextLead = phases[frame + 1] - widths[frame];
+      const endPhase = phases[frame] + speeds[frame];
+      const restarts = endPhase >= 1;
+      const nextLead = (restarts ? endPhase - 1 : endPhase) - widths[frame];
       const leadWithoutRestart = restarts ? nextLead + 1 : nextLead;
       if (lead < 0 ? leadWithoutRestart >= 0 : leadWithoutRestart < 0) {
         edgeFrames[count] = frame;

@@ -1,48 +1,43 @@
 import { JUMP_TABLE } from '../../dsp/edgeTables.js';
 import { Comparator } from './Comparator.js';
-import { FIRST_SAMPLE, WaveCanvas } from './WaveCanvas.js';
+import { FIRST_SAMPLE, WaveShaper } from './WaveShaper.js';
 
 /**
  * A wave of two levels, which flips whenever one of its comparators does. With one comparator it
  * is a pulse. With two it is their exclusive-or, which the panel calls "ring".
  */
-export class Pulse {
-  canvas = new WaveCanvas(JUMP_TABLE);
-  outputs = { wave: this.canvas.signal };
-
+export class Pulse extends WaveShaper {
   /** Each of `comparatorInputs` is `{ phase, speed, width }`. */
   constructor(comparatorInputs, peakVolts) {
-    this.inputs = comparatorInputs.flatMap(Object.values);
+    super(comparatorInputs.flatMap(Object.values), JUMP_TABLE);
     this.comparators = comparatorInputs.map((inputs) => new Comparator(inputs));
     this.peakVolts = peakVolts;
   }
 
   reset() {
-    this.canvas.reset();
+    super.reset();
     for (const comparator of this.comparators) comparator.reset();
   }
 
-  render(frames) {
-    const { canvas, comparators } = this;
+  draw(samples, frames) {
+    const { comparators } = this;
     let startsHigh = false;
     let edgeCount = 0;
     for (let at = 0; at < comparators.length; at++) {
       startsHigh = startsHigh !== comparators[at].startsHigh();
-      edgeCount = comparators[at].listFlips(canvas, edgeCount, frames);
+      edgeCount = comparators[at].listFlips(this, edgeCount, frames);
     }
-    sortEdges(canvas, edgeCount);
+    sortEdges(this, edgeCount);
 
-    const samples = canvas.startBlock(frames);
     let volts = startsHigh ? this.peakVolts : -this.peakVolts;
-    for (let frame = 0, at = FIRST_SAMPLE, edge = 0; frame < frames; frame++, at += 2) {
-      samples[at] += volts;
-      samples[at + 1] += volts;
-      while (edge < edgeCount && canvas.edgeFrames[edge] === frame) {
-        volts = -volts;
-        canvas.edgeSizes[edge++] = 2 * volts;
-      }
+    let at = FIRST_SAMPLE;
+    for (let edge = 0; edge <= edgeCount; edge++) {
+      const end = FIRST_SAMPLE + 2 * (edge < edgeCount ? this.edgeFrames[edge] + 1 : frames);
+      for (; at < end; at += 2) samples[at] = samples[at + 1] = volts;
+      volts = -volts;
+      this.edgeSizes[edge] = 2 * volts;
     }
-    canvas.smoothEdges(edgeCount);
+    return edgeCount;
   }
 }
 

@@ -1,4 +1,3 @@
-import { BLOCK_FRAMES } from '../../block.js';
 import { octavesToRatios } from '../../dsp/octavesToRatios.js';
 import { Signal } from '../patching/Signal.js';
 import { HERTZ_PER_VOLT } from '../volts.js';
@@ -11,11 +10,11 @@ const MAX_CYCLES_PER_FRAME = 0.49;
 /**
  * The heart of an oscillator: a current ramps a capacitor, and a latch empties it at the end of
  * each cycle. The current is in proportion to the key voltage, and doubles with each octave of
- * modulation. `phase` is the ramp, from 0 to 1, at the start of each frame and at the end of the
- * last. `speed` is in cycles a frame.
+ * modulation. `phase` is the ramp, from 0 to 1, at the start of each frame, and `speed` is in
+ * cycles a frame.
  */
 export class RampCore {
-  outputs = { phase: new Signal(BLOCK_FRAMES + 1), speed: new Signal() };
+  outputs = { phase: new Signal(), speed: new Signal() };
   speedPerVolt = 0;
 
   constructor(panel, { key, modulation, detune, drift }, octaveId) {
@@ -34,13 +33,15 @@ export class RampCore {
     this.writeSpeeds(frames);
     const speeds = this.outputs.speed.values;
     const phases = this.outputs.phase.values;
+    const speedFrames = this.outputs.speed.isSteady ? 1 : frames;
+    let speed = 0;
     let { phase } = this;
     for (let frame = 0; frame < frames; frame++) {
+      if (frame < speedFrames) speed = speeds[frame];
       phases[frame] = phase;
-      phase += speeds[frame];
+      phase += speed;
       if (phase >= 1) phase -= 1;
     }
-    phases[frames] = phase;
     this.phase = phase;
     this.outputs.phase.finish(false);
   }
@@ -58,9 +59,10 @@ export class RampCore {
       speeds[frame] = modulationOctaves[frame] + detuneOctaves[frame] + driftOctaves[frame];
     }
     octavesToRatios(speeds, count);
+    const { speedPerVolt } = this;
     for (let frame = 0; frame < count; frame++) {
       const volts = Math.min(Math.max(keyVolts[frame], MIN_KEY_VOLTS), MAX_KEY_VOLTS);
-      speeds[frame] = Math.min(speeds[frame] * volts * this.speedPerVolt, MAX_CYCLES_PER_FRAME);
+      speeds[frame] = Math.min(speeds[frame] * volts * speedPerVolt, MAX_CYCLES_PER_FRAME);
     }
     this.outputs.speed.finish(isSteady);
   }

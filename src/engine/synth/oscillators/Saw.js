@@ -1,38 +1,32 @@
 import { JUMP_TABLE } from '../../dsp/edgeTables.js';
 import { OSCILLATOR_VOLTS } from '../volts.js';
-import { FIRST_SAMPLE, WaveCanvas } from './WaveCanvas.js';
+import { FIRST_SAMPLE, WaveShaper } from './WaveShaper.js';
 
 const SWING_VOLTS = 2 * OSCILLATOR_VOLTS;
 
 /** The core's own wave: it falls through each cycle, and jumps back up. */
-export class Saw {
-  canvas = new WaveCanvas(JUMP_TABLE);
-  outputs = { wave: this.canvas.signal };
-
+export class Saw extends WaveShaper {
   constructor({ phase, speed }) {
-    this.inputs = { phase, speed };
+    super({ phase, speed }, JUMP_TABLE);
   }
 
-  reset() {
-    this.canvas.reset();
-  }
-
-  render(frames) {
-    const { canvas } = this;
+  draw(samples, frames) {
     const phases = this.inputs.phase.read();
     const speeds = this.inputs.speed.read();
-    const samples = canvas.startBlock(frames);
+    const speedFrames = this.inputs.speed.isSteady ? 1 : frames;
+    let speed = 0;
     let edgeCount = 0;
     for (let frame = 0, at = FIRST_SAMPLE; frame < frames; frame++, at += 2) {
+      if (frame < speedFrames) speed = speeds[frame];
       const phase = phases[frame];
-      samples[at] += SWING_VOLTS * (0.5 - phase);
-      samples[at + 1] += SWING_VOLTS * (0.5 - phase - 0.5 * speeds[frame]);
-      if (phases[frame + 1] < phase) {
-        canvas.edgeFrames[edgeCount] = frame;
-        canvas.edgeOffsets[edgeCount] = (1 - phase) / speeds[frame];
-        canvas.edgeSizes[edgeCount++] = SWING_VOLTS;
+      samples[at] = SWING_VOLTS * (0.5 - phase);
+      samples[at + 1] = SWING_VOLTS * (0.5 - phase - 0.5 * speed);
+      if (phase + speed >= 1) {
+        this.edgeFrames[edgeCount] = frame;
+        this.edgeOffsets[edgeCount] = (1 - phase) / speed;
+        this.edgeSizes[edgeCount++] = SWING_VOLTS;
       }
     }
-    canvas.smoothEdges(edgeCount);
+    return edgeCount;
   }
 }

@@ -2,8 +2,8 @@ import { Signal } from '../patching/Signal.js';
 
 /** An oscillator's wave switch. It fades from wave to wave, and reads only those that sound. */
 export class WaveSelector {
-  outputs = { wave: Signal.doubled() };
-  blend = Signal.doubled();
+  outputs = { wave: new Signal(2) };
+  blend = this.outputs.wave.values;
 
   /** `waves` holds a signal for each of the control's choices. */
   constructor(panel, waves, controlId) {
@@ -12,7 +12,6 @@ export class WaveSelector {
       wave,
       level: panel.smoothed(controlId, (chosen) => (chosen === name ? 1 : 0)),
     }));
-    this.blend.finish(false);
   }
 
   render(frames) {
@@ -24,14 +23,15 @@ export class WaveSelector {
         return;
       }
     }
-    this.blend.values.fill(0);
+    this.blend.fill(0);
     for (let at = 0; at < choices.length; at++) this.addToBlend(choices[at], frames);
-    this.outputs.wave.passOn(this.blend);
+    this.outputs.wave.values = this.blend;
+    this.outputs.wave.finish(false);
   }
 
   addToBlend({ wave, level }, frames) {
     const volts = wave.unlessMutedBy(level).read();
     const levels = level.read();
-    for (let at = 0; at < 2 * frames; at++) this.blend.values[at] += levels[at >> 1] * volts[at];
+    for (let at = 0; at < 2 * frames; at++) this.blend[at] += levels[at >> 1] * volts[at];
   }
 }

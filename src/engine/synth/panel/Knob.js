@@ -1,4 +1,4 @@
-import { Ramp } from '../../dsp/Ramp.js';
+import { BlockRamp } from '../../dsp/BlockRamp.js';
 import { Signal } from '../patching/Signal.js';
 
 // Long enough to make no click, and short enough for a sequenced change to land with its note.
@@ -6,16 +6,16 @@ const TURN_SECONDS = 0.01;
 
 /** A value set from outside, as a signal that slides to each new setting. */
 export class Knob {
-  signal = Signal.constant(0);
+  inputs = {};
+  outputs = { signal: new Signal() };
 
   constructor(sampleRate, seconds = TURN_SECONDS) {
-    this.ramp = new Ramp(sampleRate, 0, seconds);
+    this.ramp = new BlockRamp(sampleRate, { seconds });
   }
 
   set(value) {
-    if (value === this.ramp.target) return;
     this.ramp.moveTo(value);
-    this.signal.isResting = false;
+    this.outputs.signal.isResting = this.ramp.isSettled;
   }
 
   /** Jumps to the setting. */
@@ -24,13 +24,9 @@ export class Knob {
   }
 
   render(frames) {
-    const { ramp, signal } = this;
-    signal.isResting = !ramp.isMoving;
-    const count = signal.isResting ? 1 : frames;
-    for (let frame = 0; frame < count; frame++) {
-      ramp.advance(1);
-      signal.values[frame] = ramp.value;
-    }
-    signal.finish(signal.isResting);
+    const { signal } = this.outputs;
+    signal.values = this.ramp.render(frames);
+    signal.isSteady = this.ramp.isSettled;
+    signal.isResting = this.ramp.isSettled;
   }
 }

@@ -5,9 +5,10 @@ import { TriggerSwitch } from './TriggerSwitch.js';
 /** Everything that is set from outside the circuit. Modules ask it for the controls they need. */
 export class Panel {
   listeners = new Map(CONTROL_IDS.map((id) => [id, []]));
-  parts = [];
+  signals = [];
 
-  constructor(sampleRate) {
+  constructor(rack, sampleRate) {
+    this.rack = rack;
     this.sampleRate = sampleRate;
   }
 
@@ -20,19 +21,20 @@ export class Panel {
   smoothed(controlId, convert = (value) => value) {
     const knob = this.addKnob();
     this.watch(controlId, (value) => knob.set(convert(value)));
-    return knob.signal;
+    return knob.outputs.signal;
   }
 
   addKnob(seconds) {
-    const knob = new Knob(this.sampleRate, seconds);
-    this.parts.push(knob);
-    return knob;
+    return this.add(new Knob(this.sampleRate, seconds));
   }
 
   addSwitch() {
-    const triggerSwitch = new TriggerSwitch();
-    this.parts.push(triggerSwitch);
-    return triggerSwitch;
+    return this.add(new TriggerSwitch());
+  }
+
+  add(part) {
+    this.signals.push(this.rack.add(part).signal);
+    return part;
   }
 
   setControl(controlId, position) {
@@ -41,18 +43,9 @@ export class Panel {
     for (let at = 0; at < listeners.length; at++) listeners[at](value, position);
   }
 
-  reset() {
-    for (const part of this.parts) part.reset();
-  }
-
-  /** Returns whether anything moved. */
-  render(frames) {
-    let hasMoved = false;
-    for (let at = 0; at < this.parts.length; at++) {
-      if (this.parts[at].signal.isResting) continue;
-      this.parts[at].render(frames);
-      hasMoved = true;
-    }
-    return hasMoved;
+  /** Moves every knob and switch on, whether or not a module will read it in this block. */
+  update() {
+    const { signals } = this;
+    for (let at = 0; at < signals.length; at++) signals[at].update();
   }
 }

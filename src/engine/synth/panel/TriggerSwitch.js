@@ -3,7 +3,8 @@ import { HIGH_VOLTS } from '../volts.js';
 
 /** A contact that pulls a trigger jack down to 0 V while it is closed. */
 export class TriggerSwitch {
-  signal = Signal.constant(HIGH_VOLTS);
+  inputs = {};
+  outputs = { signal: Signal.constant(HIGH_VOLTS) };
   isClosed = false;
   hasOpened = false;
 
@@ -11,7 +12,7 @@ export class TriggerSwitch {
     if (isClosed === this.isClosed) return;
     this.isClosed = isClosed;
     if (!isClosed) this.hasOpened = true;
-    this.signal.isResting = false;
+    this.outputs.signal.isResting = false;
   }
 
   reset() {
@@ -19,7 +20,7 @@ export class TriggerSwitch {
   }
 
   render() {
-    const { signal } = this;
+    const { signal } = this.outputs;
     signal.values[0] = this.isClosed ? 0 : HIGH_VOLTS;
     signal.finish(true);
     // Opened and closed again between two blocks: it stays open for a frame, so that it fires anew.

@@ -1,16 +1,14 @@
+import { createBlock } from '../../block.js';
+import { LOOP_FRAMES } from './Rack.js';
 import { Signal } from './Signal.js';
 import { Splice } from './Splice.js';
-
-/** The delay of a cable that closes a loop. No block may be longer while there is one. */
-export const LOOP_FRAMES = 8;
 
 /** An input of the patch panel: it carries its cable's signal, or `normal` when it has none. */
 export class InputJack {
   outputs = { signal: new Signal() };
   /** Stands in for the source while that is delayed or being faded in. */
-  copy = new Signal();
+  copy = createBlock();
   delayLine = new Float64Array(LOOP_FRAMES);
-  delayPosition = 0;
   isDelayed = false;
 
   /** A trigger or clock input changes source at once, because a fade would make it fire late. */
@@ -19,7 +17,6 @@ export class InputJack {
     this.source = normal;
     this.isLogic = isLogic;
     this.splice = new Splice(sampleRate);
-    this.copy.finish(false);
   }
 
   get inputs() {
@@ -50,36 +47,30 @@ export class InputJack {
   reset() {
     this.splice.reset();
     this.delayLine.fill(0);
-    this.outputs.signal.passOn(this.copy);
   }
 
   render(frames) {
     const { signal } = this.outputs;
-    const needsCopy = this.isDelayed || this.splice.isFading;
-    if (needsCopy) this.writeCopy(frames);
-    signal.passOn(needsCopy ? this.copy : this.source);
+    if (this.isDelayed || this.splice.isFading) this.passOnCopy(frames);
+    else signal.passOn(this.source);
     this.splice.process(signal.values, frames);
   }
 
-  writeCopy(frames) {
-    const { values } = this.copy;
-    if (this.isDelayed) {
-      for (let frame = 0; frame < frames; frame++) {
-        values[frame] = this.delayLine[(this.delayPosition + frame) % LOOP_FRAMES];
-      }
-    } else {
-      const source = this.source.read();
-      for (let frame = 0; frame < frames; frame++) values[frame] = source[frame];
-    }
+  passOnCopy(frames) {
+    const { copy } = this;
+    const source = this.isDelayed ? this.delayLine : this.source.read();
+    for (let frame = 0; frame < frames; frame++) copy[frame] = source[frame];
+    this.outputs.signal.values = copy;
+    this.outputs.signal.finish(false);
   }
 
-  /** Ends a block of a delayed jack: what its source has just played is heard next time round. */
+  /** Ends a slice of a delayed jack: what its source has just played joins the back of the line. */
   feedDelay(frames) {
-    this.outputs.signal.read();
+    this.outputs.signal.update();
     const source = this.source.read();
-    for (let frame = 0; frame < frames; frame++) {
-      this.delayLine[(this.delayPosition + frame) % LOOP_FRAMES] = source[frame];
-    }
-    this.delayPosition = (this.delayPosition + frames) % LOOP_FRAMES;
+    const { delayLine } = this;
+    const waiting = LOOP_FRAMES - frames;
+    for (let at = 0; at < waiting; at++) delayLine[at] = delayLine[frames + at];
+    for (let frame = 0; frame < frames; frame++) delayLine[waiting + frame] = source[frame];
   }
 }

@@ -33,8 +33,10 @@ export class PatchBay {
       cables.map(({ fromJack, toJack }) => [this.inputJacks.get(toJack), this.signals[fromJack]])
     );
     for (const jack of this.inputJacks.values()) jack.connect(sources.get(jack) ?? jack.normal);
-    this.delayedJacks = findLoopClosers([...sources.keys()]);
-    for (const jack of this.inputJacks.values()) jack.setDelayed(this.delayedJacks.includes(jack));
+    const delayed = findLoopClosers([...sources.keys()]);
+    for (const jack of this.inputJacks.values()) jack.setDelayed(delayed.has(jack));
+    this.delayedJacks = [...delayed];
+    this.rack.sliceFrom(delayed);
   }
 
   feedDelays(frames) {
@@ -44,17 +46,19 @@ export class PatchBay {
 
 /** Tries the cables in the order they were plugged in, and returns the jacks that close a loop. */
 function findLoopClosers(cabledJacks) {
-  const openJacks = new Set(cabledJacks);
+  const unplugged = new Set(cabledJacks);
   for (const jack of cabledJacks) {
-    if (!dependsOn(jack.source, jack, new Set(openJacks))) openJacks.delete(jack);
+    if (!modulesFeeding(jack, unplugged).has(jack)) unplugged.delete(jack);
   }
-  return [...openJacks];
+  return unplugged;
 }
 
-function dependsOn(signal, jack, deadEnds) {
-  const module = signal.slot?.module;
-  if (module === jack) return true;
-  if (!module || deadEnds.has(module)) return false;
-  deadEnds.add(module);
-  return Object.values(module.inputs).some((input) => dependsOn(input, jack, deadEnds));
+/** Every module whose output can reach `module`. The search goes no further than `deadEnds`. */
+function modulesFeeding(module, deadEnds, found = new Set()) {
+  for (const { slot } of Object.values(module.inputs)) {
+    if (slot === null || found.has(slot.module)) continue;
+    found.add(slot.module);
+    if (!deadEnds.has(slot.module)) modulesFeeding(slot.module, deadEnds, found);
+  }
+  return found;
 }

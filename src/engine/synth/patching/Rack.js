@@ -1,24 +1,53 @@
-class Slot {
-  renderedBlock = -1;
+/** The delay of a cable that closes a loop, and so the most that the loop can render at a time. */
+export const LOOP_FRAMES = 8;
 
+// Counting starts over while the count is still a small integer, which engines never box.
+const TICK_MASK = 2 ** 30 - 1;
+
+/** The stretch of the block that a group of modules is rendering. */
+class Span {
+  tick = 0;
+  start = 0;
+  frames = 0;
+
+  moveTo(start, frames) {
+    this.tick = (this.tick + 1) & TICK_MASK;
+    this.start = start;
+    this.frames = frames;
+  }
+}
+
+class Slot {
   constructor(rack, module) {
     this.rack = rack;
     this.module = module;
+    this.follow(rack.block);
   }
 
   get hasRendered() {
-    return this.renderedBlock === this.rack.block;
+    return this.renderedTick === this.span.tick;
+  }
+
+  /** How many frames into this module's outputs the module that is reading them starts. */
+  get readerOffset() {
+    return this.rack.reader.start - this.span.start;
+  }
+
+  follow(span) {
+    this.span = span;
+    this.renderedTick = -1;
   }
 
   renderOnce() {
     if (this.hasRendered) return;
-    this.renderedBlock = this.rack.block;
-    this.module.render(this.rack.frames);
+    const { rack, span } = this;
+    const { reader } = rack;
+    this.renderedTick = span.tick;
+    rack.reader = span;
+    this.module.render(span.frames);
+    rack.reader = reader;
   }
 }
-
-// Counting starts over while the count is still a small integer, which engines never box.
-const BLOCK_COUNT_MASK = 2 ** 30 - 1;
 
 /**
  * Holds the modules. Each has this shape:
@@ -27,28 +56,39 @@ const BLOCK_COUNT_MASK = 2 ** 30 - 1;
  *   render(frames)    reads the inputs that it needs, and writes its outputs
  *   reset()           forgets what it has played; left out if it remembers nothing
  *
- * A module renders when one of its outputs is first read in a block. So modules run in cable
- * order, and one that nothing reads is not run.
+ * A module renders when one of its outputs is first read. So modules run in cable order, and one
+ * that nothing reads is not run. Those that hear a loop of cables render a short slice at a time.
+ * The rest render the whole block at once, which is several times cheaper.
  */
 export class Rack {
-  modules = [];
-  block = 0;
-  frames = 0;
+  slots = [];
+  block = new Span();
+  slice = new Span();
+  reader = this.slice;
 
   /** Returns the module's outputs. */
   add(module) {
     const slot = new Slot(this, module);
     for (const output of Object.values(module.outputs)) output.slot = slot;
-    this.modules.push(module);
+    this.slots.push(slot);
     return module.outputs;
   }
 
-  startBlock(frames) {
-    this.block = (this.block + 1) & BLOCK_COUNT_MASK;
-    this.frames = frames;
+  /** Has these modules, and all that they feed, render in slices. */
+  sliceFrom(modules) {
+    const sliced = new Set(modules);
+    // A Set's iterator also visits what is added on the way.
+    for (const source of sliced) {
+      for (const { module } of this.slots) {
+        if (Object.values(module.inputs).some(({ slot }) => slot?.module === source)) {
+          sliced.add(module);
+        }
+      }
+    }
+    for (const slot of this.slots) slot.follow(sliced.has(slot.module) ? this.slice : this.block);
   }
 
   reset() {
-    for (const module of this.modules) module.reset?.();
+    for (const { module } of this.slots) module.reset?.();
   }
 }

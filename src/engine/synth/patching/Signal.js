@@ -1,4 +1,5 @@
 import { BLOCK_FRAMES } from '../../block.js';
+import { LOOP_FRAMES } from './Rack.js';
 
 /** What one wire carries during the block being rendered. */
 export class Signal {
@@ -8,38 +9,43 @@ export class Signal {
   /** Nothing but a call to one of the voice's setters can change it. */
   isResting = false;
 
-  /** Where the module that writes it sits in the rack. The panel's signals have none. */
+  /** Where the module that writes it sits in the rack. A constant has none. */
   slot = null;
 
-  constructor(length = BLOCK_FRAMES) {
-    this.values = new Float64Array(length);
+  /** Jacks carry one value a frame, and the audio path two. */
+  constructor(valuesPerFrame = 1) {
+    this.valuesPerFrame = valuesPerFrame;
+    this.values = new Float64Array(valuesPerFrame * BLOCK_FRAMES);
+    this.slice = new Float64Array(valuesPerFrame * LOOP_FRAMES);
   }
 
-  /** The audio path has two values a frame. */
-  static doubled() {
-    return new Signal(2 * BLOCK_FRAMES);
-  }
-
-  static constant(value, length) {
-    const signal = new Signal(length);
+  static constant(value, valuesPerFrame) {
+    const signal = new Signal(valuesPerFrame);
     signal.values.fill(value);
     signal.isResting = true;
     return signal;
   }
 
-  /** This block's values. Reading runs the module behind them, so read before using the flags. */
-  read() {
-    if (this.slot !== null) this.slot.renderOnce();
-    return this.values;
-  }
-
-  /** The values are this block's, because something has read them or the panel writes them. */
-  get isCurrent() {
-    return this.slot === null || this.slot.hasRendered;
-  }
-
   get isZero() {
     return this.isSteady && this.values[0] === 0;
+  }
+
+  /** Runs the module behind it, if that has not run yet. The flags hold only after this. */
+  update() {
+    if (!this.isResting) this.slot.renderOnce();
+  }
+
+  /** Updates it, and returns its values from the first frame that the reader is rendering. */
+  read() {
+    this.update();
+    return this.isSteady || this.slot.readerOffset === 0 ? this.values : this.copySlice();
+  }
+
+  copySlice() {
+    const { values, slice } = this;
+    const start = this.valuesPerFrame * this.slot.readerOffset;
+    for (let at = 0; at < slice.length; at++) slice[at] = values[start + at];
+    return slice;
   }
 
   /** Gives zeros in its place while its level knob is at zero, so that its module is not run. */
@@ -50,8 +56,7 @@ export class Signal {
   /** Ends a write. The writer of a steady signal need only have written the first value. */
   finish(isSteady) {
     const { values } = this;
-    const isFilled = this.isSteady && values[0] === values[1];
-    if (isSteady && !isFilled) {
+    if (isSteady && !(this.isSteady && values[0] === values[1])) {
       for (let at = 1; at < values.length; at++) values[at] = values[0];
     }
     this.isSteady = isSteady;
@@ -65,4 +70,4 @@ export class Signal {
 }
 
 /** Long enough to stand in for a signal of either rate. */
-export const NO_VOLTS = Signal.constant(0, 2 * BLOCK_FRAMES);
+export const NO_VOLTS = Signal.constant(0, 2);

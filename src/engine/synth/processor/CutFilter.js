@@ -1,43 +1,40 @@
+import { DENORMAL_GUARD } from '../../dsp/HalfBand.js';
 import { Signal } from '../patching/Signal.js';
 
-// Keeps a fading signal from reaching the tiny numbers that processors handle very slowly.
-const DENORMAL_GUARD = 1e-20;
-
-/** A two-pole filter with no peak (Butterworth), giving what is below and above its cutoff. */
+/** Two resistor-and-capacitor stages on one knob, which keep what is below or above the cutoff. */
 export class CutFilter {
-  outputs = { below: new Signal(), above: new Signal() };
+  outputs = { signal: new Signal() };
 
-  constructor(panel, { signal }, controlId) {
-    const toPace = (hertz) => Math.tan((Math.PI * hertz) / panel.sampleRate);
-    this.inputs = { signal, pace: panel.smoothed(controlId, toPace) };
+  /** `keeps` is 'below' or 'above'. */
+  constructor(panel, { signal }, { controlId, keeps }) {
+    // The trapezoidal rule's share for half a frame, which stays true at high cutoffs.
+    const toShare = (hertz) => 1 / (1 + 1 / Math.tan((Math.PI * hertz) / panel.sampleRate));
+    this.inputs = { signal, share: panel.smoothed(controlId, toShare) };
+    this.keepsBelow = keeps === 'below';
     this.reset();
   }
 
   reset() {
-    this.firstCharge = 0;
-    this.secondCharge = 0;
+    this.firstVolts = 0;
+    this.secondVolts = 0;
   }
 
-  // Two trapezoidal integrators in a loop (Zavalishin, "The Art of VA Filter Design").
   render(frames) {
     const input = this.inputs.signal.read();
-    const paces = this.inputs.pace.read();
-    const { below, above } = this.outputs;
-    let { firstCharge, secondCharge } = this;
+    const shares = this.inputs.share.read();
+    const output = this.outputs.signal.values;
+    const { keepsBelow } = this;
+    let { firstVolts, secondVolts } = this;
     for (let frame = 0; frame < frames; frame++) {
-      const pace = paces[frame];
-      const feedback = (Math.SQRT2 + pace) * firstCharge + secondCharge;
-      const high = (input[frame] + DENORMAL_GUARD - feedback) / (1 + pace * (Math.SQRT2 + pace));
-      const band = firstCharge + pace * high;
-      const low = secondCharge + pace * band;
-      firstCharge = band + pace * high;
-      secondCharge = low + pace * band;
-      above.values[frame] = high;
-      below.values[frame] = low;
+      const firstLow = firstVolts + shares[frame] * (input[frame] + DENORMAL_GUARD - firstVolts);
+      const first = keepsBelow ? firstLow : input[frame] - firstLow;
+      const secondLow = secondVolts + shares[frame] * (first - secondVolts);
+      output[frame] = keepsBelow ? secondLow : first - secondLow;
+      firstVolts = 2 * firstLow - firstVolts;
+      secondVolts = 2 * secondLow - secondVolts + DENORMAL_GUARD;
     }
-    this.firstCharge = firstCharge;
-    this.secondCharge = secondCharge;
-    below.finish(false);
-    above.finish(false);
+    this.firstVolts = firstVolts;
+    this.secondVolts = secondVolts;
+    this.outputs.signal.finish(false);
   }
 }

@@ -19,14 +19,14 @@ const SEEDS_PER_VOICE = 16;
 /** Makes every module and wires them together, each after those that feed it without a cable. */
 export function buildInstrument(sampleRate, seed) {
   const rack = new Rack();
-  const panel = new Panel(sampleRate);
+  const panel = new Panel(rack, sampleRate);
   const bay = new PatchBay(rack, sampleRate);
   let lastSeed = seed * SEEDS_PER_VOICE;
   const parts = { rack, panel, bay, sampleRate, nextSeed: () => ++lastSeed };
 
   const keyboard = wireKeyboard(parts);
   const channels = wireSequencer(parts);
-  const drums = wireDrums(parts);
+  const drumBus = wireDrums(parts);
   const envelope2 = wireEnvelope2(parts);
   const envelope1 = wireEnvelope1(parts);
   const lfo = wireLfo(parts);
@@ -43,7 +43,7 @@ export function buildInstrument(sampleRate, seed) {
     bay,
     keyboard,
     channels,
-    drums,
+    drumBus,
     lfo,
     envelope1,
     envelope2,

@@ -6,11 +6,12 @@ import { PitchFollower } from '../processor/PitchFollower.js';
 
 /** The signal processor: gain, low cut and high cut, then followers of loudness and pitch. */
 export function wireProcessor({ rack, panel, bay }) {
-  const signal = bay.addInput('processorIn', NO_VOLTS);
+  const input = bay.addInput('processorIn', NO_VOLTS);
   const gain = panel.smoothed('processorGain', (decibels) => 10 ** (decibels / 20));
-  const boosted = rack.add(new OpAmp({ signal, gain })).signal;
-  const { above } = rack.add(new CutFilter(panel, { signal: boosted }, 'processorLowCut'));
-  const band = rack.add(new CutFilter(panel, { signal: above }, 'processorHighCut')).below;
+  const boosted = rack.add(new OpAmp({ signal: input, gain })).signal;
+  const cut = (signal, options) => rack.add(new CutFilter(panel, { signal }, options)).signal;
+  const thinned = cut(boosted, { controlId: 'processorLowCut', keeps: 'above' });
+  const band = cut(thinned, { controlId: 'processorHighCut', keeps: 'below' });
   const { envelope, trigger } = rack.add(new EnvelopeFollower(panel, { signal: band }));
   bay.addOutputs({
     processorAmpOut: boosted,

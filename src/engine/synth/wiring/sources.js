@@ -1,8 +1,8 @@
 // The voltages that come from outside the circuit: hands, sequencer and drums.
 import range from 'lodash/range.js';
 import { SEQUENCER_CHANNEL_COUNT } from '../../../constants/studio.js';
+import { DrumBus } from '../modules/DrumBus.js';
 import { Glide } from '../modules/Glide.js';
-import { Signal } from '../patching/Signal.js';
 
 export function wireKeyboard({ rack, panel, bay }) {
   const keyboard = {
@@ -14,9 +14,9 @@ export function wireKeyboard({ rack, panel, bay }) {
   };
   bay.addOutputs({
     keyPitchOut: rack.add(keyboard.glide).pitch,
-    keyTriggerOut: keyboard.key.signal,
-    velocityOut: keyboard.velocityVolts.signal,
-    buttonOut: keyboard.button.signal,
+    keyTriggerOut: keyboard.key.outputs.signal,
+    velocityOut: keyboard.velocityVolts.outputs.signal,
+    buttonOut: keyboard.button.outputs.signal,
     wheelOut: panel.smoothed('wheel'),
   });
   return keyboard;
@@ -27,16 +27,15 @@ export function wireSequencer({ panel, bay }) {
     // A step may set a pitch, so its voltage must not slide.
     const channel = { volts: panel.addKnob(0), trigger: panel.addSwitch() };
     bay.addOutputs({
-      [`seq${number}Out`]: channel.volts.signal,
-      [`seq${number}TriggerOut`]: channel.trigger.signal,
+      [`seq${number}Out`]: channel.volts.outputs.signal,
+      [`seq${number}TriggerOut`]: channel.trigger.outputs.signal,
     });
     return channel;
   });
 }
 
-export function wireDrums({ bay }) {
-  const drumsOut = new Signal();
-  drumsOut.finish(false);
-  bay.addOutputs({ drumsOut });
-  return drumsOut;
+export function wireDrums({ rack, bay }) {
+  const drumBus = new DrumBus();
+  bay.addOutputs({ drumsOut: rack.add(drumBus).signal });
+  return drumBus;
 }

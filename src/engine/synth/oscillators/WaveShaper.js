@@ -1,0 +1,68 @@
+import { BLOCK_FRAMES } from '../../block.js';
+import { EDGE_LEAD_FRAMES, ROW_TAPS, ROWS_PER_FRAME } from '../../dsp/edgeTables.js';
+import { Signal } from '../patching/Signal.js';
+
+/** Where a block's first plain sample goes. */
+export const FIRST_SAMPLE = 2 * EDGE_LEAD_FRAMES;
+
+// How far an edge can ring on past the last plain sample of its block.
+const SPILL_SAMPLES = ROW_TAPS - FIRST_SAMPLE;
+
+// The ring has the most in a frame: three from a pulse whose width moves, and two from the square.
+const MAX_EDGES = 5 * BLOCK_FRAMES;
+
+/**
+ * What the waves have in common. A wave's `draw(samples, frames)` writes its plain shape, as one
+ * straight line of two samples a frame, lists the edges that it passed, and returns their count.
+ * This class rounds those edges off, so that the wave has no false tones.
+ */
+export class WaveShaper {
+  outputs = { wave: new Signal(2) };
+  samples = new Float64Array(2 * BLOCK_FRAMES + ROW_TAPS);
+  spill = new Float64Array(SPILL_SAMPLES);
+  edgeFrames = new Int32Array(MAX_EDGES);
+  /** How far into its frame each edge comes, from 0 to 1. */
+  edgeOffsets = new Float64Array(MAX_EDGES);
+  edgeSizes = new Float64Array(MAX_EDGES);
+  playedCount = 0;
+  spillCount = 0;
+
+  constructor(inputs, edgeTable) {
+    this.inputs = inputs;
+    this.edgeTable = edgeTable;
+    this.outputs.wave.values = this.samples;
+    this.outputs.wave.finish(false);
+  }
+
+  reset() {
+    this.samples.fill(0);
+  }
+
+  render(frames) {
+    const { samples, spill, playedCount, spillCount } = this;
+    for (let at = 0; at < spillCount; at++) spill[at] = samples[playedCount + FIRST_SAMPLE + at];
+    samples.copyWithin(0, playedCount, playedCount + FIRST_SAMPLE);
+    samples.fill(0, FIRST_SAMPLE + 2 * frames);
+
+    const edgeCount = this.draw(samples, frames);
+    for (let at = 0; at < spillCount; at++) samples[FIRST_SAMPLE + at] += spill[at];
+    for (let edge = 0; edge < edgeCount; edge++) this.roundOff(edge);
+
+    const ringsUntil = edgeCount ? 2 * this.edgeFrames[edgeCount - 1] + SPILL_SAMPLES : spillCount;
+    this.spillCount = Math.max(ringsUntil - 2 * frames, 0);
+    this.playedCount = 2 * frames;
+  }
+
+  /** Adds a blend of the two rows of the table that lie either side of the edge's offset. */
+  roundOff(edge) {
+    const { samples, edgeTable } = this;
+    const position = this.edgeOffsets[edge] * ROWS_PER_FRAME;
+    const row = position | 0;
+    const nextWeight = this.edgeSizes[edge] * (position - row);
+    const weight = this.edgeSizes[edge] - nextWeight;
+    const start = 2 * this.edgeFrames[edge];
+    for (let tap = 0, cell = row * ROW_TAPS; tap < ROW_TAPS; tap++, cell++) {
+      samples[start + tap] += weight * edgeTable[cell] + nextWeight * edgeTable[cell + ROW_TAPS];
+    }
+  }
+}
