@@ -18,12 +18,7 @@ const QUARTER_SECOND_TONE = Int16Array.from(
  * it stops. `fake` holds what the engine would know, and the levers that a test may pull.
  */
 export function createFakeSoundService() {
-  const status = createStore(() => ({
-    state: 'running',
-    failure: null,
-    isPlaying: false,
-    sampleRate: FILE_SAMPLE_RATE,
-  }));
+  const status = createStore(() => ({ state: 'running', failure: null, isPlaying: false }));
   const feeds = new Feeds((watched) => (fake.watched = watched));
   const interruptionListeners = new Set();
   const chunk = () => encode(QUARTER_SECOND_TONE.buffer);
@@ -51,7 +46,6 @@ export function createFakeSoundService() {
     fail: (failure) => status.setState({ state: 'failed', failure, isPlaying: false }),
     interrupt() {
       releaseAll();
-      Object.assign(fake, { padControls: null, isButtonDown: false });
       status.setState({ isPlaying: false });
       interruptionListeners.forEach((listener) => listener());
     },
@@ -63,6 +57,8 @@ export function createFakeSoundService() {
 
   function releaseAll() {
     fake.notes = { keyboard: [], pad: [] };
+    fake.padControls = null;
+    fake.isButtonDown = false;
   }
 
   return {

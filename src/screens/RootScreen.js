@@ -8,6 +8,7 @@ import { PALETTE } from '../constants/palette.js';
 import { OpenProjectProvider } from '../contexts/OpenProjectContext.js';
 import ProjectsScreen from './projects/ProjectsScreen.js';
 import SaveFailureBanner from './projects/SaveFailureBanner.js';
+import SoundFailureBanner from './soundCheck/SoundFailureBanner.js';
 import WorkspaceScreen from './workspace/WorkspaceScreen.js';
 
 function renderFailure({ error, resetErrorBoundary }) {
@@ -31,6 +32,7 @@ export default function RootScreen() {
   return (
     <View style={[styles.page, { paddingTop }]}>
       <SaveFailureBanner />
+      <SoundFailureBanner />
       <ErrorBoundary fallbackRender={renderFailure} onReset={handleClose}>
         {project ? (
           <OpenProjectProvider key={project.id} project={project}>

@@ -11,12 +11,7 @@ import { Supervisor } from './Supervisor.js';
 
 /** The app's whole interface to sound. The engine itself runs in the page that `PageView` hosts. */
 export function createSoundService({ PageView, audioFocus }) {
-  const status = createStore(() => ({
-    state: 'starting',
-    failure: null,
-    isPlaying: false,
-    sampleRate: null,
-  }));
+  const status = createStore(() => ({ state: 'starting', failure: null, isPlaying: false }));
   const events = new EventEmitter();
   const link = new PageLink();
   const supervisor = new Supervisor(link, status);
@@ -103,7 +98,11 @@ export function createSoundService({ PageView, audioFocus }) {
 
     noteOn: (player, note, velocity = 1) => perform({ type: 'noteOn', player, note, velocity }),
     noteOff: (player, note) => send({ type: 'noteOff', player, note }),
-    releaseAll: () => send({ type: 'releaseAll' }),
+    /** Lets go of every note, the button and the parameter pad. */
+    releaseAll() {
+      engineState.update({ padControls: null });
+      send({ type: 'releaseAll' });
+    },
     hitDrum: (partIndex) => perform({ type: 'hitDrum', partIndex }),
     setButton: (isDown) => (isDown ? perform : send)({ type: 'setButton', isDown }),
     play() {

@@ -28,7 +28,7 @@ export class Supervisor extends EventEmitter {
     this.#link = link;
     this.#status = status;
     link.on('ready', () => this.#openOutput());
-    link.on('heartbeat', (heartbeat) => this.#handleHeartbeat(heartbeat));
+    link.on('heartbeat', () => this.#handleHeartbeat());
     link.on('outputState', (outputState) => this.#handleOutputState(outputState));
     link.on('outputFailed', ({ reason }) => this.#repair(reason));
     link.on('died', () => {
@@ -88,11 +88,11 @@ export class Supervisor extends EventEmitter {
     this.emit('lost');
   }
 
-  #handleHeartbeat({ sampleRate }) {
+  #handleHeartbeat() {
     this.#quietSeconds = 0;
     if (++this.#beats === BEATS_TO_RECOVER) this.#repairs = 0;
     if (this.#status.getState().state === 'running') return;
-    this.#status.setState({ state: 'running', failure: null, sampleRate });
+    this.#status.setState({ state: 'running', failure: null });
   }
 
   #handleOutputState({ isInterrupted }) {

@@ -2,9 +2,9 @@
 export function reportHealth(link, feeds) {
   let figures = null;
 
-  link.on('heartbeat', ({ outputLatencySeconds, load }) => {
+  link.on('heartbeat', ({ sampleRate, outputLatencySeconds, load }) => {
     if (!feeds.isWatched('health')) return;
-    figures = { outputLatencyMs: outputLatencySeconds * 1000, load };
+    figures = { sampleRate, outputLatencyMs: outputLatencySeconds * 1000, load };
     link.send({ type: 'ping', sentAtMs: performance.now() });
   });
 
