@@ -20,6 +20,8 @@ export const PALETTE = {
   goldRule: 'rgba(251, 191, 36, 0.3)',
   danger: '#cf6679',
   record: '#ff4444',
+  shadow: '#000000',
+  scopeGlass: '#04110f',
 };
 
 export const FADES = {
@@ -27,6 +29,13 @@ export const FADES = {
   knob: ['#333333', '#1a1a1a'],
   touchPad: ['#1e114f', '#10132b'],
   whiteKey: ['#fffff8', '#f3f1e5'],
+  heldWhiteKey: ['#e3c8ff', '#c084fc'],
+  blackKey: ['#141414', '#363636'],
+  heldBlackKey: ['#3d0094', '#6200ee'],
+  inputNut: ['#b4b4b4', '#4a4a4a'],
+  outputNut: ['#0f5c55', '#082e2b'],
+  wheel: ['#050505', '#3a3a3a', '#050505'],
+  switchCap: ['#e6e6e6', '#8c8c8c'],
 };
 
 /** One for each drum part, and the colours that cables take in turn. */

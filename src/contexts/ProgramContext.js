@@ -1,0 +1,41 @@
+import { createContext, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useProvided } from './useProvided.js';
+
+const ProgramContext = createContext(null);
+
+const findNoPattern = () => null;
+
+/**
+ * Says which program the synth's panels show: the one that `findProgram` finds in an edit store's
+ * value. `findPattern` finds the pattern whose sequencer reaches that program, if one does. Both
+ * must stay the same between renders.
+ */
+export function ProgramProvider({ store, findProgram, findPattern = findNoPattern, children }) {
+  const source = useMemo(
+    () => ({
+      store,
+      pick: ({ present }, select) => select(findProgram(present), findPattern(present)),
+      edit: (change, drag) => store.getState().edit((draft) => change(findProgram(draft)), drag),
+    }),
+    [store, findProgram, findPattern]
+  );
+  return <ProgramContext value={source}>{children}</ProgramContext>;
+}
+
+const useSource = () => useProvided(ProgramContext, 'ProgramProvider');
+
+/** What `select(program, pattern)` gives. The component renders again only when that changes. */
+export function useProgramValue(select) {
+  const { store, pick } = useSource();
+  return useStore(store, (state) => pick(state, select));
+}
+
+/** `read((program, pattern) => …)`: the same for a handler, without a render. */
+export function useProgramReader() {
+  const { store, pick } = useSource();
+  return (select) => pick(store.getState(), select);
+}
+
+/** `edit((program) => { … }, drag)`: changes the program as one undo step. */
+export const useProgramEdit = () => useSource().edit;

@@ -1,0 +1,42 @@
+// A slack cable hangs in nearly a parabola, which is a quadratic Bézier curve: { from, pull, to }.
+import range from 'lodash/range.js';
+import { distanceBetween } from './jackLayout.js';
+
+const LEAST_SLACK = 40;
+const SLACK_PER_POINT = 0.26;
+const SLACK_PER_COLOR = 4;
+const SIDEWAYS_BOW = 64;
+const FLOOR_MARGIN = 3;
+const SAMPLE_SPACING = 4;
+
+/** The curve between two points. Each colour has its own length, so neighbours hang apart. */
+export function hangCable(layout, from, to, color = 0) {
+  const slack = LEAST_SLACK + SLACK_PER_POINT * distanceBetween(from, to) + SLACK_PER_COLOR * color;
+  const middle = { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
+
+  // A cable straight down would hide every jack between its ends, so it bows inward.
+  const bow = Math.max(0, SIDEWAYS_BOW - Math.abs(from.x - to.x));
+  const x = middle.x + (middle.x < layout.width / 2 ? bow : -bow);
+
+  // Pulled exactly this far down, the curve just touches the floor.
+  const floor = Math.max(layout.height - FLOOR_MARGIN, from.y, to.y);
+  const lowestPull = floor + Math.sqrt((floor - from.y) * (floor - to.y));
+  return { from, pull: { x, y: Math.min(middle.y + slack, lowestPull) }, to };
+}
+
+export const curveOf = (layout, { fromJack, toJack, color }) =>
+  hangCable(layout, layout.jacks[fromJack], layout.jacks[toJack], color);
+
+/** The point that is `share` of the way along a curve. */
+export function pointAlong({ from, pull, to }, share) {
+  const rest = 1 - share;
+  const on = (axis) =>
+    rest ** 2 * from[axis] + 2 * rest * share * pull[axis] + share ** 2 * to[axis];
+  return { x: on('x'), y: on('y') };
+}
+
+export function distanceToCurve(curve, point) {
+  const longest = distanceBetween(curve.from, curve.pull) + distanceBetween(curve.pull, curve.to);
+  const shares = range(0, 1, SAMPLE_SPACING / longest);
+  return Math.min(...shares.map((share) => distanceBetween(pointAlong(curve, share), point)));
+}

@@ -1,0 +1,104 @@
+// What the patch panel's help line says: { title, summary, detail, isWarning }.
+import { JACKS } from '../../constants/jacks.js';
+import { CONTROL_PLATES } from '../../constants/panels.js';
+import { endsOf, isInput, isSequencerCable } from '../cables.js';
+import { allCables, cableInto, idleInputs, isShut } from './wiring.js';
+
+export const GENERAL_HELP = {
+  title: 'Patch panel',
+  summary: 'Drag between a square output and a round input.',
+  detail: 'Touch a jack to see what it does. Hold a cable to remove it.',
+};
+
+export const jackName = (jackId) => `${JACKS[jackId].name} ${JACKS[jackId].direction}`;
+
+const cableName = ({ fromJack, toJack }) => `${JACKS[fromJack].name} → ${JACKS[toJack].name}`;
+
+function listOf(names, conjunction) {
+  if (names.length === 1) return names[0];
+  return `${names.slice(0, -1).join(', ')} ${conjunction} ${names.at(-1)}`;
+}
+
+const plateTitleOf = (controlId) =>
+  Object.values(CONTROL_PLATES).find(({ controlIds }) => controlIds.includes(controlId)).title;
+
+function shutWarning(jackId) {
+  const plates = listOf(JACKS[jackId].depthControls.map(plateTitleOf), 'or');
+  return { detail: `No effect yet: turn up its depth knob in ${plates}.`, isWarning: true };
+}
+
+function describeInputWiring(cables, jackId) {
+  const { normal } = JACKS[jackId];
+  const cable = cableInto(cables, jackId);
+  if (!cable) return `Without a cable it gets ${normal}.`;
+  const source = JACKS[cable.fromJack].name;
+  if (isSequencerCable(cable)) return `Fed by ${source}, as set on the Sequencer tab.`;
+  return `Fed by ${source}. Without a cable it gets ${normal}.`;
+}
+
+function describeOutputWiring(cables, jackId) {
+  const fed = cables.filter(({ fromJack }) => fromJack === jackId);
+  if (fed.length === 0) return `Without a cable it feeds ${JACKS[jackId].normal}.`;
+  const names = fed.map(({ toJack }) => JACKS[toJack].name);
+  return `Patched to ${listOf(names, 'and')}.`;
+}
+
+/** What a jack does or carries, and what it is wired to. */
+export function explainJack(program, pattern, jackId) {
+  const describeWiring = isInput(jackId) ? describeInputWiring : describeOutputWiring;
+  return {
+    title: jackName(jackId),
+    summary: JACKS[jackId].help,
+    detail: describeWiring(allCables(program, pattern), jackId),
+    ...(idleInputs(program, pattern).includes(jackId) && shutWarning(jackId)),
+  };
+}
+
+/** What can be done with a cable that a finger rests on. */
+export function explainCable(cable) {
+  return {
+    title: cableName(cable),
+    summary: JACKS[cable.toJack].help,
+    detail: isSequencerCable(cable)
+      ? 'This is a channel’s destination. Change it on the Sequencer tab.'
+      : 'Keep holding to remove it, or drag to move its nearer plug.',
+  };
+}
+
+function explainLooseLead({ id, fixedJack }) {
+  const wanted = isInput(fixedJack) ? 'output' : 'input';
+  return {
+    title: jackName(fixedJack),
+    summary: JACKS[fixedJack].help,
+    detail: `Drop the plug on a lit ${wanted}${id ? ', or anywhere else to remove the cable' : ''}.`,
+  };
+}
+
+function describeDrop(program, pattern, lead, toJack) {
+  const rival = cableInto(allCables(program, pattern), toJack);
+  if (rival && isSequencerCable(rival)) {
+    return { detail: 'The sequencer takes this input while this pattern plays.', isWarning: true };
+  }
+  if (isShut(program, pattern, toJack)) return shutWarning(toJack);
+  if (!rival || rival.id === lead.id) return { detail: 'Let go to plug it in.' };
+  return { detail: `Let go to replace the cable from ${JACKS[rival.fromJack].name}.` };
+}
+
+/** What letting go of a dragged lead would do. */
+export function explainLead(program, pattern, lead, targetJack) {
+  if (!targetJack) return explainLooseLead(lead);
+  const ends = endsOf(lead.fixedJack, targetJack);
+  return {
+    title: cableName(ends),
+    summary: JACKS[targetJack].help,
+    ...describeDrop(program, pattern, lead, ends.toJack),
+  };
+}
+
+/** Calls out the first cable that can do nothing, or gives null if they all work. */
+export function explainIdleCable(program, pattern) {
+  const [jackId] = idleInputs(program, pattern);
+  if (!jackId) return null;
+  const cable = cableInto(allCables(program, pattern), jackId);
+  return { ...explainJack(program, pattern, jackId), title: cableName(cable) };
+}
