@@ -11,5 +11,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-audio', () => jest.requireActual('./sound/expoAudioDouble.js'));
+// Jest has no XMLHttpRequest, so calls to the stand-in platform go out through Node.
+jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
 
 beforeEach(() => jest.requireMock('@react-native-async-storage/async-storage').clear());

@@ -14,7 +14,9 @@ function createMemoryFiles() {
     }),
     freeBytes: async () => PLENTY_OF_BYTES,
     uriOf: async (path) => `memory://${path}`,
-    formPart: async (path, { name, type }) => ({ uri: `memory://${path}`, name, type }),
+    async formPart(path, { name, type }) {
+      return new File([await this.readBytes(path)], name, { type });
+    },
   };
 }
 

@@ -1,0 +1,60 @@
+import { createStore } from 'zustand/vanilla';
+import { MAX_TAIL_SECONDS } from '../../constants/mixdownLimits.js';
+import { bounceLength } from '../../model/audioExport.js';
+import { whileAwake } from '../whileAwake.js';
+
+const IDLE = { isBouncing: false, percent: 0 };
+
+/** Renders a song or a pattern to a file, one bounce at a time. */
+export function createBouncer({ sound, kit, exportFiles, whenLoaded }) {
+  const status = createStore(() => IDLE);
+  let job = null;
+
+  async function render({ project, kind, includeTail }, signal) {
+    await Promise.all([whenLoaded(), kit.whenLoaded()]);
+    const tailSeconds = includeTail ? MAX_TAIL_SECONDS : 0;
+    const expectedSeconds = bounceLength(project, kind).seconds + tailSeconds;
+    const record = await exportFiles.begin({ project, kind, expectedSeconds });
+
+    async function onChunk(pcmBase64, progress) {
+      await exportFiles.append(record, pcmBase64);
+      status.setState({ percent: Math.floor(progress * 100) });
+    }
+
+    try {
+      await sound.bounce({ project, kind, includeTail, signal, onChunk });
+      return await exportFiles.finish(record);
+    } catch (error) {
+      await exportFiles.discard(record);
+      if (signal.aborted) return null;
+      throw error;
+    }
+  }
+
+  return {
+    status,
+    cancel: () => job?.controller.abort(),
+
+    /** `request` is `{ project, kind, includeTail }`. Gives the export, or null if cancelled. */
+    async bounce(request) {
+      if (job) throw new Error('Another bounce is still running');
+      const controller = new AbortController();
+      status.setState({ isBouncing: true });
+      const outcome = whileAwake(() => render(request, controller.signal));
+      job = { projectId: request.project.id, controller, outcome };
+      try {
+        return await outcome;
+      } finally {
+        job = null;
+        status.setState(IDLE);
+      }
+    },
+
+    /** Cancels a bounce of this project, and waits until it writes no more. */
+    async abandon(projectId) {
+      if (job?.projectId !== projectId) return;
+      job.controller.abort();
+      await Promise.allSettled([job.outcome]);
+    },
+  };
+}
