@@ -22,10 +22,9 @@ function lanAddress() {
 export async function startBackend({ appOrigins }) {
   const settings = readSettings(process.env);
   const publicUrl = settings.publicUrl ?? `http://${lanAddress()}:${settings.port}`;
-  const corsOrigins = appOrigins.flatMap((origin) => [
-    origin,
-    origin.replace('localhost', lanAddress()),
-  ]);
+  const corsOrigins = ['localhost', '127.0.0.1', lanAddress()].flatMap((host) =>
+    appOrigins.map((origin) => origin.replace('localhost', host))
+  );
   const server = await startServer({ ...settings, publicUrl, corsOrigins });
 
   // On later runs the account exists, and the server's refusal changes nothing.
