@@ -1,4 +1,5 @@
 export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8190);
 
-/** The platform that the tested build publishes to. It exists nowhere: each test routes it. */
-export const TEST_PLATFORM_URL = 'http://platform.test';
+/** Where the tested build publishes. A test starts the stand-in or the real server there. */
+export const TEST_PLATFORM_PORT = PREVIEW_PORT + 1;
+export const TEST_PLATFORM_URL = `http://localhost:${TEST_PLATFORM_PORT}`;

@@ -6,6 +6,8 @@ import { useIsCompact } from '../../components/shared/useIsCompact.js';
 import { useSafePadding } from '../../components/shared/useSafePadding.js';
 import { GAP, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';
+import ExportButton from '../export/ExportButton.js';
+import RecordButton from '../export/RecordButton.js';
 import PatternControl from './PatternControl.js';
 import SwingControl from './SwingControl.js';
 import TempoControl from './TempoControl.js';
@@ -31,11 +33,13 @@ export default function TopBar({ onClose }) {
         </AppText>
       </Tappable>
       <TransportButtons />
+      <RecordButton />
       <TempoControl />
       <SwingControl />
       <PatternControl />
       <View style={[styles.end, { gap }, !isCompact && styles.balanced]}>
         <UndoButtons />
+        <ExportButton />
       </View>
     </View>
   );

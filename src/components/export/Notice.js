@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { CORNER, GAP, PALETTE, withOpacity } from '../../constants/palette.js';
+import AppText from '../shared/AppText.js';
+import Icon from '../shared/Icon.js';
+
+/** A state that lasts, inside a sheet: a failure unless told otherwise. `children` are its buttons. */
+export default function Notice({
+  icon = 'alert-circle',
+  color = PALETTE.danger,
+  title,
+  message,
+  children,
+}) {
+  return (
+    <View style={[styles.notice, { backgroundColor: withOpacity(color, 0.14) }]}>
+      <Icon name={icon} size={24} color={color} />
+      <View accessible role="alert" aria-live="polite" style={styles.words}>
+        {title && <AppText kind="strong">{title}</AppText>}
+        <AppText kind="muted" color={PALETTE.text}>
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+    padding: GAP.sm,
+    borderRadius: CORNER.card,
+  },
+  words: { flex: 1 },
+});

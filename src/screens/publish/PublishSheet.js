@@ -1,0 +1,101 @@
+import isEqual from 'lodash/isEqual.js';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import Notice from '../../components/export/Notice.js';
+import ProgressBar from '../../components/export/ProgressBar.js';
+import SongDetailsForm from '../../components/export/SongDetailsForm.js';
+import PillButton from '../../components/shared/PillButton.js';
+import Sheet from '../../components/shared/Sheet.js';
+import { PALETTE } from '../../constants/palette.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { sizeRefusal } from '../../model/audioExport.js';
+import { useTask } from '../useTask.js';
+import PublishedSong from './PublishedSong.js';
+import SignInGate from './SignInGate.js';
+
+export default function PublishSheet({ exportId, onClose }) {
+  const { mixdowns, publishing } = useServices();
+  const { uploader } = publishing;
+  const audioExport = useStore(mixdowns.records.store, ({ byId }) => byId[exportId]);
+  const percent = useStore(uploader.percentById, (percents) => percents[exportId]);
+  const { isOffline } = useStore(publishing.connection);
+  const { session } = useStore(publishing.account.status);
+  const [details, setDetails] = useState(audioExport.songDetails);
+  const [isRevising, setIsRevising] = useState(false);
+  const { run } = useTask();
+
+  const { publishState, errorMessage } = audioExport;
+  const hasTyped = !isEqual(details, audioExport.songDetails);
+  const titleError = details.title.trim() ? null : 'Enter a title';
+  const refusal = sizeRefusal(audioExport);
+  const sheet = { title: 'Publish', width: 680, holdsTyping: hasTyped, onClose: handleClose };
+
+  function handleClose() {
+    const keep = () => mixdowns.records.update(exportId, { songDetails: details });
+    if (hasTyped) run('Could not keep what you typed', keep);
+    onClose();
+  }
+
+  function handleUpload() {
+    Keyboard.dismiss();
+    setIsRevising(false);
+    run('Could not publish', () => uploader.upload(exportId, details));
+  }
+
+  if (refusal) {
+    return (
+      <Sheet {...sheet}>
+        <Notice title="Too large to publish" message={refusal} />
+      </Sheet>
+    );
+  }
+  if (publishState === 'uploading') {
+    return (
+      <Sheet {...sheet}>
+        <ProgressBar
+          label="Uploading"
+          percent={percent}
+          onCancel={() => uploader.cancel(exportId)}
+        />
+      </Sheet>
+    );
+  }
+  if (publishState === 'published' && !isRevising) {
+    return (
+      <Sheet {...sheet}>
+        <PublishedSong audioExport={audioExport} onRevise={() => setIsRevising(true)} />
+      </Sheet>
+    );
+  }
+
+  const uploadButton = (
+    <PillButton
+      label={publishState === 'failed' ? 'Retry' : 'Upload'}
+      icon="cloud-upload-outline"
+      tone="main"
+      disabled={!session || isOffline || Boolean(titleError)}
+      onPress={handleUpload}
+    />
+  );
+  return (
+    <Sheet
+      {...sheet}
+      title={session ? `Publish as ${session.userDisplay}` : 'Publish'}
+      action={uploadButton}
+    >
+      {isOffline && (
+        <Notice
+          icon="cloud-off-outline"
+          color={PALETTE.gold}
+          title="Offline"
+          message="Connect to a network to upload."
+        />
+      )}
+      {publishState === 'failed' && <Notice title="Upload failed" message={errorMessage} />}
+      <SignInGate>
+        <SongDetailsForm details={details} titleError={titleError} onChange={setDetails} />
+      </SignInGate>
+    </Sheet>
+  );
+}
