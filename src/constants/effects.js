@@ -58,7 +58,8 @@ export const EFFECTS = {
   }),
   decimator: inline('Decimator', {
     rate: hertz('Rate', 500, 44100, 5000),
-    bits: knob('Bits', wholeNumberRange(2, 16), (bits) => `${bits} bit`, 6),
+    // With fewer bits, an ordinary quiet sound would round to silence.
+    bits: knob('Bits', wholeNumberRange(4, 16), (bits) => `${bits} bit`, 6),
   }),
   grainShifter: inline('Grain Shifter', {
     steps: knob('Steps', choiceRange([0.5, 1, 2, 3, 4, 6, 8, 16]), String, 2),

@@ -7,7 +7,7 @@ test.each([44100, 48000])('mirrors a tone about its own rate at %d Hz', (rate) =
   expect(levelAtDb(left, 3000, rate)).toBeGreaterThan(-12);
 });
 
-test('rounds to steps of a quarter at 3 bits', () => {
-  const { left } = play(createInsert('decimator', { bits: 3 }), noise(0.1, 1));
-  expect(new Set(left.map(Math.abs))).toEqual(new Set([0, 0.25, 0.5, 0.75, 1]));
+test('rounds to steps of an eighth at 4 bits', () => {
+  const { left } = play(createInsert('decimator', { bits: 4 }), noise(0.1, 0.5));
+  expect(new Set(left.map(Math.abs))).toEqual(new Set([0, 0.125, 0.25, 0.375, 0.5]));
 });

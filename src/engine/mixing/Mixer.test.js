@@ -90,18 +90,18 @@ describe('the return of a delay', () => {
 });
 
 describe('the return of an effect on the whole mix', () => {
-  // Rounds the dry 0.4 to 0.5.
-  const effect = createEffectSlot('decimator', { bits: 2 });
+  // Rounds the dry 0.45 to 0.5.
+  const effect = createEffectSlot('decimator', { bits: 4 });
 
   test.each([
     ['replaces the dry mix at unity', {}, 0.5],
-    ['lets the dry mix in below unity', { level: 0.25 }, 0.25 * 0.5 + 0.75 * 0.4],
+    ['lets the dry mix in below unity', { level: 0.25 }, 0.25 * 0.5 + 0.75 * 0.45],
     ['only gets louder above unity', { level: 1.25 }, 1.25 * 0.5],
-    ['leaves the dry mix when muted', { mute: true }, 0.4],
+    ['leaves the dry mix when muted', { mute: true }, 0.45],
     ['has no dry mix when soloed', { level: 0.25, solo: true }, 0.25 * 0.5],
   ])('%s', (_, changes, expected) => {
     const mixer = createMixer({ strips: { [RETURN_STRIP]: changes }, master: { effect } });
-    expect(mixDown(mixer, { 0: steady(0.4) }).left[0]).toBeCloseTo(expected, 6);
+    expect(mixDown(mixer, { 0: steady(0.45) }).left[0]).toBeCloseTo(expected, 6);
   });
 });
 
