@@ -1,3 +1,4 @@
+import { BLOCK_FRAMES } from '../block.js';
 import { BlockRamp } from '../dsp/BlockRamp.js';
 import { decibelsToGain, lowpassShare } from '../dsp/conversions.js';
 import { Diffuser } from './parts/Diffuser.js';
@@ -34,10 +35,14 @@ export class Reverb {
   constructor(sampleRate, room) {
     const dullingShare = lowpassShare(room.dullingHz, sampleRate);
     this.paths = room.pathsMs.map((ms) => new ReverbPath(sampleRate, ms / 1000, dullingShare));
-    this.memoryFrames = Math.ceil(this.paths.at(-1).longestFrames);
+    this.lines = this.paths.map(({ line }) => line);
+    this.memoryFrames = this.paths.at(-1).longestFrames;
+    // A block for each path, end to end: one array is quicker to read from than eight.
+    this.arrived = new Float64Array(this.paths.length * BLOCK_FRAMES);
     this.lowCut = new LowCut(sampleRate, LOW_CUT_HZ);
     this.leftDiffuser = new Diffuser(sampleRate, room.leftDiffusersMs);
     this.rightDiffuser = new Diffuser(sampleRate, room.rightDiffusersMs);
+    this.inputGain = new BlockRamp(sampleRate);
     this.level = new BlockRamp(sampleRate);
   }
 
@@ -50,7 +55,8 @@ export class Reverb {
     }
     // A longer tail piles up more sound. Dividing by that keeps Time from acting as a volume knob.
     const buildUp = Math.sqrt(keptPower / (1 - keptPower));
-    this.level.moveTo(level / buildUp);
+    this.inputGain.moveTo(1 / buildUp);
+    this.level.moveTo(level);
   }
 
   reset() {
@@ -58,6 +64,7 @@ export class Reverb {
     this.lowCut.reset();
     this.leftDiffuser.reset();
     this.rightDiffuser.reset();
+    this.inputGain.jumpToTarget();
     this.level.jumpToTarget();
   }
 
@@ -66,42 +73,46 @@ export class Reverb {
     this.lowCut.process(left, right, frames);
     this.leftDiffuser.process(left, frames);
     this.rightDiffuser.process(right, frames);
-    for (let path = 0; path < paths.length; path++) paths[path].receive(frames);
+    for (let path = 0; path < paths.length; path++) {
+      paths[path].receive(this.arrived, path * BLOCK_FRAMES, frames);
+    }
     this.scatter(left, right, frames);
     for (let path = 0; path < paths.length; path++) paths[path].line.advance(frames);
   }
 
   /**
    * Sends every path the new sound and an equal share of what arrived by all eight. The signs are
-   * a Hadamard matrix, which loses no power and favours no path. Two more rows are the output.
+   * a Hadamard matrix, which loses no power and favours no path. Two other mixes are the output.
    */
   scatter(left, right, frames) {
+    const { arrived } = this;
     // An array pattern here would allocate an iterator.
-    const { 0: a, 1: b, 2: c, 3: d, 4: e, 5: f, 6: g, 7: h } = this.paths;
+    const { 0: toA, 1: toB, 2: toC, 3: toD, 4: toE, 5: toF, 6: toG, 7: toH } = this.lines;
+    const inputGains = this.inputGain.render(frames);
     const levels = this.level.render(frames);
     for (let frame = 0; frame < frames; frame++) {
-      const abSum = a.arrived[frame] + b.arrived[frame];
-      const abGap = a.arrived[frame] - b.arrived[frame];
-      const cdSum = c.arrived[frame] + d.arrived[frame];
-      const cdGap = c.arrived[frame] - d.arrived[frame];
-      const efSum = e.arrived[frame] + f.arrived[frame];
-      const efGap = e.arrived[frame] - f.arrived[frame];
-      const ghSum = g.arrived[frame] + h.arrived[frame];
-      const ghGap = g.arrived[frame] - h.arrived[frame];
-      const newLeft = left[frame];
-      const newRight = right[frame];
+      const a = arrived[frame];
+      const b = arrived[frame + BLOCK_FRAMES];
+      const c = arrived[frame + 2 * BLOCK_FRAMES];
+      const d = arrived[frame + 3 * BLOCK_FRAMES];
+      const e = arrived[frame + 4 * BLOCK_FRAMES];
+      const f = arrived[frame + 5 * BLOCK_FRAMES];
+      const g = arrived[frame + 6 * BLOCK_FRAMES];
+      const h = arrived[frame + 7 * BLOCK_FRAMES];
+      const newLeft = left[frame] * inputGains[frame];
+      const newRight = right[frame] * inputGains[frame];
 
-      a.line.write(frame, abSum + cdSum + efSum + ghSum + newLeft);
-      b.line.write(frame, abGap + cdGap + efGap + ghGap + newRight);
-      c.line.write(frame, abSum - cdSum + efSum - ghSum + newRight);
-      d.line.write(frame, abGap - cdGap + efGap - ghGap + newLeft);
-      e.line.write(frame, abSum + cdSum - efSum - ghSum + newRight);
-      f.line.write(frame, abGap + cdGap - efGap - ghGap + newLeft);
-      g.line.write(frame, abSum - cdSum - efSum + ghSum + newLeft);
-      h.line.write(frame, abGap - cdGap - efGap + ghGap + newRight);
+      toA.write(frame, a + b + c + d + e + f + g + h + newLeft);
+      toB.write(frame, a - b + c - d + e - f + g - h + newRight);
+      toC.write(frame, a + b - c - d + e + f - g - h + newRight);
+      toD.write(frame, a - b - c + d + e - f - g + h + newLeft);
+      toE.write(frame, a + b + c + d - e - f - g - h + newRight);
+      toF.write(frame, a - b + c - d - e + f - g + h + newLeft);
+      toG.write(frame, a + b - c - d - e - f + g + h + newLeft);
+      toH.write(frame, a - b - c + d - e + f + g - h + newRight);
 
-      left[frame] = (abSum - cdSum + efSum + ghSum) * levels[frame];
-      right[frame] = (abGap + cdGap + efGap - ghGap) * levels[frame];
+      left[frame] = (a + b - c - d + e + f + g + h) * levels[frame];
+      right[frame] = (a - b + c - d + e - f - g + h) * levels[frame];
     }
   }
 }

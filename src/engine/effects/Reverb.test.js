@@ -1,7 +1,15 @@
 import mean from 'lodash/mean.js';
-import { click, createInsert, difference, play } from '../../../test/audio/effects.js';
+import {
+  click,
+  createInsert,
+  difference,
+  noise,
+  play,
+  silence,
+} from '../../../test/audio/effects.js';
 import { between, centroidHz, RATE, rms, rmsDb } from '../../../test/audio/measure.js';
 import { spectrum } from '../../../test/audio/spectrum.js';
+import { createEffectSlot } from '../../model/effectSlot.js';
 
 /** The wet sound that follows a loud click. */
 function tailOf(type, values, rate = RATE) {
@@ -64,6 +72,14 @@ describe.each([
     const energyDb = (seconds) =>
       rmsDb(midsOf(tailOf(type, { time: seconds }).left)) + 10 * Math.log10(seconds);
     expect(Math.abs(energyDb(longTime) - energyDb(shortTime))).toBeLessThan(2);
+  });
+
+  test('does not swell when its time is turned down under a tail', () => {
+    const insert = createInsert(type, { time: longTime });
+    play(insert, noise(0.5, 0.3));
+    const before = between(play(insert, silence(0.4)).left, 0.35, 0.4);
+    insert.setSlot(createEffectSlot(type, { time: shortTime }));
+    expect(rms(play(insert, silence(0.05)).left)).toBeLessThan(rms(before));
   });
 
   test('adds nothing at level 0', () => {

@@ -1,4 +1,3 @@
-import { createBlock } from '../../block.js';
 import { Ramp } from '../../dsp/Ramp.js';
 import { DelayLine } from './DelayLine.js';
 
@@ -21,7 +20,6 @@ export class ReverbPath {
     this.dullingShare = dullingShare;
     this.line = new DelayLine(this.longestFrames);
     this.gain = new Ramp(sampleRate, 0);
-    this.arrived = createBlock();
     this.reset();
   }
 
@@ -35,9 +33,9 @@ export class ReverbPath {
     this.dulled = 0;
   }
 
-  /** Fills `arrived` with what reaches the far end in this block. */
-  receive(frames) {
-    const { arrived, dullingShare } = this;
+  /** Puts what reaches the far end in this block into `arrived`, from index `first` on. */
+  receive(arrived, first, frames) {
+    const { dullingShare } = this;
     const { samples, mask, blockStart } = this.line;
     const dulledKept = 1 - dullingShare;
     let { wholeFrames, fraction, wander, dulled } = this;
@@ -60,7 +58,7 @@ export class ReverbPath {
       const older = samples[(position - 1) & mask];
       dulled = dulled * dulledKept + (newer + (older - newer) * fraction) * dullingShare;
       gain += gainStep;
-      arrived[frame] = dulled * gain;
+      arrived[first + frame] = dulled * gain;
     }
     this.wholeFrames = wholeFrames;
     this.fraction = fraction;
