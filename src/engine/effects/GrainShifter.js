@@ -2,9 +2,8 @@ import { MIN_TEMPO } from '../../constants/studio.js';
 import { BlockRamp } from '../dsp/BlockRamp.js';
 import { beatsToSeconds } from '../dsp/conversions.js';
 
-const STEPS_PER_BEAT = 4;
 const GRAINS_PER_STEP = 4;
-const GRAIN_BEATS = 1 / (STEPS_PER_BEAT * GRAINS_PER_STEP);
+const GRAIN_BEATS = 1 / 16;
 // Each pass fades in and out, so that the loop's seam does not click.
 const EDGE_SECONDS = 0.003;
 

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk.js';
 import mapValues from 'lodash/mapValues.js';
 import {
   createInsert,
@@ -150,6 +151,21 @@ test('an effect chosen under a note takes over within 50 ms', () => {
   insert.setSlot(createEffectSlot('highpass', { cutoff: 10000 }));
   const { left } = play(insert, TONE.slice(CHANGE_FRAME));
   expect(peakDb(left.slice(0.05 * RATE))).toBeLessThan(-60);
+});
+
+test.each([
+  [
+    'flicking through effects',
+    (turn) => createEffectSlot(['highpass', 'reverb2', 'lowpass'][turn % 3]),
+  ],
+  ['dragging a delay time', (turn) => createEffectSlot('shortDelay', { time: 0.003 * (turn + 1) })],
+])('%s faster than the fade does not click', (_, slotAt) => {
+  const insert = createInsert('lowpass');
+  const output = chunk(TONE, 500).flatMap((piece, turn) => {
+    insert.setSlot(slotAt(turn));
+    return [...play(insert, Float64Array.from(piece)).left];
+  });
+  expect(roughness(output.slice(CHANGE_FRAME))).toBeLessThan(INAUDIBLE_CLICK);
 });
 
 test('an effect chosen in a silence has the whole of the next note', () => {
