@@ -2,6 +2,7 @@ import { test as playwrightTest, expect } from '@playwright/test';
 import { projectFormat } from '../../src/model/formats/projectFormat.js';
 import { blankProject } from '../blankProject.js';
 import { createFingers } from './fingers.js';
+import { tapAudio } from './listen.js';
 
 const PAST_AUTOSAVE_MS = 2500;
 
@@ -14,6 +15,7 @@ export const test = playwrightTest.extend({
   page: async ({ page }, provide) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error));
+    await tapAudio(page);
     await provide(page);
     expect(errors).toEqual([]);
   },
