@@ -8,6 +8,7 @@ import Sheet from '../../components/shared/Sheet.js';
 import Readout from '../../components/soundCheck/Readout.js';
 import { GAP, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
 import { useServices } from '../../contexts/ServicesContext.js';
+import { formatHertz, formatSeconds, formatShare } from '../../utils/units.js';
 
 // Above this share of the time, one slow block is likely to be heard as a click.
 const HEAVY_LOAD = 0.7;
@@ -17,10 +18,6 @@ const STATES = {
   running: { title: 'Sound is running', icon: 'check-circle', color: PALETTE.teal },
   failed: { title: 'Sound could not start', icon: 'alert-circle', color: PALETTE.danger },
 };
-
-const milliseconds = (ms) => `${Math.round(ms)} ms`;
-const kilohertz = (hz) => `${hz / 1000} kHz`;
-const percent = (share) => `${Math.round(share * 100)} %`;
 
 export default function SoundCheckSheet({ onClose }) {
   const { sound, settings } = useServices();
@@ -53,10 +50,14 @@ export default function SoundCheckSheet({ onClose }) {
       </View>
 
       <View style={styles.readouts}>
-        <Readout label="Sample rate" value={health.sampleRate} format={kilohertz} />
-        <Readout label="Output latency" value={health.outputLatencyMs} format={milliseconds} />
-        <Readout label="Round trip" value={health.roundTripMs} format={milliseconds} />
-        <Readout label="Load" value={health.load} format={percent} isAlarming={isHeavy} />
+        <Readout label="Sample rate" value={health.sampleRate} format={formatHertz} />
+        <Readout
+          label="Output latency"
+          value={health.outputLatencySeconds}
+          format={formatSeconds}
+        />
+        <Readout label="Round trip" value={health.roundTripSeconds} format={formatSeconds} />
+        <Readout label="Load" value={health.load} format={formatShare} isAlarming={isHeavy} />
       </View>
 
       <View style={styles.row}>

@@ -198,9 +198,9 @@ describe('feeds', () => {
 
     expect(listener).toHaveBeenCalledWith({
       sampleRate: 44100,
-      outputLatencyMs: 20,
+      outputLatencySeconds: 0.02,
       load: 0.1,
-      roundTripMs: 7,
+      roundTripSeconds: 0.007,
     });
   });
 });

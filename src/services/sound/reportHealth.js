@@ -4,11 +4,12 @@ export function reportHealth(link, feeds) {
 
   link.on('heartbeat', ({ sampleRate, outputLatencySeconds, load }) => {
     if (!feeds.isWatched('health')) return;
-    figures = { sampleRate, outputLatencyMs: outputLatencySeconds * 1000, load };
+    figures = { sampleRate, outputLatencySeconds, load };
     link.send({ type: 'ping', sentAtMs: performance.now() });
   });
 
   link.on('pong', ({ sentAtMs }) => {
-    feeds.deliver({ health: { ...figures, roundTripMs: performance.now() - sentAtMs } });
+    const roundTripSeconds = (performance.now() - sentAtMs) / 1000;
+    feeds.deliver({ health: { ...figures, roundTripSeconds } });
   });
 }
