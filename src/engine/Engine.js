@@ -113,6 +113,7 @@ export class Engine {
    */
   playBarsOffline(bars) {
     this.ensemble.setHushed(true);
+    this.ensemble.sleep();
     this.transport.cue.prepare(this.project, Infinity);
     this.transport.play(bars);
   }
@@ -120,6 +121,8 @@ export class Engine {
   /** Likewise, holds one key for exactly `holdSeconds`. */
   playNoteOffline(note, holdSeconds) {
     const { keyboard, players } = this.ensemble;
+    this.ensemble.sleep();
+    this.transport.cue.skip();
     keyboard.runUnheard(keyboard.settleBlocks);
     players.keyboard.pressFor(note, Math.round(holdSeconds * this.sampleRate));
   }

@@ -24,7 +24,7 @@ export class Studio {
 
   /** A note, a drum or an effect's tail can still be heard. */
   get isRinging() {
-    return this.hasSound || !this.mixer.rack.isSilent;
+    return this.hasSound || this.mixer.hasTail;
   }
 
   /** Fades the output, and then cuts all that was sounding. */

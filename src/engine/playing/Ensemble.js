@@ -24,6 +24,7 @@ export class Ensemble {
     this.audition = null;
     this.routing = NO_ROUTING;
     this.isTransportRunning = false;
+    this.wasKeyboardSequenced = false;
     this.isButtonDown = false;
     this.isHushed = false;
     this.setProgram(INIT_PROGRAM);
@@ -105,6 +106,10 @@ export class Ensemble {
     }
   }
 
+  sleep() {
+    for (const layer of this.layers) layer.sleep();
+  }
+
   /** Takes the sequencer's knobs and where they go: `NO_ROUTING` when no pattern plays. */
   follow(routing, knobs) {
     this.routing = routing;
@@ -113,10 +118,18 @@ export class Ensemble {
       // The last sequenced note dies away as it sounded, not as the panel is set.
       if (routing !== NO_ROUTING || layer !== this.sequenced) layer.follow(routing, knobs);
     }
+    this.wasKeyboardSequenced ||= this.keyboard.settings.hasSequencerCable;
     this.chooseFreeLayer();
   }
 
   setTransportRunning(isRunning) {
+    const { keyboard } = this;
+    // Cables let the sequencer play this voice behind its gate, which must not open on the remains.
+    if (this.wasKeyboardSequenced && keyboard.gate.isShut && !keyboard.voice.isSilent) {
+      keyboard.resetVoice();
+      keyboard.wake();
+    }
+    this.wasKeyboardSequenced = false;
     this.isTransportRunning = isRunning;
     this.chooseFreeLayer();
   }

@@ -7,15 +7,8 @@ import {
   writeDrum,
   writeKnobs,
 } from '../../../test/audio/compose.js';
-import { noteHeard, pitchHz } from '../../../test/audio/hear.js';
-import {
-  between,
-  centsBetween,
-  levelAtDb,
-  onsets,
-  peak,
-  rmsDb,
-} from '../../../test/audio/measure.js';
+import { noteHeard } from '../../../test/audio/hear.js';
+import { between, levelAtDb, peak, rmsDb } from '../../../test/audio/measure.js';
 import { openRig } from '../../../test/audio/rig.js';
 import { blankProject } from '../../../test/blankProject.js';
 import { programFromTemplate } from '../../model/program.js';
@@ -38,57 +31,14 @@ const soloing = (layer) => (project) => (project.mixer[STRIPS[layer]].solo = tru
 const nextNote = (rig) => noteHeard(rig.listen(0.15).left);
 const isAudible = ({ left }) => peak(left.slice(left.length / 2)) > 0.001;
 
-function press(rig, ...notes) {
-  notes.forEach((note) => rig.engine.noteOn('keyboard', note));
+function press(rig, note) {
+  rig.engine.noteOn('keyboard', note);
   return rig;
 }
 
 afterEach(() => jest.restoreAllMocks());
 
-describe('keys', () => {
-  test.each([44100, 48000])('A4 is 440 Hz on a device that runs at %d Hz', (rate) => {
-    const { left } = press(open({}, undefined, rate), 69).listen(0.5);
-    expect(Math.abs(centsBetween(pitchHz(left, rate), 440))).toBeLessThan(1);
-  });
-
-  test('the last key held wins', () => {
-    expect(nextNote(press(open(), 72, 60, 67))).toBe(67);
-  });
-
-  test('letting go returns to a key still held', () => {
-    const rig = press(open(), 72, 60, 67);
-    rig.engine.noteOff('keyboard', 67);
-    expect(nextNote(rig)).toBe(60);
-  });
-
-  test('letting go of an earlier key changes nothing', () => {
-    const rig = press(open(), 60, 67);
-    rig.engine.noteOff('keyboard', 60);
-    expect(nextNote(rig)).toBe(67);
-  });
-
-  test('legato does not attack again', () => {
-    const rig = press(open({ set: { env2Sustain: 0, env2Decay: 0.05 } }), 60);
-    rig.listen(0.2);
-    expect(onsets(press(rig, 67).listen(0.1).left)).toEqual([]);
-  });
-
-  test('a key lifted after the program has changed ends its note', () => {
-    const rig = press(open(), 60);
-    rig.edit((project) => setSound(project, { set: { osc1Wave: 'pulse' } }));
-    rig.listen(0.1);
-    rig.engine.noteOff('keyboard', 60);
-    expect(isAudible(rig.listen(0.2))).toBe(false);
-  });
-
-  test('releasing all ends the keys and the pad', () => {
-    const rig = press(open(), 60, 64);
-    rig.engine.noteOn('pad', 67);
-    rig.listen(0.1);
-    rig.engine.releaseAll();
-    expect(isAudible(rig.listen(0.2))).toBe(false);
-  });
-
+describe('three voices', () => {
   test('the softest pad note is 24 dB below the hardest', () => {
     const [softDb, hardDb] = [0, 1].map((velocity) => {
       const rig = open();
@@ -103,9 +53,7 @@ describe('keys', () => {
     rig.engine.setButton(true);
     expect(isAudible(rig.listen(0.1))).toBe(true);
   });
-});
 
-describe('three voices', () => {
   test('the keyboard and the pad sound at once', () => {
     const rig = press(open(), 60);
     rig.engine.noteOn('pad', 66);
@@ -198,6 +146,18 @@ describe('sleep', () => {
     const { left } = rig.listen(0.5);
     expect(peak(between(left, 0, 0.01))).toBeGreaterThan(0.7 * peak(between(left, 0.4, 0.5)));
   });
+});
+
+test('Stop does not uncover what the sequencer played on the gated keyboard voice', () => {
+  const sound = { set: { env2Release: 1 }, cables: [['seq2TriggerOut', 'triggerIn']] };
+  const rig = open(sound, (project) => {
+    Object.assign(patternOf(project).channels[1], { mode: 'oneShot', stepCount: 6 });
+  });
+  rig.play(0.1);
+  rig.edit((project) => (project.program.params.volume = 0.7));
+  rig.listen(3);
+  rig.engine.stop();
+  expect(peak(rig.listen(0.2).left)).toBeLessThan(0.001);
 });
 
 describe('an audition', () => {

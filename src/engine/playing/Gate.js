@@ -51,9 +51,9 @@ export class Gate {
 
   process(signal, frames) {
     scaleByRamp(signal, this.gain, frames);
-    if (this.releaseFramesLeft === 0) return;
-    this.releaseFramesLeft = Math.max(0, this.releaseFramesLeft - frames);
-    this.aim();
+    if (this.isHeld || this.releaseFramesLeft === 0) return;
+    this.releaseFramesLeft -= frames;
+    if (this.releaseFramesLeft <= 0) this.endRelease();
   }
 
   aim() {

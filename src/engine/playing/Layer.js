@@ -8,8 +8,8 @@ import { VoiceSettings } from './VoiceSettings.js';
 /** Time for a voice to settle after a change. A filter takes up to 0.3 s to start singing. */
 const SETTLE_SECONDS = 0.5;
 
-// -80 dBFS.
-const INAUDIBLE_LEVEL = 1e-4;
+// A new note's attack hides a step in the waveform of up to this, -50 dBFS.
+const INAUDIBLE_LEVEL = 0.003;
 
 export const NO_DRUMS = createBlock();
 
@@ -44,6 +44,10 @@ export class Layer {
   wake(frames = 0) {
     const settleFrames = this.settleBlocks * BLOCK_FRAMES;
     this.awakeFramesLeft = Math.max(this.awakeFramesLeft, frames + settleFrames);
+  }
+
+  sleep() {
+    this.awakeFramesLeft = 0;
   }
 
   setProgram(program) {
@@ -82,8 +86,8 @@ export class Layer {
     this.voice.reset();
     this.gate.reset();
     this.placement.jumpToTarget();
-    this.awakeFramesLeft = 0;
     this.lastVoiceSample = 0;
+    this.sleep();
   }
 
   runUnheard(blocks) {

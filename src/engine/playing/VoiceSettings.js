@@ -14,6 +14,7 @@ export class VoiceSettings {
     this.program = null;
     this.padPositions = {};
     this.routing = NO_ROUTING;
+    this.hasSequencerCable = false;
     this.channelKnobs = new Float64Array(SEQUENCER_CHANNEL_COUNT);
     // The times that tell how long the voice goes on after a note.
     this.frames = { env1Release: 0, env2Hold: 0, env2Release: 0 };
@@ -68,6 +69,8 @@ export class VoiceSettings {
   applyCables() {
     const added = this.routing.cables;
     const isDisplaced = (cable) => added.some(({ toJack }) => toJack === cable.toJack);
-    this.voice.setCables([...this.program.cables.filter((cable) => !isDisplaced(cable)), ...added]);
+    const cables = [...this.program.cables.filter((cable) => !isDisplaced(cable)), ...added];
+    this.voice.setCables(cables);
+    this.hasSequencerCable = cables.some(({ fromJack }) => fromJack.startsWith('seq'));
   }
 }

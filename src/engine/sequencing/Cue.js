@@ -23,6 +23,11 @@ export class Cue {
     this.blocksDone = 0;
   }
 
+  /** Saves the work, in an engine where Play will never come. */
+  skip() {
+    this.blocksDone = this.layer.settleBlocks;
+  }
+
   /** Does nothing while the voice can still be heard. */
   prepare(project, maxBlocks) {
     if (this.isReady || this.layer.isHeard) return;
