@@ -2,7 +2,7 @@
  * Turns a gesture's touch events into fingers. A finger is one object from landing to lifting:
  * `{ x, y, startX, startY, wasCancelled }`, in the view's own points. Each lifts exactly once.
  */
-export function createFingerTracker() {
+export function createFingerTracker(activation) {
   const fingers = new Map();
   let listeners = {};
 
@@ -41,7 +41,7 @@ export function createFingerTracker() {
     gestureConfig: {
       // Without Reanimated the callbacks are plain functions on a device too, never worklets.
       disableReanimated: true,
-      minDistance: 0,
+      ...activation,
       shouldCancelWhenOutside: false,
       onTouchesDown: ({ changedTouches }) => changedTouches.forEach(land),
       onTouchesMove: ({ changedTouches }) => changedTouches.forEach(move),
