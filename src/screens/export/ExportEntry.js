@@ -28,7 +28,10 @@ export default function ExportEntry({ audioExport, onPublish }) {
   const saving = useTask();
   const deleting = useTask();
 
-  const handlePlay = () => playing.run('Could not play', () => player.play(audioExport));
+  function handlePlayOrStop() {
+    if (isPlaying) player.stop();
+    else playing.run('Could not play', () => player.play(audioExport));
+  }
 
   const handleSave = () =>
     saving.run('Could not save', async () => {
@@ -48,7 +51,7 @@ export default function ExportEntry({ audioExport, onPublish }) {
       icon={isPlaying ? 'stop' : 'play'}
       isOn={isPlaying}
       disabled={isRecording}
-      onPress={isPlaying ? player.stop : handlePlay}
+      onPress={handlePlayOrStop}
     />
   );
   return (

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openProject, press } from '../../../test/app/renderApp.js';
-import { players } from '../../../test/sound/expoAudioDouble.js';
 
 const LOOP = 'Test - pattern 1 loop';
 
@@ -63,14 +62,14 @@ test('a full device says "Not enough storage"', async () => {
 });
 
 test('closing the sheet stops the export that is playing', async () => {
-  await openExport();
+  const { services } = await openExport();
   await press('Bounce pattern');
   await press(`Play ${LOOP}`);
-  await waitFor(() => expect(players.at(-1).playing).toBe(true));
+  await screen.findByLabelText(`Stop ${LOOP}`);
 
   await press('Close');
 
-  await waitFor(() => expect(players.at(-1).playing).toBe(false));
+  expect(services.mixdowns.player.status.getState().playingId).toBeNull();
 });
 
 test('an export is deleted only after a confirmation', async () => {

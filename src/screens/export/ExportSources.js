@@ -27,8 +27,10 @@ export default function ExportSources({ includeTail, onRecordingStarted }) {
     );
   }
 
-  const bounce = (kind) =>
+  function handleBounce(kind) {
     run('Could not bounce', () => bouncer.bounce({ project, kind, includeTail }));
+  }
+
   const lengthOf = (kind) =>
     formatDuration(bounceLength(project, kind).seconds) + (includeTail ? ' + tail' : '');
 
@@ -46,14 +48,14 @@ export default function ExportSources({ includeTail, onRecordingStarted }) {
         icon="playlist-music"
         caption={bars === 0 ? 'Arrange at least one bar' : songCaption}
         disabled={bars === 0 || isRecording}
-        onPress={() => bounce('songBounce')}
+        onPress={() => handleBounce('songBounce')}
       />
       <SourceTile
         label="Bounce pattern"
         icon="repeat"
         caption={`Pattern ${project.currentPattern} · ${lengthOf('patternBounce')}`}
         disabled={isRecording}
-        onPress={() => bounce('patternBounce')}
+        onPress={() => handleBounce('patternBounce')}
       />
       <SourceTile
         label={isRecording ? 'Finish recording' : 'Record live'}

@@ -18,18 +18,19 @@ function announce({ audioExport, endedBy, detail }) {
   toast(title, { description: [whereabouts, detail].filter(Boolean).join(' ') });
 }
 
+function announceFailure(error) {
+  toast.error('Could not record', { description: error.message });
+}
+
 export function useRecording() {
   const { recorder } = useServices().mixdowns;
   const projectStore = useProjectStore();
   const isRecording = useStore(recorder.status, (status) => status.isRecording);
 
-  async function record() {
-    try {
-      announce(await recorder.record(projectStore.getState().present));
-    } catch (error) {
-      toast.error('Could not record', { description: error.message });
-    }
+  function toggleRecording() {
+    if (isRecording) recorder.stop();
+    else recorder.record(projectStore.getState().present).then(announce, announceFailure);
   }
 
-  return { isRecording, toggleRecording: isRecording ? recorder.stop : record };
+  return { isRecording, toggleRecording };
 }

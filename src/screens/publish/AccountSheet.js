@@ -23,11 +23,12 @@ export default function AccountSheet({ onClose }) {
 
   const handleSignOut = () => signingOut.run('Signed out on this device only', publishing.signOut);
 
-  const handleDelete = () =>
+  function handleDelete() {
     deleting.run('Could not delete the account', async () => {
       await publishing.deleteAccount();
       toast.success('Account deleted');
     });
+  }
 
   return (
     <Sheet title="Account" width={680} onClose={onClose}>

@@ -26,19 +26,14 @@ export default function SignInSheet({ reason, onClose }) {
   const [failure, setFailure] = useState(null);
   const { title, question, otherWay } = isNew ? REGISTERING : SIGNING_IN;
 
-  async function handleSubmit() {
+  function handleSubmit() {
     if (isBusy) return;
     Keyboard.dismiss();
     setFailure(null);
     setIsBusy(true);
-    try {
-      const { email, password } = typed;
-      await (isNew ? account.register(typed) : account.signIn({ email, password }));
-      onClose();
-    } catch (error) {
-      setFailure(error);
-    }
-    setIsBusy(false);
+    const { email, password } = typed;
+    const attempt = isNew ? account.register(typed) : account.signIn({ email, password });
+    attempt.then(onClose, setFailure).finally(() => setIsBusy(false));
   }
 
   function handleChange(field, text) {

@@ -13,7 +13,7 @@ import * as rows from './projectRows.js';
 const now = () => new Date().toISOString();
 
 /** The stored projects, and their files. */
-export function createProjectService({ files, samples, createId }) {
+export function createProjectService({ files, samples, mixdowns, createId }) {
   const list = createStore(() => ({ summariesById: null, error: null }));
   const autosave = createAutosave(write);
 
@@ -110,6 +110,7 @@ export function createProjectService({ files, samples, createId }) {
       await autosave.discard(id);
       await rows.removeProject(id);
       list.setState({ summariesById: omit(summariesById(), id) });
+      await mixdowns.forgetProject(id);
       await files.removeFolder(projectFolder(id));
     },
   };
