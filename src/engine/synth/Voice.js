@@ -1,7 +1,9 @@
 import { INIT_PROGRAM } from '../../model/program.js';
 import { noteToHertz } from '../../utils/notes.js';
 import { createBlock } from '../block.js';
+import { decibelsToGain } from '../dsp/conversions.js';
 import { Lights } from './Lights.js';
+import { copyValues } from './patching/copyValues.js';
 import { LOOP_FRAMES } from './patching/Rack.js';
 import { HERTZ_PER_VOLT, HIGH_VOLTS } from './volts.js';
 import { buildInstrument } from './wiring/buildInstrument.js';
@@ -36,8 +38,8 @@ export class Voice {
   get isSilent() {
     const { envelope1, envelope2, amplifier, outputStage } = this.instrument;
     // Envelope 1 must finish too, or the next note would start from where it was left.
-    const isEnvelope1Done = envelope1.volts === 0 || this.envelope1Jack.hasCable;
-    const isShut = envelope2.volts === 0 && amplifier.gain === 0 && outputStage.isDrained;
+    const isEnvelope1Done = envelope1.isIdle || this.envelope1Jack.hasCable;
+    const isShut = envelope2.isIdle && amplifier.gain === 0 && outputStage.isDrained;
     return isShut && isEnvelope1Done && this.triggerJack.isResting && this.gainJack.isResting;
   }
 
@@ -92,7 +94,7 @@ export class Voice {
   setVelocity(velocity) {
     const { velocityVolts, velocityGain } = this.instrument.keyboard;
     velocityVolts.set(velocity * HIGH_VOLTS);
-    velocityGain.set(10 ** (((velocity - 1) * VELOCITY_RANGE_DB) / 20));
+    velocityGain.set(decibelsToGain((velocity - 1) * VELOCITY_RANGE_DB));
   }
 
   setButton(isDown) {
@@ -138,7 +140,7 @@ export class Voice {
       rack.slice.moveTo(start, count);
       this.writeOutput(output, start, count);
       this.runUnheardModules();
-      if (bay.hasLoop) this.keepProbedSlice(start, count);
+      if (bay.hasLoop) copyValues(this.probed.read(), 0, this.probedSlices, start, count);
       bay.feedDelays(count);
     }
     this.lights.watch();
@@ -146,14 +148,8 @@ export class Voice {
 
   writeOutput(output, start, count) {
     const velocityGain = this.instrument.keyboard.velocityGain.outputs.signal;
-    const volts = this.signalOut.read();
-    const gains = velocityGain.read();
     const gainFrames = velocityGain.isSteady ? 1 : count;
-    let gain = 0;
-    for (let frame = 0; frame < count; frame++) {
-      if (frame < gainFrames) gain = FULL_SCALE_PER_VOLT * gains[frame];
-      output[start + frame] = gain * volts[frame];
-    }
+    scaleVolts(this.signalOut.read(), velocityGain.read(), gainFrames, output, start, count);
   }
 
   runUnheardModules() {
@@ -162,10 +158,12 @@ export class Voice {
     if (this.processorJack.hasCable) this.processorTrigger.update();
     this.probed.update();
   }
+}
 
-  keepProbedSlice(start, count) {
-    const { probedSlices } = this;
-    const volts = this.probed.read();
-    for (let frame = 0; frame < count; frame++) probedSlices[start + frame] = volts[frame];
+function scaleVolts(volts, gains, gainFrames, output, start, count) {
+  let gain = 0;
+  for (let frame = 0; frame < count; frame++) {
+    if (frame < gainFrames) gain = FULL_SCALE_PER_VOLT * gains[frame];
+    output[start + frame] = gain * volts[frame];
   }
 }

@@ -30,12 +30,16 @@ export class Amplifier {
   }
 
   render(frames) {
-    const { envelope, extraGain } = this.inputs;
-    const audio = this.inputs.audio.read();
+    const { audio, envelope, extraGain } = this.inputs;
     const envelopeVolts = envelope.read();
     const extraVolts = extraGain.read();
-    const output = this.outputs.amplified.values;
     const controlFrames = envelope.isSteady && extraGain.isSteady ? 1 : frames;
+    this.amplify(audio.read(), envelopeVolts, extraVolts, controlFrames, frames);
+    this.outputs.amplified.finish(false);
+  }
+
+  amplify(audio, envelopeVolts, extraVolts, controlFrames, frames) {
+    const output = this.outputs.amplified.values;
     let { gain } = this;
     for (let frame = 0, at = 0; frame < frames; frame++, at += 2) {
       const lastGain = gain;
@@ -48,7 +52,6 @@ export class Amplifier {
       output[at + 1] = gain * bend(audio[at + 1]);
     }
     this.gain = gain;
-    this.outputs.amplified.finish(false);
   }
 }
 

@@ -1,5 +1,6 @@
-import { shareForSettling, shareForTimeConstant } from '../charging.js';
+import { lagShare } from '../../dsp/conversions.js';
 import { Signal } from '../patching/Signal.js';
+import { settlingShare } from './settlingShare.js';
 
 // A curve that comes this close has arrived, so that a finished envelope costs nothing.
 const SETTLED_VOLTS = 1e-4;
@@ -25,20 +26,24 @@ export class Envelope {
 
   setAttack(seconds) {
     const timeConstants = -Math.log(1 - this.peakVolts / this.aimVolts);
-    this.attackShare = shareForTimeConstant(seconds / timeConstants, this.sampleRate);
+    this.attackShare = lagShare(seconds / timeConstants, this.sampleRate);
   }
 
   setDecay(seconds) {
-    this.decayShare = shareForSettling(seconds, this.sampleRate);
+    this.decayShare = settlingShare(seconds, this.sampleRate);
   }
 
   setRelease(seconds) {
-    this.releaseShare = shareForSettling(seconds, this.sampleRate);
+    this.releaseShare = settlingShare(seconds, this.sampleRate);
   }
 
   reset() {
     this.volts = 0;
     this.hasPeaked = false;
+  }
+
+  get isIdle() {
+    return this.volts === 0 && !this.hasPeaked;
   }
 
   isSettled() {
@@ -53,9 +58,18 @@ export class Envelope {
     const sustain = this.inputs.sustain.read();
     const { level, overSustain, inverted } = this.outputs;
     const isSteady = this.isSettled();
-    const count = isSteady ? 1 : frames;
+    this.charge(gate, sustain, isSteady ? 1 : frames);
+    level.finish(isSteady);
+    overSustain.finish(isSteady);
+    inverted.finish(isSteady);
+  }
+
+  charge(gate, sustain, frames) {
+    const level = this.outputs.level.values;
+    const overSustain = this.outputs.overSustain.values;
+    const inverted = this.outputs.inverted.values;
     let { volts } = this;
-    for (let frame = 0; frame < count; frame++) {
+    for (let frame = 0; frame < frames; frame++) {
       if (gate[frame] === 0) {
         volts -= this.releaseShare * volts;
         if (volts < SETTLED_VOLTS) volts = 0;
@@ -67,13 +81,10 @@ export class Envelope {
         volts = Math.min(volts + this.attackShare * (this.aimVolts - volts), this.peakVolts);
         this.hasPeaked = volts === this.peakVolts;
       }
-      level.values[frame] = volts;
-      overSustain.values[frame] = volts - sustain[frame];
-      inverted.values[frame] = sustain[frame] - volts;
+      level[frame] = volts;
+      overSustain[frame] = volts - sustain[frame];
+      inverted[frame] = sustain[frame] - volts;
     }
     this.volts = volts;
-    level.finish(isSteady);
-    overSustain.finish(isSteady);
-    inverted.finish(isSteady);
   }
 }

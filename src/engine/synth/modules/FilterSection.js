@@ -1,6 +1,7 @@
 import { SeededRandom } from '../../dsp/SeededRandom.js';
 import { FilterPair } from '../filters/FilterPair.js';
 import { Signal } from '../patching/Signal.js';
+import { RAIL_VOLTS } from '../volts.js';
 
 // The circuit's own hiss, which a filter at full peak needs to start singing. A random nudge every
 // few samples is as white as one on each, and cheaper.
@@ -38,19 +39,24 @@ export class FilterSection {
   render(frames) {
     const { highpassOctaves, lowpassOctaves } = this.inputs;
     const { filtered } = this.outputs;
-    this.mix(filtered.values, frames);
-    this.addHiss(filtered.values, frames);
+    this.mix(frames);
     this.filters.process(filtered.values, highpassOctaves.read(), lowpassOctaves.read(), frames);
     filtered.finish(false);
   }
 
-  mix(volts, frames) {
+  mix(frames) {
     const { osc1Level, osc2Level, audio } = this.inputs;
     const osc1 = this.inputs.osc1.unlessMutedBy(osc1Level).read();
     const osc2 = this.inputs.osc2.unlessMutedBy(osc2Level).read();
-    const osc1Levels = osc1Level.read();
-    const osc2Levels = osc2Level.read();
     const knobFrames = osc1Level.isSteady && osc2Level.isSteady ? 1 : frames;
+    this.mixOscillators(osc1, osc1Level.read(), osc2, osc2Level.read(), knobFrames, frames);
+    const audioVolts = audio.read();
+    if (!audio.isZero) this.addAudio(audioVolts, frames);
+    this.addHiss(frames);
+  }
+
+  mixOscillators(osc1, osc1Levels, osc2, osc2Levels, knobFrames, frames) {
+    const volts = this.outputs.filtered.values;
     let level1 = 0;
     let level2 = 0;
     for (let frame = 0, at = 0; frame < frames; frame++, at += 2) {
@@ -61,13 +67,18 @@ export class FilterSection {
       volts[at] = level1 * osc1[at] + level2 * osc2[at];
       volts[at + 1] = level1 * osc1[at + 1] + level2 * osc2[at + 1];
     }
-
-    const audioVolts = audio.read();
-    if (audio.isZero) return;
-    for (let at = 0; at < 2 * frames; at++) volts[at] += audioVolts[at];
   }
 
-  addHiss(volts, frames) {
+  /** Only a cable can drive the mixer to its rails. */
+  addAudio(audioVolts, frames) {
+    const volts = this.outputs.filtered.values;
+    for (let at = 0; at < 2 * frames; at++) {
+      volts[at] = Math.min(Math.max(volts[at] + audioVolts[at], -RAIL_VOLTS), RAIL_VOLTS);
+    }
+  }
+
+  addHiss(frames) {
+    const volts = this.outputs.filtered.values;
     let at = this.nextNudge;
     for (; at < 2 * frames; at += SAMPLES_PER_NUDGE) {
       volts[at] += HISS_VOLTS * this.random.nextSigned();

@@ -36,11 +36,15 @@ export class Gate {
 
   render(frames) {
     const { trigger } = this.inputs;
-    const { gate } = this.outputs;
     const volts = trigger.read();
     const isSteady = trigger.isSteady && this.firesAt(volts, 0) === this.isOpen;
-    const count = isSteady ? 1 : frames;
-    for (let frame = 0; frame < count; frame++) {
+    this.follow(volts, isSteady ? 1 : frames);
+    this.outputs.gate.finish(isSteady);
+  }
+
+  follow(volts, frames) {
+    const gate = this.outputs.gate.values;
+    for (let frame = 0; frame < frames; frame++) {
       this.isFiring = this.firesAt(volts, frame);
       const waitFrames = this.isOpen ? this.holdFrames : this.delayFrames;
       if (this.isFiring !== this.isOpen && this.framesWaited < waitFrames) {
@@ -49,8 +53,7 @@ export class Gate {
         this.isOpen = this.isFiring;
         this.framesWaited = 0;
       }
-      gate.values[frame] = this.isOpen ? 1 : 0;
+      gate[frame] = this.isOpen ? 1 : 0;
     }
-    gate.finish(isSteady);
   }
 }

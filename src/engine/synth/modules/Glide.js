@@ -1,5 +1,5 @@
-import { shareForSettling } from '../charging.js';
 import { Signal } from '../patching/Signal.js';
+import { settlingShare } from './settlingShare.js';
 
 // A fiftieth of a cent.
 const SETTLED_RATIO = 1e-5;
@@ -12,7 +12,7 @@ export class Glide {
 
   constructor(panel) {
     panel.watch('glide', (seconds) => {
-      this.share = shareForSettling(seconds, panel.sampleRate);
+      this.share = settlingShare(seconds, panel.sampleRate);
     });
     this.reset();
   }
@@ -31,18 +31,21 @@ export class Glide {
   }
 
   render(frames) {
+    if (this.share === 1) this.volts = this.keyVolts;
+    const isSteady = this.volts === this.keyVolts;
+    this.charge(isSteady ? 1 : frames);
+    this.outputs.pitch.finish(isSteady);
+  }
+
+  charge(frames) {
     const { keyVolts, share } = this;
-    const { pitch } = this.outputs;
-    if (share === 1) this.volts = keyVolts;
+    const pitch = this.outputs.pitch.values;
     let { volts } = this;
-    const isSteady = volts === keyVolts;
-    const count = isSteady ? 1 : frames;
-    for (let frame = 0; frame < count; frame++) {
+    for (let frame = 0; frame < frames; frame++) {
       volts += share * (keyVolts - volts);
       if (Math.abs(keyVolts - volts) < SETTLED_RATIO * keyVolts) volts = keyVolts;
-      pitch.values[frame] = volts;
+      pitch[frame] = volts;
     }
     this.volts = volts;
-    pitch.finish(isSteady);
   }
 }

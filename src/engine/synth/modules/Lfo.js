@@ -1,5 +1,6 @@
 import { SYNCED_LFO_RATE } from '../../../constants/controls.js';
 import { octavesToRatios } from '../../dsp/octavesToRatios.js';
+import { copyValues } from '../patching/copyValues.js';
 import { Signal } from '../patching/Signal.js';
 import { Splice } from '../patching/Splice.js';
 import { HIGH_VOLTS } from '../volts.js';
@@ -78,11 +79,19 @@ export class Lfo {
   }
 
   render(frames) {
-    const ratios = this.readRateRatios(frames);
-    const riseShares = this.inputs.riseShare.read();
+    const { riseShare } = this.inputs;
+    const { wave, pulse } = this.outputs;
+    this.readRateJack(frames);
+    const controlFrames = this.rateRatio.isSteady && riseShare.isSteady ? 1 : frames;
+    this.swing(this.rateRatio.values, riseShare.read(), controlFrames, frames);
+    this.splice.process(wave.values, frames);
+    wave.finish(false);
+    pulse.finish(false);
+  }
+
+  swing(ratios, riseShares, controlFrames, frames) {
     const wave = this.outputs.wave.values;
     const pulse = this.outputs.pulse.values;
-    const controlFrames = this.rateRatio.isSteady && this.inputs.riseShare.isSteady ? 1 : frames;
     const { cyclesPerFrame } = this;
     let { phase } = this;
     let speed = 0;
@@ -100,20 +109,15 @@ export class Lfo {
       if (phase > 1) phase -= 1;
     }
     this.phase = phase;
-    this.splice.process(wave, frames);
-    this.outputs.wave.finish(false);
-    this.outputs.pulse.finish(false);
   }
 
   /** The rate jack gives an octave a volt. */
-  readRateRatios(frames) {
+  readRateJack(frames) {
     const { rate } = this.inputs;
     const volts = rate.read();
-    const ratios = this.rateRatio.values;
     const count = rate.isSteady ? 1 : frames;
-    for (let frame = 0; frame < count; frame++) ratios[frame] = volts[frame];
-    octavesToRatios(ratios, count);
+    copyValues(volts, 0, this.rateRatio.values, 0, count);
+    octavesToRatios(this.rateRatio.values, count);
     this.rateRatio.finish(rate.isSteady);
-    return ratios;
   }
 }

@@ -1,4 +1,4 @@
-import { shareForTimeConstant } from '../charging.js';
+import { lagShare } from '../../dsp/conversions.js';
 import { Signal } from '../patching/Signal.js';
 import { HIGH_VOLTS } from '../volts.js';
 
@@ -16,7 +16,7 @@ export class LightCellAmplifier {
 
   constructor(sampleRate, { signal, control }) {
     this.inputs = { signal, control };
-    this.openingShare = shareForTimeConstant(OPENING_SECONDS, sampleRate);
+    this.openingShare = lagShare(OPENING_SECONDS, sampleRate);
     this.frameSeconds = 1 / sampleRate;
   }
 
@@ -25,8 +25,11 @@ export class LightCellAmplifier {
   }
 
   render(frames) {
-    const input = this.inputs.signal.read();
-    const control = this.inputs.control.read();
+    this.shine(this.inputs.signal.read(), this.inputs.control.read(), frames);
+    this.outputs.signal.finish(false);
+  }
+
+  shine(input, control, frames) {
     const output = this.outputs.signal.values;
     let { gain } = this;
     for (let frame = 0; frame < frames; frame++) {
@@ -40,6 +43,5 @@ export class LightCellAmplifier {
       output[frame] = gain * input[frame];
     }
     this.gain = gain;
-    this.outputs.signal.finish(false);
   }
 }

@@ -17,19 +17,28 @@ export class ModulationSum {
     const envelope = this.inputs.envelope.unlessMutedBy(envelopeDepth);
     const lfoVolts = lfo.read();
     const envelopeVolts = envelope.read();
-    const bases = base.read();
-    const lfoDepths = lfoDepth.read();
-    const envelopeDepths = envelopeDepth.read();
-    const octaves = this.outputs.octaves.values;
-
     const areKnobsSteady = base.isSteady && lfoDepth.isSteady && envelopeDepth.isSteady;
     const isSteady = areKnobsSteady && lfo.isSteady && envelope.isSteady;
     const knobFrames = areKnobsSteady ? 1 : frames;
     const count = isSteady ? 1 : frames;
+    this.add(
+      base.read(),
+      lfoVolts,
+      lfoDepth.read(),
+      envelopeVolts,
+      envelopeDepth.read(),
+      knobFrames,
+      count
+    );
+    this.outputs.octaves.finish(isSteady);
+  }
+
+  add(bases, lfoVolts, lfoDepths, envelopeVolts, envelopeDepths, knobFrames, frames) {
+    const octaves = this.outputs.octaves.values;
     let baseOctaves = 0;
     let perLfoVolt = 0;
     let perEnvelopeVolt = 0;
-    for (let frame = 0; frame < count; frame++) {
+    for (let frame = 0; frame < frames; frame++) {
       if (frame < knobFrames) {
         baseOctaves = bases[frame];
         perLfoVolt = lfoDepths[frame];
@@ -38,6 +47,5 @@ export class ModulationSum {
       octaves[frame] =
         baseOctaves + perLfoVolt * lfoVolts[frame] + perEnvelopeVolt * envelopeVolts[frame];
     }
-    this.outputs.octaves.finish(isSteady);
   }
 }

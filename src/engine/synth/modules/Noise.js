@@ -1,5 +1,5 @@
 import { SeededRandom } from '../../dsp/SeededRandom.js';
-import { shareForCutoff } from '../charging.js';
+import { lowpassShare } from '../../dsp/conversions.js';
 import { Signal } from '../patching/Signal.js';
 
 export const WHITE_NOISE_VOLTS = 2.5;
@@ -15,7 +15,7 @@ export class Noise {
 
   constructor(sampleRate, seed) {
     this.random = new SeededRandom(seed);
-    this.pinkShare = shareForCutoff(PINK_CUTOFF_HZ, sampleRate);
+    this.pinkShare = lowpassShare(PINK_CUTOFF_HZ, sampleRate);
     // Random numbers from -1 to 1 have a power of 1/3, and the low-pass keeps share/2 of that.
     this.pinkGain = PINK_RMS_VOLTS / Math.sqrt(this.pinkShare / 6);
   }
@@ -27,15 +27,20 @@ export class Noise {
 
   render(frames) {
     const { white, pink } = this.outputs;
-    let { pinkVolts } = this;
-    for (let frame = 0; frame < frames; frame++) {
-      const sample = this.random.nextSigned();
-      pinkVolts += this.pinkShare * (this.pinkGain * sample - pinkVolts);
-      white.values[frame] = WHITE_NOISE_VOLTS * sample;
-      pink.values[frame] = pinkVolts;
-    }
-    this.pinkVolts = pinkVolts;
+    this.hiss(white.values, pink.values, frames);
     white.finish(false);
     pink.finish(false);
+  }
+
+  hiss(white, pink, frames) {
+    const { random, pinkShare, pinkGain } = this;
+    let { pinkVolts } = this;
+    for (let frame = 0; frame < frames; frame++) {
+      const sample = random.nextSigned();
+      pinkVolts += pinkShare * (pinkGain * sample - pinkVolts);
+      white[frame] = WHITE_NOISE_VOLTS * sample;
+      pink[frame] = pinkVolts;
+    }
+    this.pinkVolts = pinkVolts;
   }
 }

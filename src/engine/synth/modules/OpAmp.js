@@ -13,13 +13,15 @@ export class OpAmp {
   }
 
   render(frames) {
-    const input = this.inputs.signal.read();
-    const gain = this.inputs.gain.read();
+    this.amplify(this.inputs.signal.read(), this.inputs.gain.read(), frames);
+    this.outputs.signal.finish(false);
+  }
+
+  amplify(input, gain, frames) {
     const output = this.outputs.signal.values;
     for (let frame = 0; frame < frames; frame++) {
       const drive = Math.min(Math.max((gain[frame] * input[frame]) / FLAT_VOLTS, -1), 1);
       output[frame] = FLAT_VOLTS * drive * (1 - (drive * drive) / 3);
     }
-    this.outputs.signal.finish(false);
   }
 }

@@ -1,4 +1,4 @@
-import { shareForCutoff } from '../charging.js';
+import { lowpassShare } from '../../dsp/conversions.js';
 import { Signal } from '../patching/Signal.js';
 
 const COUPLING_CUTOFF_HZ = 5;
@@ -12,7 +12,7 @@ export class OutputStage {
 
   constructor(panel, { audio }) {
     this.inputs = { audio, volume: panel.smoothed('volume') };
-    this.share = shareForCutoff(COUPLING_CUTOFF_HZ, panel.sampleRate);
+    this.share = lowpassShare(COUPLING_CUTOFF_HZ, panel.sampleRate);
   }
 
   reset() {
@@ -21,11 +21,14 @@ export class OutputStage {
   }
 
   render(frames) {
-    const audio = this.inputs.audio.read();
-    const volumes = this.inputs.volume.read();
+    const { audio, volume } = this.inputs;
+    this.couple(audio.read(), volume.read(), volume.isSteady ? 1 : frames, frames);
+    this.outputs.signal.finish(false);
+  }
+
+  couple(audio, volumes, knobFrames, frames) {
     const output = this.outputs.signal.values;
     const { share } = this;
-    const knobFrames = this.inputs.volume.isSteady ? 1 : frames;
     let volume = 0;
     let { capacitorVolts } = this;
     for (let frame = 0; frame < frames; frame++) {
@@ -35,6 +38,5 @@ export class OutputStage {
     }
     this.capacitorVolts = capacitorVolts;
     this.isDrained = Math.abs(capacitorVolts) + Math.abs(audio[frames - 1]) < SILENT_VOLTS;
-    this.outputs.signal.finish(false);
   }
 }

@@ -15,15 +15,18 @@ export class TrackAndHold {
 
   render(frames) {
     const { signal, hold } = this.inputs;
-    const { held } = this.outputs;
     const signalVolts = signal.read();
     const holds = hold.read();
     const isSteady = hold.isSteady && (holds[0] === 1 || signal.isSteady);
-    const count = isSteady ? 1 : frames;
-    for (let frame = 0; frame < count; frame++) {
+    this.track(signalVolts, holds, isSteady ? 1 : frames);
+    this.outputs.held.finish(isSteady);
+  }
+
+  track(signalVolts, holds, frames) {
+    const held = this.outputs.held.values;
+    for (let frame = 0; frame < frames; frame++) {
       if (holds[frame] === 0) this.volts = signalVolts[frame];
-      held.values[frame] = this.volts;
+      held[frame] = this.volts;
     }
-    held.finish(isSteady);
   }
 }

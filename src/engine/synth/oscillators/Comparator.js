@@ -17,10 +17,12 @@ export class Comparator {
   }
 
   /** Lists this block's flips after the first `edgeCount` edges, and returns the new count. */
-  listFlips({ edgeFrames, edgeOffsets }, edgeCount, frames) {
-    const phases = this.phase.read();
-    const speeds = this.speed.read();
-    const widths = this.width.read();
+  listFlips(shaper, edgeCount, frames) {
+    const { phase, speed, width } = this;
+    return this.compare(phase.read(), speed.read(), width.read(), shaper, edgeCount, frames);
+  }
+
+  compare(phases, speeds, widths, { edgeFrames, edgeOffsets }, edgeCount, frames) {
     let count = edgeCount;
     // How far the ramp is past the width. Both move in a straight line within a frame.
     let lead = phases[0] - this.lastWidth;

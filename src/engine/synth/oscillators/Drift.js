@@ -1,9 +1,10 @@
-import { Ramp } from '../../dsp/Ramp.js';
 import { SeededRandom } from '../../dsp/SeededRandom.js';
 import { Signal } from '../patching/Signal.js';
 
 const MAX_OCTAVES = 8 / 1200;
-const WANDER_SECONDS = 0.9;
+const LEG_SECONDS = 0.9;
+// The route repeats after about four minutes.
+const ROUTE_POINTS = 256;
 
 /** An oscillator's slow wander out of tune, in octaves: a line from one random point to the next. */
 export class Drift {
@@ -11,29 +12,40 @@ export class Drift {
 
   constructor(panel, seed) {
     this.inputs = { depth: panel.smoothed('drift', (share) => share * MAX_OCTAVES) };
-    this.random = new SeededRandom(seed);
-    this.wander = new Ramp(panel.sampleRate, 0, WANDER_SECONDS);
+    const random = new SeededRandom(seed);
+    this.route = Float64Array.from({ length: ROUTE_POINTS }, () => random.nextSigned());
+    this.legFrames = Math.round(LEG_SECONDS * panel.sampleRate);
+    this.reset();
   }
 
   reset() {
-    this.random.reset();
-    this.wander.moveTo(0);
-    this.wander.jumpToTarget();
+    this.leg = 0;
+    this.framesLeft = 0;
+    this.position = 0;
+    this.slope = 0;
   }
 
   render(frames) {
-    const { wander } = this;
     const { depth } = this.inputs;
     const { octaves } = this.outputs;
-    if (depth.isZero) {
-      octaves.values[0] = 0;
-    } else {
-      for (let frame = 0; frame < frames; frame++) {
-        if (!wander.isMoving) wander.moveTo(this.random.nextSigned());
-        wander.advance(1);
-        octaves.values[frame] = depth.values[frame] * wander.value;
-      }
-    }
+    if (depth.isZero) octaves.values[0] = 0;
+    else this.stray(depth.read(), octaves.values, frames);
     octaves.finish(depth.isZero);
+  }
+
+  stray(depths, octaves, frames) {
+    let { position, slope, framesLeft } = this;
+    for (let frame = 0; frame < frames; frame++, framesLeft--) {
+      if (framesLeft === 0) {
+        framesLeft = this.legFrames;
+        this.leg = (this.leg + 1) % this.route.length;
+        slope = (this.route[this.leg] - position) / framesLeft;
+      }
+      position += slope;
+      octaves[frame] = depths[frame] * position;
+    }
+    this.position = position;
+    this.slope = slope;
+    this.framesLeft = framesLeft;
   }
 }

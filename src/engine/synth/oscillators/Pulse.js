@@ -7,28 +7,34 @@ import { FIRST_SAMPLE, WaveShaper } from './WaveShaper.js';
  * is a pulse. With two it is their exclusive-or, which the panel calls "ring".
  */
 export class Pulse extends WaveShaper {
-  /** Each of `comparatorInputs` is `{ phase, speed, width }`. */
-  constructor(comparatorInputs, peakVolts) {
-    super(comparatorInputs.flatMap(Object.values), JUMP_TABLE);
-    this.comparators = comparatorInputs.map((inputs) => new Comparator(inputs));
+  /** Each comparator takes `{ phase, speed, width }`. */
+  constructor(peakVolts, first, second = null) {
+    super([first, second ?? {}].flatMap(Object.values), JUMP_TABLE);
+    this.first = new Comparator(first);
+    this.second = second && new Comparator(second);
     this.peakVolts = peakVolts;
   }
 
   reset() {
-    super.reset();
-    for (const comparator of this.comparators) comparator.reset();
+    this.first.reset();
+    this.second?.reset();
   }
 
-  draw(samples, frames) {
-    const { comparators } = this;
-    let startsHigh = false;
-    let edgeCount = 0;
-    for (let at = 0; at < comparators.length; at++) {
-      startsHigh = startsHigh !== comparators[at].startsHigh();
-      edgeCount = comparators[at].listFlips(this, edgeCount, frames);
+  drawBlock(frames) {
+    const { first, second } = this;
+    let startsHigh = first.startsHigh();
+    let edgeCount = first.listFlips(this, 0, frames);
+    if (second) {
+      startsHigh = startsHigh !== second.startsHigh();
+      edgeCount = second.listFlips(this, edgeCount, frames);
     }
     sortEdges(this, edgeCount);
+    this.drawLevels(startsHigh, edgeCount, frames);
+    return edgeCount;
+  }
 
+  drawLevels(startsHigh, edgeCount, frames) {
+    const { samples } = this;
     let volts = startsHigh ? this.peakVolts : -this.peakVolts;
     let at = FIRST_SAMPLE;
     for (let edge = 0; edge <= edgeCount; edge++) {
@@ -47,7 +53,8 @@ function sortEdges({ edgeFrames, edgeOffsets }, edgeCount) {
     const frame = edgeFrames[edge];
     const offset = edgeOffsets[edge];
     let at = edge;
-    for (; at > 0 && edgeFrames[at - 1] + edgeOffsets[at - 1] / 2 > frame + offset / 2; at--) {
+    for (; at > 0 && edgeFrames[at - 1] >= frame; at--) {
+      if (edgeFrames[at - 1] === frame && edgeOffsets[at - 1] <= offset) break;
       edgeFrames[at] = edgeFrames[at - 1];
       edgeOffsets[at] = edgeOffsets[at - 1];
     }

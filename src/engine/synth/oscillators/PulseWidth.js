@@ -12,15 +12,17 @@ export class PulseWidth {
 
   render(frames) {
     const { narrowing, knob } = this.inputs;
-    const { width } = this.outputs;
     const volts = narrowing.read();
-    const knobWidths = knob.read();
     const isSteady = narrowing.isSteady && knob.isSteady;
-    const count = isSteady ? 1 : frames;
-    for (let frame = 0; frame < count; frame++) {
-      const share = knobWidths[frame] - NARROWING_PER_VOLT * volts[frame];
-      width.values[frame] = Math.min(Math.max(share, 0), 1);
+    this.narrow(knob.read(), volts, isSteady ? 1 : frames);
+    this.outputs.width.finish(isSteady);
+  }
+
+  narrow(knobWidths, volts, frames) {
+    const widths = this.outputs.width.values;
+    for (let frame = 0; frame < frames; frame++) {
+      const width = knobWidths[frame] - NARROWING_PER_VOLT * volts[frame];
+      widths[frame] = Math.min(Math.max(width, 0), 1);
     }
-    width.finish(isSteady);
   }
 }

@@ -30,10 +30,35 @@ export class RampCore {
   }
 
   render(frames) {
+    const { phase, speed } = this.outputs;
     this.writeSpeeds(frames);
+    this.ramp(speed.values, phase.values, speed.isSteady ? 1 : frames, frames);
+    phase.finish(false);
+  }
+
+  writeSpeeds(frames) {
+    const { key, modulation, detune, drift } = this.inputs;
+    const keyVolts = key.read();
+    const modulationOctaves = modulation.read();
+    const driftOctaves = drift.read();
     const speeds = this.outputs.speed.values;
-    const phases = this.outputs.phase.values;
-    const speedFrames = this.outputs.speed.isSteady ? 1 : frames;
+    const isSteady = key.isSteady && modulation.isSteady && detune.isSteady && drift.isSteady;
+    const count = isSteady ? 1 : frames;
+    addOctaves(modulationOctaves, detune.read(), driftOctaves, speeds, count);
+    octavesToRatios(speeds, count);
+    this.scaleByKey(keyVolts, speeds, count);
+    this.outputs.speed.finish(isSteady);
+  }
+
+  scaleByKey(keyVolts, speeds, frames) {
+    const { speedPerVolt } = this;
+    for (let frame = 0; frame < frames; frame++) {
+      const volts = Math.min(Math.max(keyVolts[frame], MIN_KEY_VOLTS), MAX_KEY_VOLTS);
+      speeds[frame] = Math.min(speeds[frame] * volts * speedPerVolt, MAX_CYCLES_PER_FRAME);
+    }
+  }
+
+  ramp(speeds, phases, speedFrames, frames) {
     let speed = 0;
     let { phase } = this;
     for (let frame = 0; frame < frames; frame++) {
@@ -43,27 +68,11 @@ export class RampCore {
       if (phase >= 1) phase -= 1;
     }
     this.phase = phase;
-    this.outputs.phase.finish(false);
   }
+}
 
-  writeSpeeds(frames) {
-    const { key, modulation, detune, drift } = this.inputs;
-    const keyVolts = key.read();
-    const modulationOctaves = modulation.read();
-    const detuneOctaves = detune.read();
-    const driftOctaves = drift.read();
-    const speeds = this.outputs.speed.values;
-    const isSteady = key.isSteady && modulation.isSteady && detune.isSteady && drift.isSteady;
-    const count = isSteady ? 1 : frames;
-    for (let frame = 0; frame < count; frame++) {
-      speeds[frame] = modulationOctaves[frame] + detuneOctaves[frame] + driftOctaves[frame];
-    }
-    octavesToRatios(speeds, count);
-    const { speedPerVolt } = this;
-    for (let frame = 0; frame < count; frame++) {
-      const volts = Math.min(Math.max(keyVolts[frame], MIN_KEY_VOLTS), MAX_KEY_VOLTS);
-      speeds[frame] = Math.min(speeds[frame] * volts * speedPerVolt, MAX_CYCLES_PER_FRAME);
-    }
-    this.outputs.speed.finish(isSteady);
+function addOctaves(modulation, detune, drift, sum, frames) {
+  for (let frame = 0; frame < frames; frame++) {
+    sum[frame] = modulation[frame] + detune[frame] + drift[frame];
   }
 }

@@ -10,10 +10,8 @@ export class Saw extends WaveShaper {
     super({ phase, speed }, JUMP_TABLE);
   }
 
-  draw(samples, frames) {
-    const phases = this.inputs.phase.read();
-    const speeds = this.inputs.speed.read();
-    const speedFrames = this.inputs.speed.isSteady ? 1 : frames;
+  draw(phases, speeds, speedFrames, frames) {
+    const { samples } = this;
     let speed = 0;
     let edgeCount = 0;
     for (let frame = 0, at = FIRST_SAMPLE; frame < frames; frame++, at += 2) {

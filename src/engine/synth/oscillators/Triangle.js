@@ -10,13 +10,13 @@ export class Triangle extends WaveShaper {
     super({ phase, speed }, CORNER_TABLE);
   }
 
-  draw(samples, frames) {
-    const phases = this.inputs.phase.read();
-    const speeds = this.inputs.speed.read();
+  draw(phases, speeds, speedFrames, frames) {
+    const { samples } = this;
+    let speed = 0;
     let edgeCount = 0;
     for (let frame = 0, at = FIRST_SAMPLE; frame < frames; frame++, at += 2) {
+      if (frame < speedFrames) speed = speeds[frame];
       const phase = phases[frame];
-      const speed = speeds[frame];
       const isFalling = phase < 0.5;
       const cornerPhase = isFalling ? 0.5 : 1;
       const voltsPerFrame = (isFalling ? -VOLTS_PER_CYCLE : VOLTS_PER_CYCLE) * speed;

@@ -1,5 +1,6 @@
 import { BLOCK_FRAMES } from '../../block.js';
 import { EDGE_LEAD_FRAMES, ROW_TAPS, ROWS_PER_FRAME } from '../../dsp/edgeTables.js';
+import { copyValues } from '../patching/copyValues.js';
 import { Signal } from '../patching/Signal.js';
 
 /** Where a block's first plain sample goes. */
@@ -12,7 +13,7 @@ const SPILL_SAMPLES = ROW_TAPS - FIRST_SAMPLE;
 const MAX_EDGES = 5 * BLOCK_FRAMES;
 
 /**
- * What the waves have in common. A wave's `draw(samples, frames)` writes its plain shape, as one
+ * What the waves have in common. A wave's `draw` writes its plain shape into `samples`, as one
  * straight line of two samples a frame, lists the edges that it passed, and returns their count.
  * This class rounds those edges off, so that the wave has no false tones.
  */
@@ -34,23 +35,41 @@ export class WaveShaper {
     this.outputs.wave.finish(false);
   }
 
-  reset() {
-    this.samples.fill(0);
-  }
-
-  render(frames) {
-    const { samples, spill, playedCount, spillCount } = this;
-    for (let at = 0; at < spillCount; at++) spill[at] = samples[playedCount + FIRST_SAMPLE + at];
+  render(frames, isResuming) {
+    const { samples, playedCount } = this;
+    const spillCount = isResuming ? 0 : this.spillCount;
+    copyValues(samples, playedCount + FIRST_SAMPLE, this.spill, 0, spillCount);
     samples.copyWithin(0, playedCount, playedCount + FIRST_SAMPLE);
-    samples.fill(0, FIRST_SAMPLE + 2 * frames);
+    samples.fill(0, FIRST_SAMPLE + 2 * frames, ROW_TAPS + 2 * frames);
 
-    const edgeCount = this.draw(samples, frames);
-    for (let at = 0; at < spillCount; at++) samples[FIRST_SAMPLE + at] += spill[at];
-    for (let edge = 0; edge < edgeCount; edge++) this.roundOff(edge);
+    const edgeCount = this.drawBlock(frames);
+    if (isResuming) this.leadIn();
+    this.addSpill(spillCount);
+    this.roundOffEdges(edgeCount);
 
     const ringsUntil = edgeCount ? 2 * this.edgeFrames[edgeCount - 1] + SPILL_SAMPLES : spillCount;
     this.spillCount = Math.max(ringsUntil - 2 * frames, 0);
     this.playedCount = 2 * frames;
+  }
+
+  drawBlock(frames) {
+    const { phase, speed } = this.inputs;
+    return this.draw(phase.read(), speed.read(), speed.isSteady ? 1 : frames, frames);
+  }
+
+  /** What was drawn before a pause would end in a step, so the wave starts from a level line. */
+  leadIn() {
+    const { samples } = this;
+    for (let at = 0; at < FIRST_SAMPLE; at++) samples[at] = samples[FIRST_SAMPLE];
+  }
+
+  addSpill(count) {
+    const { samples, spill } = this;
+    for (let at = 0; at < count; at++) samples[FIRST_SAMPLE + at] += spill[at];
+  }
+
+  roundOffEdges(edgeCount) {
+    for (let edge = 0; edge < edgeCount; edge++) this.roundOff(edge);
   }
 
   /** Adds a blend of the two rows of the table that lie either side of the edge's offset. */

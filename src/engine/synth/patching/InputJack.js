@@ -1,4 +1,5 @@
 import { createBlock } from '../../block.js';
+import { copyValues } from './copyValues.js';
 import { LOOP_FRAMES } from './Rack.js';
 import { Signal } from './Signal.js';
 import { Splice } from './Splice.js';
@@ -47,6 +48,7 @@ export class InputJack {
   reset() {
     this.splice.reset();
     this.delayLine.fill(0);
+    this.outputs.signal.values = this.copy;
   }
 
   render(frames) {
@@ -57,20 +59,16 @@ export class InputJack {
   }
 
   passOnCopy(frames) {
-    const { copy } = this;
-    const source = this.isDelayed ? this.delayLine : this.source.read();
-    for (let frame = 0; frame < frames; frame++) copy[frame] = source[frame];
-    this.outputs.signal.values = copy;
+    copyValues(this.isDelayed ? this.delayLine : this.source.read(), 0, this.copy, 0, frames);
+    this.outputs.signal.values = this.copy;
     this.outputs.signal.finish(false);
   }
 
   /** Ends a slice of a delayed jack: what its source has just played joins the back of the line. */
   feedDelay(frames) {
     this.outputs.signal.update();
-    const source = this.source.read();
-    const { delayLine } = this;
     const waiting = LOOP_FRAMES - frames;
-    for (let at = 0; at < waiting; at++) delayLine[at] = delayLine[frames + at];
-    for (let frame = 0; frame < frames; frame++) delayLine[waiting + frame] = source[frame];
+    copyValues(this.delayLine, frames, this.delayLine, 0, waiting);
+    copyValues(this.source.read(), 0, this.delayLine, waiting, frames);
   }
 }

@@ -3,6 +3,7 @@ export const LOOP_FRAMES = 8;
 
 // Counting starts over while the count is still a small integer, which engines never box.
 const TICK_MASK = 2 ** 30 - 1;
+const NEVER = -2;
 
 /** The stretch of the block that a group of modules is rendering. */
 class Span {
@@ -21,6 +22,7 @@ class Slot {
   constructor(rack, module) {
     this.rack = rack;
     this.module = module;
+    this.lastBlock = NEVER;
     this.follow(rack.block);
   }
 
@@ -35,16 +37,18 @@ class Slot {
 
   follow(span) {
     this.span = span;
-    this.renderedTick = -1;
+    this.renderedTick = NEVER;
   }
 
   renderOnce() {
     if (this.hasRendered) return;
     const { rack, span } = this;
     const { reader } = rack;
+    const isResuming = rack.block.tick - this.lastBlock > 1;
+    this.lastBlock = rack.block.tick;
     this.renderedTick = span.tick;
     rack.reader = span;
-    this.module.render(span.frames);
+    this.module.render(span.frames, isResuming);
     rack.reader = reader;
   }
 }
@@ -52,13 +56,17 @@ class Slot {
 /**
  * Holds the modules. Each has this shape:
  *
- *   inputs, outputs   Signals by name
- *   render(frames)    reads the inputs that it needs, and writes its outputs
- *   reset()           forgets what it has played; left out if it remembers nothing
+ *   inputs, outputs              Signals by name
+ *   render(frames, isResuming)   reads the inputs that it needs, and writes its outputs;
+ *                                `isResuming` says that it was not run in the last block
+ *   reset()                      forgets what it has played; left out if it remembers nothing
  *
  * A module renders when one of its outputs is first read. So modules run in cable order, and one
  * that nothing reads is not run. Those that hear a loop of cables render a short slice at a time.
  * The rest render the whole block at once, which is several times cheaper.
+ *
+ * Each module's loop over frames has a method to itself. Node 20 can leave a method that both
+ * reads signals and loops half compiled for good, and then it makes garbage on every call.
  */
 export class Rack {
   slots = [];
@@ -89,6 +97,9 @@ export class Rack {
   }
 
   reset() {
-    for (const { module } of this.slots) module.reset?.();
+    for (const slot of this.slots) {
+      slot.lastBlock = NEVER;
+      slot.module.reset?.();
+    }
   }
 }

@@ -1,4 +1,5 @@
 import { BLOCK_FRAMES } from '../../block.js';
+import { copyValues } from './copyValues.js';
 import { LOOP_FRAMES } from './Rack.js';
 
 /** What one wire carries during the block being rendered. */
@@ -38,14 +39,10 @@ export class Signal {
   /** Updates it, and returns its values from the first frame that the reader is rendering. */
   read() {
     this.update();
-    return this.isSteady || this.slot.readerOffset === 0 ? this.values : this.copySlice();
-  }
-
-  copySlice() {
-    const { values, slice } = this;
-    const start = this.valuesPerFrame * this.slot.readerOffset;
-    for (let at = 0; at < slice.length; at++) slice[at] = values[start + at];
-    return slice;
+    const start = this.isSteady ? 0 : this.valuesPerFrame * this.slot.readerOffset;
+    if (start === 0) return this.values;
+    copyValues(this.values, start, this.slice, 0, this.slice.length);
+    return this.slice;
   }
 
   /** Gives zeros in its place while its level knob is at zero, so that its module is not run. */

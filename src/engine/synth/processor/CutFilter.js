@@ -20,8 +20,11 @@ export class CutFilter {
   }
 
   render(frames) {
-    const input = this.inputs.signal.read();
-    const shares = this.inputs.share.read();
+    this.filter(this.inputs.signal.read(), this.inputs.share.read(), frames);
+    this.outputs.signal.finish(false);
+  }
+
+  filter(input, shares, frames) {
     const output = this.outputs.signal.values;
     const { keepsBelow } = this;
     let { firstVolts, secondVolts } = this;
@@ -35,6 +38,5 @@ export class CutFilter {
     }
     this.firstVolts = firstVolts;
     this.secondVolts = secondVolts;
-    this.outputs.signal.finish(false);
   }
 }

@@ -1,4 +1,4 @@
-import { shareForTimeConstant } from '../charging.js';
+import { lagShare } from '../../dsp/conversions.js';
 import { Signal } from '../patching/Signal.js';
 import { HIGH_VOLTS } from '../volts.js';
 
@@ -17,8 +17,8 @@ export class EnvelopeFollower {
 
   constructor(panel, { signal }) {
     this.inputs = { signal };
-    this.riseShare = shareForTimeConstant(RISE_SECONDS, panel.sampleRate);
-    this.fallShare = shareForTimeConstant(FALL_SECONDS, panel.sampleRate);
+    this.riseShare = lagShare(RISE_SECONDS, panel.sampleRate);
+    this.fallShare = lagShare(FALL_SECONDS, panel.sampleRate);
     panel.watch('processorThreshold', (volts) => {
       this.thresholdVolts = volts;
     });
@@ -31,20 +31,23 @@ export class EnvelopeFollower {
   }
 
   render(frames) {
-    const input = this.inputs.signal.read();
     const { envelope, trigger } = this.outputs;
+    this.follow(this.inputs.signal.read(), envelope.values, trigger.values, frames);
+    envelope.finish(false);
+    trigger.finish(false);
+  }
+
+  follow(input, envelope, trigger, frames) {
     let { volts, isFiring } = this;
     for (let frame = 0; frame < frames; frame++) {
       const rectified = Math.min(ENVELOPE_GAIN * Math.abs(input[frame]), HIGH_VOLTS);
       volts += (rectified > volts ? this.riseShare : this.fallShare) * (rectified - volts);
       if (volts + rectified < SILENT_VOLTS) volts = 0;
       isFiring = volts > this.thresholdVolts * (isFiring ? RELEASE_RATIO : 1);
-      envelope.values[frame] = volts;
-      trigger.values[frame] = isFiring ? 0 : HIGH_VOLTS;
+      envelope[frame] = volts;
+      trigger[frame] = isFiring ? 0 : HIGH_VOLTS;
     }
     this.volts = volts;
     this.isFiring = isFiring;
-    envelope.finish(false);
-    trigger.finish(false);
   }
 }

@@ -1,4 +1,4 @@
-import { shareForTimeConstant } from '../charging.js';
+import { lagShare } from '../../dsp/conversions.js';
 import { Signal } from '../patching/Signal.js';
 import { HERTZ_PER_VOLT } from '../volts.js';
 import { ENVELOPE_GAIN } from './EnvelopeFollower.js';
@@ -18,7 +18,7 @@ export class PitchFollower {
   constructor(panel, { signal, envelope }) {
     this.inputs = { signal, envelope };
     this.sampleRate = panel.sampleRate;
-    this.share = shareForTimeConstant(SMOOTHING_SECONDS, panel.sampleRate);
+    this.share = lagShare(SMOOTHING_SECONDS, panel.sampleRate);
     panel.watch('processorPitchTrim', (semitones) => {
       this.trimRatio = 2 ** (semitones / 12);
     });
@@ -34,9 +34,12 @@ export class PitchFollower {
   }
 
   render(frames) {
-    const input = this.inputs.signal.read();
-    const envelope = this.inputs.envelope.read();
-    const { pitch } = this.outputs;
+    this.follow(this.inputs.signal.read(), this.inputs.envelope.read(), frames);
+    this.outputs.pitch.finish(false);
+  }
+
+  follow(input, envelope, frames) {
+    const pitch = this.outputs.pitch.values;
     for (let frame = 0; frame < frames; frame++) {
       const dipVolts = (DIP_SHARE / ENVELOPE_GAIN) * envelope[frame] + QUIETEST_DIP_VOLTS;
       this.framesInCycle++;
@@ -44,9 +47,8 @@ export class PitchFollower {
       else if (this.hasDipped && input[frame] >= 0) this.endCycle(input, frame);
       this.lastInput = input[frame];
       this.volts += this.share * (this.trimRatio * this.heardVolts - this.volts);
-      pitch.values[frame] = this.volts;
+      pitch[frame] = this.volts;
     }
-    pitch.finish(false);
   }
 
   endCycle(input, frame) {

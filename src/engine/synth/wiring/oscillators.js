@@ -31,14 +31,14 @@ export function wireOscillators(parts, envelope1) {
   const waves1 = {
     triangle: waveOf(new Triangle(core1)),
     saw: waveOf(new Saw(core1)),
-    pulse: waveOf(new Pulse([pulse1], PULSE_VOLTS)),
+    pulse: waveOf(new Pulse(PULSE_VOLTS, pulse1)),
     noise: rack.add(new Upsampler(noise)).doubled,
   };
   const waves2 = {
     saw: waveOf(new Saw(core2)),
-    square: waveOf(new Pulse([square2], PULSE_VOLTS)),
-    pulse: waveOf(new Pulse([{ ...core2, width: NARROW_WIDTH }], PULSE_VOLTS)),
-    ring: waveOf(new Pulse([pulse1, square2], RING_VOLTS)),
+    square: waveOf(new Pulse(PULSE_VOLTS, square2)),
+    pulse: waveOf(new Pulse(PULSE_VOLTS, { ...core2, width: NARROW_WIDTH })),
+    ring: waveOf(new Pulse(RING_VOLTS, pulse1, square2)),
   };
   const osc1 = waveOf(new WaveSelector(panel, waves1, 'osc1Wave'));
   const osc2 = waveOf(new WaveSelector(panel, waves2, 'osc2Wave'));

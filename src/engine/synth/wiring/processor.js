@@ -1,3 +1,4 @@
+import { decibelsToGain } from '../../dsp/conversions.js';
 import { OpAmp } from '../modules/OpAmp.js';
 import { NO_VOLTS } from '../patching/Signal.js';
 import { CutFilter } from '../processor/CutFilter.js';
@@ -7,7 +8,7 @@ import { PitchFollower } from '../processor/PitchFollower.js';
 /** The signal processor: gain, low cut and high cut, then followers of loudness and pitch. */
 export function wireProcessor({ rack, panel, bay }) {
   const input = bay.addInput('processorIn', NO_VOLTS);
-  const gain = panel.smoothed('processorGain', (decibels) => 10 ** (decibels / 20));
+  const gain = panel.smoothed('processorGain', decibelsToGain);
   const boosted = rack.add(new OpAmp({ signal: input, gain })).signal;
   const cut = (signal, options) => rack.add(new CutFilter(panel, { signal }, options)).signal;
   const thinned = cut(boosted, { controlId: 'processorLowCut', keeps: 'above' });
