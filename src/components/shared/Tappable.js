@@ -9,11 +9,13 @@ export default function Tappable({ name, role = 'button', isOn, disabled = false
   return (
     <Touchable
       accessible
-      role={role}
+      // Not `role`: a browser would take that too, and there Touchable presses only as a button.
+      accessibilityRole={role}
       accessibilityLabel={name}
       // A native button reads only accessibilityState, and a browser only the aria props.
       accessibilityState={{ disabled, [stateName]: isOn }}
-      {...{ 'aria-disabled': disabled, [`aria-${stateName}`]: isOn }}
+      aria-disabled={disabled}
+      aria-pressed={isOn}
       disabled={disabled}
       activeOpacity={0.6}
       defaultOpacity={disabled ? 0.4 : 1}
