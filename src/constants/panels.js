@@ -4,7 +4,10 @@ const knobs = (title, ...controlIds) => ({ title, controlIds });
 const filter = (title, id) =>
   knobs(title, `${id}Cutoff`, `${id}Peak`, `${id}LfoDepth`, `${id}EnvDepth`);
 
-/** The plates of the front panel. `tempoSync` and `modKey` are the program's two switches. */
+/**
+ * The plates of the front panel, each one place wide for each control unless it gives its `places`.
+ * `tempoSync` and `modKey` are the program's two switches.
+ */
 export const CONTROL_PLATES = {
   osc1: knobs('Oscillator 1', 'osc1Wave', 'osc1PulseWidth', 'osc1Octave', 'osc1Level'),
   drift: knobs('Both', 'drift'),
@@ -13,7 +16,7 @@ export const CONTROL_PLATES = {
   circuit: knobs('Both', 'filterCircuit'),
   lowpass: filter('Low-pass', 'lowpass'),
   pitch: knobs('Pitch', 'glide', 'masterTune', 'pitchLfoDepth', 'pitchEnvDepth'),
-  lfo: knobs('LFO', 'lfoShape', 'lfoRate', 'tempoSync', 'modKey'),
+  lfo: { ...knobs('LFO', 'lfoShape', 'lfoRate', 'tempoSync', 'modKey'), places: 5 },
   env1: knobs('Envelope 1', 'env1Delay', 'env1Attack', 'env1Release'),
   env2: knobs('Envelope 2', 'env2Attack', 'env2Decay', 'env2Sustain', 'env2Hold', 'env2Release'),
   amp: knobs('Amp', 'volume'),
@@ -26,6 +29,14 @@ export const CONTROL_PLATES = {
     'processorThreshold'
   ),
 };
+
+/** The front panel in the order of its signal. The processor's knobs stay with its jacks. */
+export const FRONT_PANEL_ROWS = [
+  ['osc1', 'drift', 'osc2'],
+  ['highpass', 'circuit', 'lowpass'],
+  ['pitch', 'lfo'],
+  ['env1', 'env2', 'amp'],
+];
 
 const jacks = (title, ...jackIds) => ({ title, jackIds });
 

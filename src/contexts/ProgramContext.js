@@ -1,5 +1,6 @@
 import { createContext, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useProvided } from './useProvided.js';
 
 const ProgramContext = createContext(null);
@@ -25,10 +26,13 @@ export function ProgramProvider({ store, findProgram, findPattern = findNoPatter
 
 const useSource = () => useProvided(ProgramContext, 'ProgramProvider');
 
-/** What `select(program, pattern)` gives. The component renders again only when that changes. */
+/** What `select(program, pattern)` gives. Only a change in it, one level deep, causes a render. */
 export function useProgramValue(select) {
   const { store, pick } = useSource();
-  return useStore(store, (state) => pick(state, select));
+  return useStore(
+    store,
+    useShallow((state) => pick(state, select))
+  );
 }
 
 /** `read((program, pattern) => …)`: the same for a handler, without a render. */

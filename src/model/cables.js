@@ -1,6 +1,7 @@
 import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 import { INPUT_JACK_IDS, JACKS, OUTPUT_JACK_IDS } from '../constants/jacks.js';
+import { PALETTE, PART_COLORS } from '../constants/palette.js';
 import { CABLE_COLOR_COUNT } from '../constants/studio.js';
 
 export const isInput = (jackId) => JACKS[jackId].direction === 'input';
@@ -14,6 +15,9 @@ export const endsOf = (one, other) =>
 
 /** The sequencer's cables follow from its destinations, so they have no id or colour. */
 export const isSequencerCable = (cable) => cable.id === undefined;
+
+export const colorOf = (cable) =>
+  isSequencerCable(cable) ? PALETTE.text : PART_COLORS[cable.color];
 
 /** The index of the least used cable colour. */
 export function nextCableColor(cables) {

@@ -1,8 +1,9 @@
 // What the patch panel's help line says: { title, summary, detail, isWarning }.
+// `wiring` is what wiringOf gives.
 import { JACKS } from '../../constants/jacks.js';
 import { CONTROL_PLATES } from '../../constants/panels.js';
 import { endsOf, isInput, isSequencerCable } from '../cables.js';
-import { allCables, cableInto, idleInputs, isShut } from './wiring.js';
+import { cableInto, idleInputs } from './wiring.js';
 
 export const GENERAL_HELP = {
   title: 'Patch panel',
@@ -44,18 +45,18 @@ function describeOutputWiring(cables, jackId) {
 }
 
 /** What a jack does or carries, and what it is wired to. */
-export function explainJack(program, pattern, jackId) {
+export function explainJack(wiring, jackId) {
   const describeWiring = isInput(jackId) ? describeInputWiring : describeOutputWiring;
   return {
     title: jackName(jackId),
     summary: JACKS[jackId].help,
-    detail: describeWiring(allCables(program, pattern), jackId),
-    ...(idleInputs(program, pattern).includes(jackId) && shutWarning(jackId)),
+    detail: describeWiring(wiring.cables, jackId),
+    ...(idleInputs(wiring).includes(jackId) && shutWarning(jackId)),
   };
 }
 
 /** What can be done with a cable that a finger rests on. */
-export function explainCable(cable) {
+function explainCable(cable) {
   return {
     title: cableName(cable),
     summary: JACKS[cable.toJack].help,
@@ -74,31 +75,39 @@ function explainLooseLead({ id, fixedJack }) {
   };
 }
 
-function describeDrop(program, pattern, lead, toJack) {
-  const rival = cableInto(allCables(program, pattern), toJack);
+function describeDrop(wiring, lead, toJack) {
+  const rival = cableInto(wiring.cables, toJack);
   if (rival && isSequencerCable(rival)) {
     return { detail: 'The sequencer takes this input while this pattern plays.', isWarning: true };
   }
-  if (isShut(program, pattern, toJack)) return shutWarning(toJack);
+  if (wiring.shutInputs.includes(toJack)) return shutWarning(toJack);
   if (!rival || rival.id === lead.id) return { detail: 'Let go to plug it in.' };
   return { detail: `Let go to replace the cable from ${JACKS[rival.fromJack].name}.` };
 }
 
 /** What letting go of a dragged lead would do. */
-export function explainLead(program, pattern, lead, targetJack) {
+function explainLead(wiring, lead, targetJack) {
   if (!targetJack) return explainLooseLead(lead);
   const ends = endsOf(lead.fixedJack, targetJack);
   return {
     title: cableName(ends),
     summary: JACKS[targetJack].help,
-    ...describeDrop(program, pattern, lead, ends.toJack),
+    ...describeDrop(wiring, lead, ends.toJack),
   };
 }
 
 /** Calls out the first cable that can do nothing, or gives null if they all work. */
-export function explainIdleCable(program, pattern) {
-  const [jackId] = idleInputs(program, pattern);
+function explainIdleCable(wiring) {
+  const [jackId] = idleInputs(wiring);
   if (!jackId) return null;
-  const cable = cableInto(allCables(program, pattern), jackId);
-  return { ...explainJack(program, pattern, jackId), title: cableName(cable) };
+  const cable = cableInto(wiring.cables, jackId);
+  return { ...explainJack(wiring, jackId), title: cableName(cable) };
+}
+
+/** Explains what a finger is doing, or else an idle cable, or else the last jack touched. */
+export function explainTouch(wiring, { held, lead, targetJack, probedJack }) {
+  if (lead) return explainLead(wiring, lead, targetJack);
+  if (held) return held.cable ? explainCable(held.cable) : explainJack(wiring, held.jackId);
+  const lastJack = probedJack ? explainJack(wiring, probedJack) : null;
+  return lastJack?.isWarning ? lastJack : (explainIdleCable(wiring) ?? lastJack);
 }

@@ -1,12 +1,19 @@
 // What a program's cables do together with the sequencer of `pattern`, which may be null.
+import memoize from 'lodash/memoize.js';
 import { INPUT_JACK_IDS, JACKS } from '../../constants/jacks.js';
 import { sequencerCables } from '../destinations.js';
 
 const SCALED_INPUTS = INPUT_JACK_IDS.filter((id) => JACKS[id].depthControls.length > 0);
 
+// One object for each cable that the sequencer can make, so that a screen can tell it is unchanged.
+const keptCable = memoize(
+  (cable) => cable,
+  ({ fromJack, toJack }) => `${fromJack} ${toJack}`
+);
+
 /** The program's cables, then the sequencer's. */
 export const allCables = (program, pattern) =>
-  pattern ? [...program.cables, ...sequencerCables(pattern)] : program.cables;
+  pattern ? [...program.cables, ...sequencerCables(pattern).map(keptCable)] : program.cables;
 
 /** The one of `allCables` that an input hears: the sequencer's displaces the program's. */
 export const cableInto = (cables, jackId) => cables.findLast(({ toJack }) => toJack === jackId);
@@ -17,20 +24,23 @@ export const isDisplaced = (cables, cable) => cableInto(cables, cable.toJack) !=
 export const inputScaledBy = (controlId) =>
   SCALED_INPUTS.find((id) => JACKS[id].depthControls.includes(controlId));
 
-/** Whether all the depth knobs of an input are at zero, with no sequencer channel to turn one. */
-export function isShut(program, pattern, jackId) {
+/** The inputs whose depth knobs are all at zero, with no sequencer channel to turn one. */
+export function shutInputs(program, pattern) {
   const isSequenced = (id) =>
     pattern?.channels.some(({ destination }) => destination === `param:${id}`);
   const isAtZero = (id) => program.params[id] === 0 && !isSequenced(id);
-  return SCALED_INPUTS.includes(jackId) && JACKS[jackId].depthControls.every(isAtZero);
+  return SCALED_INPUTS.filter((jackId) => JACKS[jackId].depthControls.every(isAtZero));
 }
 
+export const wiringOf = (program, pattern) => ({
+  cables: allCables(program, pattern),
+  shutInputs: shutInputs(program, pattern),
+});
+
 /** The inputs whose cable can do nothing until a depth knob is turned up. */
-export function idleInputs(program, pattern) {
-  const cables = allCables(program, pattern);
-  return SCALED_INPUTS.filter((id) => cableInto(cables, id) && isShut(program, pattern, id));
-}
+export const idleInputs = (wiring) =>
+  wiring.shutInputs.filter((id) => cableInto(wiring.cables, id));
 
 /** The depth knobs that those cables wait for. */
 export const awaitedKnobs = (program, pattern) =>
-  idleInputs(program, pattern).flatMap((id) => JACKS[id].depthControls);
+  idleInputs(wiringOf(program, pattern)).flatMap((id) => JACKS[id].depthControls);

@@ -1,9 +1,28 @@
-import EffectControls from '../../components/shared/EffectControls.js';
-import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
+import { useProjectStore, useProjectValue } from '../../contexts/OpenProjectContext.js';
+import { ProgramProvider } from '../../contexts/ProgramContext.js';
+import { HOME_NOTE } from '../../model/panel/keyLayout.js';
+import { editedPattern } from '../../model/pattern.js';
+import AuditionKey from './AuditionKey.js';
+import PlayingStrip from './PlayingStrip.js';
+import SynthHint from './SynthHint.js';
+import SynthWorkbench from './SynthWorkbench.js';
+
+const workingSound = (project) => project.program;
+
+function HomeKey() {
+  const octave = useProjectValue((project) => project.keyboardOctave);
+  return <AuditionKey note={HOME_NOTE + 12 * octave} />;
+}
 
 export default function SynthScreen() {
-  const slot = useProjectValue((project) => project.program.insertEffect);
-  const edit = useProjectEdit();
-  const handleEdit = (change, drag) => edit(({ program }) => change(program.insertEffect), drag);
-  return <EffectControls name="Insert effect" slot={slot} onEdit={handleEdit} />;
+  const store = useProjectStore();
+  return (
+    <ProgramProvider store={store} findProgram={workingSound} findPattern={editedPattern}>
+      <SynthWorkbench
+        playingStrip={<PlayingStrip />}
+        auditionKey={<HomeKey />}
+        hint={<SynthHint />}
+      />
+    </ProgramProvider>
+  );
 }

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { CORNER, GAP, PALETTE } from '../../constants/palette.js';
+import AppText from '../shared/AppText.js';
+
+/** Shows what one of patchHelp's functions says. */
+export default function HelpLine({ title, summary, detail, isWarning }) {
+  const line = { kind: 'label', numberOfLines: 1, adjustsFontSizeToFit: true };
+  return (
+    <View style={[styles.display, isWarning && styles.warning]}>
+      <AppText {...line} color={PALETTE.text} style={styles.text}>
+        <AppText kind="label" color={PALETTE.teal} style={[styles.text, styles.title]}>
+          {title}
+        </AppText>
+        {`  ${summary}`}
+      </AppText>
+      <AppText {...line} color={isWarning ? PALETTE.gold : PALETTE.textMuted} style={styles.text}>
+        {detail}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  display: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: GAP.sm,
+    backgroundColor: PALETTE.well,
+    borderRadius: CORNER.card,
+    borderWidth: 1,
+    borderColor: PALETTE.border,
+  },
+  warning: { borderColor: PALETTE.gold },
+  text: {
+    fontSize: 12,
+    lineHeight: 17,
+    fontWeight: '400',
+    letterSpacing: 0,
+    textTransform: 'none',
+  },
+  title: { fontWeight: '700' },
+});

@@ -1,0 +1,72 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FADES, GAP, PALETTE, withOpacity } from '../../constants/palette.js';
+import { BLACK_KEY_LENGTH } from '../../model/panel/keyLayout.js';
+import { noteName } from '../../utils/notes.js';
+import AppText from '../shared/AppText.js';
+import { spokenButton } from './spokenButton.js';
+
+const percent = (share) => `${share * 100}%`;
+
+function fadeOf(isBlack, isHeld) {
+  if (isBlack) return isHeld ? FADES.heldBlackKey : FADES.blackKey;
+  return isHeld ? FADES.heldWhiteKey : FADES.whiteKey;
+}
+
+/** The picture of a key, at its `place` from layOutKeys. A screen reader can `onStrike(note)` it. */
+export default memo(function PianoKey({ place, note, isHeld, isNamed, onStrike }) {
+  const { isBlack, left, width } = place;
+  return (
+    <View
+      {...spokenButton(`Key ${noteName(note).replace('#', ' sharp ')}`, () => onStrike(note))}
+      style={[
+        isBlack ? styles.black : styles.white,
+        { left: percent(left), width: percent(width) },
+      ]}
+    >
+      <LinearGradient
+        colors={fadeOf(isBlack, isHeld)}
+        style={[styles.top, isBlack && styles.blackTop, isHeld && styles.heldTop]}
+      >
+        {isNamed && (
+          <AppText kind="label" color={PALETTE.borderStrong}>
+            {noteName(note)}
+          </AppText>
+        )}
+      </LinearGradient>
+    </View>
+  );
+});
+
+const roundedFront = { borderBottomLeftRadius: 5, borderBottomRightRadius: 5 };
+
+const styles = StyleSheet.create({
+  white: {
+    ...roundedFront,
+    position: 'absolute',
+    height: '100%',
+    backgroundColor: PALETTE.textMuted,
+    borderColor: PALETTE.well,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  black: {
+    ...roundedFront,
+    position: 'absolute',
+    zIndex: 1,
+    height: percent(BLACK_KEY_LENGTH),
+    backgroundColor: PALETTE.well,
+    boxShadow: `1px 3px 4px ${withOpacity(PALETTE.shadow, 0.45)}`,
+  },
+  top: {
+    ...roundedFront,
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: GAP.xs,
+    marginBottom: GAP.xs,
+  },
+  blackTop: { marginHorizontal: 3, marginBottom: GAP.sm },
+  heldTop: { marginBottom: 1 },
+});

@@ -1,0 +1,10 @@
+const ACTIONS = [{ name: 'activate' }];
+
+/** Props that make a button, for a screen reader alone, of something that fingers play or drag. */
+export const spokenButton = (name, onActivate) => ({
+  accessible: true,
+  role: 'button',
+  'aria-label': name,
+  accessibilityActions: ACTIONS,
+  onAccessibilityAction: onActivate,
+});

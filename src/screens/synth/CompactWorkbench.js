@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Faceplate from '../../components/shared/Faceplate.js';
+import { GAP } from '../../constants/palette.js';
+import { FRONT_PANEL_ROWS } from '../../constants/panels.js';
+import InsertEffectControls from './InsertEffectControls.js';
+import CompactPatchPanel from './patch/CompactPatchPanel.js';
+import FullPatchPanel from './patch/FullPatchPanel.js';
+import PlateRow from './PlateRow.js';
+import SectionPills from './SectionPills.js';
+
+const PHONE = {
+  knobSize: 56,
+  sections: {
+    Osc: [['osc1', 'drift', 'osc2']],
+    Filters: [['highpass', 'circuit', 'lowpass']],
+    Env: [['env1', 'env2']],
+    Mod: [['pitch', 'lfo']],
+    Amp: [['amp', 'processor']],
+    Patch: [],
+    Effect: [],
+  },
+};
+
+// A tablet that is upright or shares its screen has the height for a whole panel over the keys.
+const TALL = { knobSize: 62, sections: { Panel: FRONT_PANEL_ROWS, Patch: [], Effect: [] } };
+const TALL_FROM_HEIGHT = 740;
+
+function Section({ name, layout, auditionKey }) {
+  const { sections, knobSize } = layout;
+  if (name === 'Patch' && layout === TALL) return <FullPatchPanel knobSize={knobSize} />;
+  if (name === 'Patch') return <CompactPatchPanel auditionKey={auditionKey} />;
+  if (name === 'Effect') {
+    return (
+      <Faceplate title="Insert effect" style={styles.effectPlate}>
+        <InsertEffectControls style={styles.effect} />
+      </Faceplate>
+    );
+  }
+  return sections[name].map((plateIds) => (
+    <PlateRow key={plateIds[0]} plateIds={plateIds} knobSize={knobSize} />
+  ));
+}
+
+/** The instrument one section at a time, for a phone. SynthWorkbench explains the props. */
+export default function CompactWorkbench(props) {
+  const { toolbarStart, playingStrip, auditionKey, cover, onUncover, hint } = props;
+  const layout = useWindowDimensions().height < TALL_FROM_HEIGHT ? PHONE : TALL;
+  const [chosen, setChosen] = useState(null);
+  const section = chosen in layout.sections ? chosen : Object.keys(layout.sections)[0];
+  const jacksTakeStrip = layout === PHONE && section === 'Patch' && !cover;
+
+  function handleChoose(name) {
+    setChosen(name);
+    if (cover) onUncover();
+  }
+
+  return (
+    <View style={styles.workbench}>
+      <View style={styles.toolbar}>
+        {toolbarStart && <View style={styles.toolbarStart}>{toolbarStart}</View>}
+        <SectionPills
+          sections={layout.sections}
+          current={cover ? null : section}
+          onChoose={handleChoose}
+        />
+      </View>
+      <View style={layout === TALL ? styles.tallBody : styles.body}>
+        {cover || <Section name={section} layout={layout} auditionKey={auditionKey} />}
+      </View>
+      {!jacksTakeStrip && <View style={styles.strip}>{playingStrip}</View>}
+      {section !== 'Patch' && !cover && hint}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  workbench: { flex: 1, gap: GAP.xs },
+  toolbar: { flexDirection: 'row', gap: GAP.sm },
+  toolbarStart: { width: '34%', flexDirection: 'row', alignItems: 'center', gap: GAP.xs },
+  body: { flex: 1, minHeight: 114 },
+  tallBody: { flex: 4.5, gap: GAP.xs },
+  strip: { flex: 1 },
+  effectPlate: { flex: 1 },
+  effect: { flex: 1, justifyContent: 'space-evenly' },
+});

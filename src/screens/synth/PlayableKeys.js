@@ -1,0 +1,26 @@
+import Keybed from '../../components/synth/Keybed.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { useHolds } from './useHolds.js';
+
+/** Keys from layOutKeys that play the keyboard voice, moved by `semitones`. */
+export default function PlayableKeys({ keys, semitones }) {
+  const { sound, haptics } = useServices();
+  const { held, press, release, strike } = useHolds({
+    onStart(note) {
+      sound.noteOn('keyboard', note);
+      haptics.tap();
+    },
+    onEnd: (note) => sound.noteOff('keyboard', note),
+  });
+
+  return (
+    <Keybed
+      keys={keys}
+      semitones={semitones}
+      heldNotes={held}
+      onPress={press}
+      onRelease={release}
+      onStrike={strike}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { useState } from 'react';
+import { useProgramEdit, useProgramReader } from '../../../contexts/ProgramContext.js';
+import { useServices } from '../../../contexts/ServicesContext.js';
+import { useLetGo } from '../useLetGo.js';
+import { createPatcher } from './createPatcher.js';
+
+/** A patcher for the program in context, which a patch panel's jacks, help line and scope share. */
+export function usePatcher() {
+  const { haptics, createId } = useServices();
+  const read = useProgramReader();
+  const edit = useProgramEdit();
+  const [patcher] = useState(() => createPatcher({ read, edit, haptics, createId }));
+  useLetGo(patcher.letGo);
+  return patcher;
+}
