@@ -1,7 +1,6 @@
 import RotaryControl from '../../components/shared/RotaryControl.js';
 import SlideSwitch from '../../components/synth/SlideSwitch.js';
 import WaveGlyph from '../../components/synth/WaveGlyph.js';
-import { SYNCED_LFO_RATE } from '../../constants/controls.js';
 import { useProgramEdit, useProgramValue } from '../../contexts/ProgramContext.js';
 import { inputScaledBy } from '../../model/panel/wiring.js';
 import DepthKnob from './DepthKnob.js';
@@ -23,12 +22,6 @@ function WaveKnob({ id, ...look }) {
       <WaveGlyph wave={knob.control.range.toValue(knob.position)} />
     </RotaryControl>
   );
-}
-
-function RateKnob({ id, ...look }) {
-  const { control, ...knob } = useControl(id);
-  const isSynced = useProgramValue((program) => program.tempoSync);
-  return <RotaryControl control={isSynced ? SYNCED_LFO_RATE : control} {...knob} {...look} />;
 }
 
 function CircuitSwitch({ id, ...look }) {
@@ -64,7 +57,6 @@ const SPECIAL_CONTROLS = {
   osc1Wave: WaveKnob,
   osc2Wave: WaveKnob,
   lfoShape: WaveKnob,
-  lfoRate: RateKnob,
   filterCircuit: CircuitSwitch,
   tempoSync: ProgramSwitch,
   modKey: ProgramSwitch,

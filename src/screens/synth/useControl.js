@@ -1,12 +1,13 @@
-import { CONTROLS } from '../../constants/controls.js';
 import { useProgramEdit, useProgramValue } from '../../contexts/ProgramContext.js';
+import { synthControl } from '../../model/synthControl.js';
 
 /** One of the program's controls, as the props that a knob takes. */
 export function useControl(id) {
+  const control = useProgramValue(({ tempoSync }) => synthControl(id, tempoSync));
   const position = useProgramValue(({ params }) => params[id]);
   const edit = useProgramEdit();
   return {
-    control: CONTROLS[id],
+    control,
     position,
     onChange: (wanted, drag) => edit(({ params }) => (params[id] = wanted), drag),
   };
