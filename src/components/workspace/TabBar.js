@@ -5,31 +5,34 @@ import Icon from '../shared/Icon.js';
 import Tappable from '../shared/Tappable.js';
 import { useSafePadding } from '../shared/useSafePadding.js';
 
-/** `tabs` are `{ name, icon }`. */
-export default function TabBar({ tabs, currentName, onSelect }) {
+/** `tabs` are `{ name, icon }`. `children` stand after them. */
+export default function TabBar({ tabs, currentName, onSelect, children }) {
   const { paddingLeft, paddingRight, paddingBottom } = useSafePadding();
   return (
-    <View role="tablist" style={[styles.bar, { paddingLeft, paddingRight, paddingBottom }]}>
-      {tabs.map(({ name, icon }) => {
-        const isOn = name === currentName;
-        const color = isOn ? PALETTE.purpleText : PALETTE.textMuted;
-        return (
-          <Tappable
-            key={name}
-            role="tab"
-            name={name}
-            isOn={isOn}
-            onPress={() => onSelect(name)}
-            style={styles.tab}
-          >
-            {isOn && <View style={styles.marker} />}
-            <Icon name={icon} color={color} />
-            <AppText kind="strong" color={color} numberOfLines={1} style={styles.name}>
-              {name}
-            </AppText>
-          </Tappable>
-        );
-      })}
+    <View style={[styles.bar, { paddingLeft, paddingRight, paddingBottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(({ name, icon }) => {
+          const isOn = name === currentName;
+          const color = isOn ? PALETTE.purpleText : PALETTE.textMuted;
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              name={name}
+              isOn={isOn}
+              onPress={() => onSelect(name)}
+              style={styles.tab}
+            >
+              {isOn && <View style={styles.marker} />}
+              <Icon name={icon} color={color} />
+              <AppText kind="strong" color={color} numberOfLines={1} style={styles.name}>
+                {name}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </View>
+      {children}
     </View>
   );
 }
@@ -41,6 +44,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: PALETTE.border,
   },
+  tabs: { flex: 1, flexDirection: 'row' },
   tab: {
     flex: 1,
     height: TOUCH_SIZE,

@@ -9,6 +9,7 @@ import { useSafePadding } from '../../components/shared/useSafePadding.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { createProject } from '../../model/project.js';
+import SoundCheckButton from '../soundCheck/SoundCheckButton.js';
 import { useTask } from '../useTask.js';
 import ProjectList from './ProjectList.js';
 
@@ -55,7 +56,10 @@ export default function ProjectsScreen({ onOpen }) {
 
   return (
     <View style={[styles.fill, { paddingLeft, paddingRight, paddingTop: margin }]}>
-      <ProjectsHeader subtitle="Your projects">{summaries.length > 0 && newButton}</ProjectsHeader>
+      <ProjectsHeader subtitle="Your projects">
+        <SoundCheckButton />
+        {summaries.length > 0 && newButton}
+      </ProjectsHeader>
       {renderContent()}
     </View>
   );

@@ -6,12 +6,15 @@ import TabBar from '../../components/workspace/TabBar.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { ProjectWhileShown } from '../../contexts/OpenProjectContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
+import SoundCheckButton from '../soundCheck/SoundCheckButton.js';
 import { TABS } from './tabs.js';
 
 const Tabs = createBottomTabNavigator();
 
 const renderTabBar = ({ state, navigation }) => (
-  <TabBar tabs={TABS} currentName={state.routeNames[state.index]} onSelect={navigation.navigate} />
+  <TabBar tabs={TABS} currentName={state.routeNames[state.index]} onSelect={navigation.navigate}>
+    <SoundCheckButton tone="quiet" />
+  </TabBar>
 );
 
 const renderTab = ({ children }) => <ProjectWhileShown>{children}</ProjectWhileShown>;
