@@ -24,8 +24,8 @@ export function wireKeyboard({ rack, panel, bay }) {
 
 export function wireSequencer({ panel, bay }) {
   return range(1, SEQUENCER_CHANNEL_COUNT + 1).map((number) => {
-    // A step may set a pitch, so its voltage must not slide.
-    const channel = { volts: panel.addKnob(0), trigger: panel.addSwitch() };
+    // A step may set a pitch, so its voltage arrives in one frame.
+    const channel = { volts: panel.addKnob(1 / panel.sampleRate), trigger: panel.addSwitch() };
     bay.addOutputs({
       [`seq${number}Out`]: channel.volts.outputs.signal,
       [`seq${number}TriggerOut`]: channel.trigger.outputs.signal,
