@@ -9,7 +9,7 @@ import { HERTZ_PER_VOLT, HIGH_VOLTS } from './volts.js';
 import { buildInstrument } from './wiring/buildInstrument.js';
 
 // Puts the peaks of the Init sound near -9 dBFS.
-const FULL_SCALE_PER_VOLT = 1.4;
+const FULL_SCALE_PER_VOLT = 1.6;
 const VELOCITY_RANGE_DB = 24;
 
 // These keep time, so they run even while nothing listens: a depth knob may be turned up mid-note.
