@@ -28,6 +28,7 @@ export const PALETTE = {
 export const FADES = {
   chassis: ['#1a1a1a', '#0a0a0a'],
   knob: ['#333333', '#1a1a1a'],
+  faderCap: ['#5a5a5a', '#202020', '#404040', '#161616'],
   touchPad: ['#1e114f', '#10132b'],
   whiteKey: ['#fffff8', '#f3f1e5'],
   heldWhiteKey: ['#e3c8ff', '#c084fc'],
@@ -41,6 +42,18 @@ export const FADES = {
 
 /** One for each drum part, and the colours that cables take in turn. */
 export const PART_COLORS = ['#ff4444', '#44ff44', '#4444ff', '#ffaa44', '#ff44aa', '#44aaff'];
+
+/** The colours that patterns take in turn. */
+export const PATTERN_COLORS = [
+  '#44aaff',
+  '#ffaa44',
+  '#ff6fbc',
+  '#6fdc6f',
+  '#ff7a6b',
+  '#e8e06a',
+  '#9a9aff',
+  '#d0d0d0',
+];
 
 export const GAP = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const CORNER = { card: 8, pill: 20 };
