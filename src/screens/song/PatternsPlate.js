@@ -1,0 +1,52 @@
+import range from 'lodash/range.js';
+import { StyleSheet, View } from 'react-native';
+import Faceplate from '../../components/shared/Faceplate.js';
+import StepMarker from '../../components/shared/StepMarker.js';
+import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { GAP, TOUCH_SIZE } from '../../constants/palette.js';
+import { PATTERN_COUNT } from '../../constants/studio.js';
+import PatternActions from './PatternActions.js';
+import PatternSlot from './PatternSlot.js';
+import { usePlaying } from './usePlaying.js';
+
+const SLOTS_PER_SIDE = Math.sqrt(PATTERN_COUNT);
+
+export default function PatternsPlate({ copied, onCopy }) {
+  const layout = useIsCompact() ? phoneStyles : tabletStyles;
+  const playingSlot = usePlaying('patternIndex');
+  return (
+    <Faceplate title="Patterns" style={layout.plate}>
+      <View style={[styles.content, layout.content]}>
+        <View role="radiogroup" aria-label="Patterns" style={[styles.slots, layout.slots]}>
+          {range(1, PATTERN_COUNT + 1).map((index) => (
+            <PatternSlot key={index} index={index} />
+          ))}
+          <StepMarker
+            testID="Playing pattern"
+            step={playingSlot}
+            columns={SLOTS_PER_SIDE}
+            rows={SLOTS_PER_SIDE}
+          />
+        </View>
+        <PatternActions copied={copied} onCopy={onCopy} style={[styles.actions, layout.actions]} />
+      </View>
+    </Faceplate>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, padding: GAP.xs, gap: GAP.xs },
+  slots: { flexDirection: 'row', flexWrap: 'wrap' },
+  actions: { gap: GAP.xs, padding: 2 },
+});
+
+const tabletStyles = StyleSheet.create({
+  plate: { width: '26%' },
+  slots: { flex: 1 },
+  actions: { flexDirection: 'row' },
+});
+
+const phoneStyles = StyleSheet.create({
+  content: { flexDirection: 'row', gap: 0 },
+  slots: { width: SLOTS_PER_SIDE * TOUCH_SIZE },
+});
