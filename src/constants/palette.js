@@ -21,7 +21,7 @@ export const PALETTE = {
   danger: '#cf6679',
   record: '#ff4444',
   shadow: '#000000',
-  printGround: 'rgba(21, 21, 21, 0.8)',
+  printGround: 'rgba(21, 21, 21, 0.88)',
   scopeGlass: '#04110f',
 };
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { CORNER, GAP, PALETTE } from '../../constants/palette.js';
+import { GAP, PALETTE } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
+import { housing } from './housing.js';
 
 /** Shows what one of patchHelp's functions says. */
 export default function HelpLine({ title, summary, detail, isWarning }) {
@@ -11,7 +12,7 @@ export default function HelpLine({ title, summary, detail, isWarning }) {
         <AppText kind="label" color={PALETTE.teal} style={[styles.text, styles.title]}>
           {title}
         </AppText>
-        {`  ${summary}`}
+        {` · ${summary}`}
       </AppText>
       <AppText {...line} color={isWarning ? PALETTE.gold : PALETTE.textMuted} style={styles.text}>
         {detail}
@@ -22,13 +23,10 @@ export default function HelpLine({ title, summary, detail, isWarning }) {
 
 const styles = StyleSheet.create({
   display: {
+    ...housing(PALETTE.well),
     flex: 1,
     justifyContent: 'center',
     paddingHorizontal: GAP.sm,
-    backgroundColor: PALETTE.well,
-    borderRadius: CORNER.card,
-    borderWidth: 1,
-    borderColor: PALETTE.border,
   },
   warning: { borderColor: PALETTE.gold },
   text: {

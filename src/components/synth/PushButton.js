@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { CORNER, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
+import { PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
 import TouchArea from '../shared/TouchArea.js';
+import { housing } from './housing.js';
 import { spokenButton } from './spokenButton.js';
 
 /** The synth's momentary button, which is down for as long as a finger is on it. */
@@ -22,15 +23,7 @@ export default function PushButton({ isDown, onPress, onRelease, onStrike }) {
 }
 
 const styles = StyleSheet.create({
-  housing: {
-    minWidth: 52,
-    height: TOUCH_SIZE,
-    alignItems: 'center',
-    backgroundColor: PALETTE.recess,
-    borderRadius: CORNER.card,
-    borderWidth: 1,
-    borderColor: PALETTE.border,
-  },
+  housing: { ...housing(), minWidth: 52, height: TOUCH_SIZE, alignItems: 'center' },
   print: { fontSize: 9, lineHeight: 17 },
   cap: {
     width: 36,

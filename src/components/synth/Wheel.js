@@ -2,10 +2,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import range from 'lodash/range.js';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { CORNER, FADES, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
+import { FADES, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
 import TouchArea from '../shared/TouchArea.js';
 import { useVerticalDrag } from '../shared/useVerticalDrag.js';
+import { housing } from './housing.js';
 
 const TRAVEL_POINTS = 120;
 const SWEEP_RADIANS = 2;
@@ -45,14 +46,7 @@ export default function Wheel(props) {
 }
 
 const styles = StyleSheet.create({
-  housing: {
-    width: TOUCH_SIZE,
-    paddingBottom: 5,
-    backgroundColor: PALETTE.recess,
-    borderRadius: CORNER.card,
-    borderWidth: 1,
-    borderColor: PALETTE.border,
-  },
+  housing: { ...housing(), width: TOUCH_SIZE, paddingBottom: 5 },
   print: { fontSize: 9, lineHeight: 18, textAlign: 'center' },
   slot: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   centreMark: { position: 'absolute', width: 38, height: 1, backgroundColor: PALETTE.textMuted },

@@ -5,6 +5,8 @@ export const spokenButton = (name, onActivate) => ({
   accessible: true,
   role: 'button',
   'aria-label': name,
+  // VoiceOver's double tap arrives as a tap, and TalkBack's as an action.
+  onAccessibilityTap: onActivate,
   accessibilityActions: ACTIONS,
   onAccessibilityAction: onActivate,
 });

@@ -6,6 +6,7 @@ import { FRONT_PANEL_ROWS } from '../../constants/panels.js';
 import InsertEffectControls from './InsertEffectControls.js';
 import CompactPatchPanel from './patch/CompactPatchPanel.js';
 import FullPatchPanel from './patch/FullPatchPanel.js';
+import LiveScope from './patch/LiveScope.js';
 import PlateRow from './PlateRow.js';
 import SectionPills from './SectionPills.js';
 
@@ -38,7 +39,9 @@ function Section({ name, layout, auditionKey }) {
     );
   }
   return sections[name].map((plateIds) => (
-    <PlateRow key={plateIds[0]} plateIds={plateIds} knobSize={knobSize} />
+    <PlateRow key={plateIds[0]} plateIds={plateIds} knobSize={knobSize}>
+      {name === 'Amp' && <LiveScope style={styles.scope} />}
+    </PlateRow>
   ));
 }
 
@@ -81,6 +84,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, minHeight: 114 },
   tallBody: { flex: 4.5, gap: GAP.xs },
   strip: { flex: 1 },
+  scope: { flex: 3 },
   effectPlate: { flex: 1 },
   effect: { flex: 1, justifyContent: 'space-evenly' },
 });

@@ -1,11 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/shared/AppText.js';
+import { View } from 'react-native';
 import RoundButton from '../../components/shared/RoundButton.js';
 import { MAX_OCTAVE_SHIFT } from '../../constants/studio.js';
 import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
 
-/** `isStacked` leaves only the two buttons: the names on the keys then show the shift. */
-export default function OctaveShift({ isStacked }) {
+/** The octave down and up buttons, in that order, with `children` between them. */
+export default function OctaveShift({ style, children }) {
   const octave = useProjectValue((project) => project.keyboardOctave);
   const edit = useProjectEdit();
 
@@ -19,21 +18,10 @@ export default function OctaveShift({ isStacked }) {
   );
 
   return (
-    <View style={isStacked ? styles.stack : styles.row}>
+    <View style={style}>
       {shiftButton('Octave down', 'minus', octave - 1)}
-      {!isStacked && (
-        <View accessible style={styles.readout}>
-          <AppText kind="label">Octave</AppText>
-          <AppText kind="value">{octave > 0 ? `+${octave}` : octave}</AppText>
-        </View>
-      )}
+      {children}
       {shiftButton('Octave up', 'plus', octave + 1)}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  stack: { flexDirection: 'column-reverse', justifyContent: 'space-evenly' },
-  readout: { alignItems: 'center', gap: 2 },
-});

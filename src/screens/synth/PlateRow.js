@@ -31,8 +31,8 @@ const ACCESSORIES = {
 // A plate takes in the gaps that it spans, so that plates line up from row to row.
 const spanning = (places) => ({ flexGrow: places, flexBasis: places * 2 * GAP.xs - GAP.xs });
 
-/** Plates of the front panel side by side, by their ids in CONTROL_PLATES. */
-export default function PlateRow({ plateIds, knobSize }) {
+/** Plates of the front panel side by side, by their ids in CONTROL_PLATES, then `children`. */
+export default function PlateRow({ plateIds, knobSize, children }) {
   return (
     <View style={styles.row}>
       {plateIds.map((plateId) => {
@@ -52,6 +52,7 @@ export default function PlateRow({ plateIds, knobSize }) {
           </Faceplate>
         );
       })}
+      {children}
     </View>
   );
 }

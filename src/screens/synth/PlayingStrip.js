@@ -1,9 +1,12 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/shared/AppText.js';
 import ChoicePill from '../../components/shared/ChoicePill.js';
-import RoundButton from '../../components/shared/RoundButton.js';
+import Icon from '../../components/shared/Icon.js';
+import Tappable from '../../components/shared/Tappable.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
-import { GAP } from '../../constants/palette.js';
+import { housing } from '../../components/synth/housing.js';
+import { GAP, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
 import { KEYBOARD_WIDTHS } from '../../constants/studio.js';
 import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { layOutKeys } from '../../model/panel/keyLayout.js';
@@ -34,6 +37,16 @@ function WidthChoice() {
   );
 }
 
+function OctaveReadout({ label }) {
+  const octave = useProjectValue((project) => project.keyboardOctave);
+  return (
+    <View style={styles.readout}>
+      <AppText kind="label">{label}</AppText>
+      <AppText kind="value">{octave > 0 ? `+${octave}` : octave}</AppText>
+    </View>
+  );
+}
+
 function OpenControls() {
   return (
     <View style={styles.column}>
@@ -41,7 +54,9 @@ function OpenControls() {
         <TriggerButton />
         <WidthChoice />
       </View>
-      <OctaveShift />
+      <OctaveShift style={styles.octaveRow}>
+        <OctaveReadout label="Octave" />
+      </OctaveShift>
     </View>
   );
 }
@@ -51,14 +66,19 @@ function FoldingControls() {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <OctaveShift isStacked />
-      <RoundButton
+      <OctaveShift style={styles.octaveStack} />
+      <Tappable
         name="Button and keyboard width"
-        icon={isOpen ? 'chevron-left' : 'dots-vertical'}
         isOn={isOpen}
         onPress={() => setIsOpen(!isOpen)}
         style={styles.fold}
-      />
+      >
+        <OctaveReadout label="Oct" />
+        <Icon
+          name={isOpen ? 'chevron-left' : 'dots-horizontal'}
+          color={isOpen ? PALETTE.purpleText : PALETTE.text}
+        />
+      </Tappable>
       {isOpen && (
         <View style={styles.column}>
           <TriggerButton />
@@ -85,5 +105,8 @@ const styles = StyleSheet.create({
   strip: { flex: 1, flexDirection: 'row' },
   column: { justifyContent: 'space-evenly' },
   row: { flexDirection: 'row', gap: GAP.xs },
-  fold: { alignSelf: 'center' },
+  octaveRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  octaveStack: { flexDirection: 'column-reverse', justifyContent: 'space-evenly' },
+  readout: { alignItems: 'center', gap: 2 },
+  fold: { ...housing(), width: TOUCH_SIZE, alignItems: 'center', justifyContent: 'space-evenly' },
 });

@@ -19,7 +19,7 @@ const HINTS = [
   },
   {
     id: 'patching',
-    text: 'To patch, drag from a square jack to a round one. Hold a jack to learn what it does.',
+    text: 'On the patch panel, drag from a square jack to a round one. Hold a jack to see what it does.',
     placeOnPhone: 'overKeys',
   },
 ];

@@ -10,12 +10,13 @@ import { usePatchHelp } from './usePatchHelp.js';
 
 function HelpWhileTouched({ patcher }) {
   const isTouched = useStore(patcher.store, ({ held }) => held !== null);
+  const probedJack = useStore(patcher.store, (state) => state.probedJack);
   const help = usePatchHelp(patcher);
   if (!isTouched) return null;
   return (
     <View style={styles.overToolbar}>
       <HelpLine {...help} />
-      <LiveScope patcher={patcher} style={styles.scope} />
+      <LiveScope probedJack={probedJack} hasCaption={false} style={styles.scope} />
     </View>
   );
 }

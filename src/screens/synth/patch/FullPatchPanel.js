@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import HelpLine from '../../../components/synth/HelpLine.js';
+import { housing } from '../../../components/synth/housing.js';
 import { CORNER, GAP, PALETTE, TOUCH_SIZE } from '../../../constants/palette.js';
 import { CONTROL_PLATES, SQUARE_JACK_ROWS } from '../../../constants/panels.js';
 import { GENERAL_HELP } from '../../../model/panel/patchHelp.js';
@@ -19,6 +21,11 @@ function Help({ patcher, hint }) {
   );
 }
 
+function ProbedScope({ patcher }) {
+  const probedJack = useStore(patcher.store, (state) => state.probedJack);
+  return <LiveScope probedJack={probedJack} onUnprobe={patcher.unprobe} style={styles.scope} />;
+}
+
 /** The patch panel with its help line, processor knobs and scope. A `hint` borrows the help line. */
 export default function FullPatchPanel({ knobSize, hint }) {
   const patcher = usePatcher();
@@ -34,7 +41,7 @@ export default function FullPatchPanel({ knobSize, hint }) {
             <PanelControl key={id} id={id} size={0.8 * knobSize} style={styles.knob} />
           ))}
         </View>
-        <LiveScope patcher={patcher} hasCaption style={styles.scope} />
+        <ProbedScope patcher={patcher} />
       </View>
     </View>
   );
@@ -49,17 +56,15 @@ const styles = StyleSheet.create({
   shelf: { flexDirection: 'row', gap: GAP.xs },
   // Tucked under the processor's plate, which has six of its row's nine jacks.
   processorKnobs: {
+    ...housing(PALETTE.well),
     flexGrow: 6,
     flexBasis: 5 * GAP.xs,
     flexDirection: 'row',
     marginTop: -TUCK,
     paddingTop: TUCK + 1,
     paddingBottom: GAP.xs,
-    backgroundColor: PALETTE.well,
-    borderBottomLeftRadius: CORNER.card,
-    borderBottomRightRadius: CORNER.card,
-    borderWidth: 1,
-    borderColor: PALETTE.border,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
   },
   knob: { flex: 1 },
   scope: { flexGrow: 3, flexBasis: 2 * GAP.xs },

@@ -69,5 +69,5 @@ export function createPatcher({ read, edit, haptics, createId }) {
     letGo();
   }
 
-  return { store, land, move, lift, letGo };
+  return { store, land, move, lift, letGo, unprobe: () => store.setState({ probedJack: null }) };
 }
