@@ -65,7 +65,7 @@ export class EarlyFilter extends Filter {
   }
 
   discharge() {
-    this.mid = this.nextMid = this.lastMid = this.endRise = this.nextEndRise = this.opAmpGuess = 0;
+    this.mid = this.lastMid = this.endRise = this.nextEndRise = this.opAmpGuess = 0;
     this.midHeld = this.endHeld = this.leadHeld = this.opAmpHeld = 0;
     this.legVolts = this.couplingVolts = 0;
   }
@@ -90,8 +90,8 @@ export class EarlyFilter extends Filter {
     const pathOhms = seriesOhms + restOhms * (1 + lead);
     const share = (divider(aboveOhms, belowOhms) * shuntOhms) / pathOhms;
     this.returnNow = share * (1 + lead);
-    this.returnNext = share * (1 - lead);
     this.returnDecay = (seriesOhms + restOhms * (1 - lead)) / pathOhms;
+    this.returnNext = share * (1 - lead) - this.returnDecay * this.returnNow;
 
     const potOhms = aboveOhms + parallel(belowOhms, seriesOhms + shuntOhms);
     const loadOhms = parallel(potOhms, this.wiring.loadOhms);
@@ -104,13 +104,14 @@ export class EarlyFilter extends Filter {
     const { returnNow, returnNext, returnDecay } = this;
     const { topShare, footShare } = this.wiring;
     const { paces } = this.cutoff;
-    let { mid, nextMid, lastMid, endRise, nextEndRise, opAmpGuess } = this;
+    let { mid, lastMid, endRise, nextEndRise, opAmpGuess } = this;
     let { midHeld, endHeld, leadHeld, opAmpHeld, legVolts, couplingVolts } = this;
 
     for (let step = firstStep; step < endStep; step++) {
       const drive = drivePerPace * paces[step];
-      const topPull = topWeight * drive * (topShare > 0 ? junction(topShare * signal[step]) : 1);
+      const topPull = topWeight * drive * junction(topShare * signal[step]);
       const foot = footShare * signal[step];
+      const midBase = midHeld + leadHeld;
       let swing = 0;
       let gain = 0;
       let amplified = 0;
@@ -132,9 +133,7 @@ export class EarlyFilter extends Filter {
         const endPull = endWeight * endFlow;
 
         const midError =
-          THERMAL_VOLTS * (midPush - endPull - topPull) +
-          (midHeld + leadHeld - mid) +
-          returnNow * output;
+          THERMAL_VOLTS * (midPush - endPull - topPull) + (midBase - mid) + returnNow * output;
         const endError = THERMAL_VOLTS * (endFlow - midFlow) + (endHeld - endRise);
         const feedback = endPull + returnNow * gain;
         const scale = safeInverse((1 + midPush) * (1 + endFlow) - feedback * midFlow);
@@ -156,25 +155,22 @@ export class EarlyFilter extends Filter {
       const solvedMid = mid + midFix;
       const endTrend = endFix - (endHeld - endRise);
       output += gain * endFix;
-      const returned = returnNow * output + leadHeld;
-      midHeld += midCharging * (solvedMid - midHeld - returned);
+      midHeld += midCharging * (solvedMid - midBase - returnNow * output);
       endHeld += endCharging * endTrend;
-      leadHeld = returnNext * output - returnDecay * returned;
+      leadHeld = returnNext * output - returnDecay * leadHeld;
       opAmpGuess = opAmpLag * amplified - opAmpHeld;
       opAmpHeld = opAmpGuess + opAmpLag * (gain * endFix);
       legVolts += legCharging * swing;
       couplingVolts += couplingCharging * output;
       signal[step] = output;
 
-      mid = nextMid;
-      nextMid = 3 * solvedMid - 2 * lastMid;
+      mid = 2 * solvedMid - lastMid;
       lastMid = solvedMid;
       endRise = nextEndRise;
       nextEndRise = endHeld + 3 * endTrend;
     }
 
     this.mid = mid;
-    this.nextMid = nextMid;
     this.lastMid = lastMid;
     this.endRise = endRise;
     this.nextEndRise = nextEndRise;

@@ -46,7 +46,7 @@ export class LateFilter extends Filter {
   }
 
   discharge() {
-    this.mid = this.nextMid = this.lastMid = this.endRise = this.nextEndRise = 0;
+    this.mid = this.lastMid = this.endRise = this.nextEndRise = 0;
     this.midHeld = this.endHeld = this.couplingVolts = 0;
   }
 
@@ -63,7 +63,7 @@ export class LateFilter extends Filter {
     const { wiperShare, couplingCharging } = this;
     const { topShare, footShare } = this.wiring;
     const { paces } = this.cutoff;
-    let { mid, nextMid, lastMid, endRise, nextEndRise, midHeld, endHeld, couplingVolts } = this;
+    let { mid, lastMid, endRise, nextEndRise, midHeld, endHeld, couplingVolts } = this;
 
     for (let step = firstStep; step < endStep; step++) {
       const slewVolts = slewVoltsPerPace * paces[step];
@@ -110,21 +110,18 @@ export class LateFilter extends Filter {
       // Every capacitor takes its charge for the next step.
       const solvedMid = mid + midFix;
       const endTrend = endFix - (endHeld - endRise);
-      output += endFix;
       midHeld = 2 * (solvedMid - returned - feedback * endFix) - midHeld;
       endHeld += 2 * endTrend;
       couplingVolts += couplingCharging * output;
-      signal[step] = output;
+      signal[step] = output + endFix;
 
-      mid = nextMid;
-      nextMid = 3 * solvedMid - 2 * lastMid;
+      mid = 2 * solvedMid - lastMid;
       lastMid = solvedMid;
       endRise = nextEndRise;
       nextEndRise = endHeld + 3 * endTrend;
     }
 
     this.mid = mid;
-    this.nextMid = nextMid;
     this.lastMid = lastMid;
     this.endRise = endRise;
     this.nextEndRise = nextEndRise;

@@ -20,5 +20,4 @@ const LEAST_DETERMINANT = 0.25;
  * Strong resonance at a very high cutoff can take the determinant of the two equations to zero,
  * where a fix would be endless, or below it, where a fix would point the wrong way.
  */
-export const safeInverse = (determinant) =>
-  1 / (determinant > LEAST_DETERMINANT ? determinant : LEAST_DETERMINANT);
+export const safeInverse = (determinant) => 1 / Math.max(determinant, LEAST_DETERMINANT);
