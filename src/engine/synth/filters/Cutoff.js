@@ -8,12 +8,16 @@ const CENTRE_HZ = 500;
 export const cutoffOctaves = (cutoffHz) => Math.log2(cutoffHz / CENTRE_HZ);
 
 const REACH_OCTAVES = cutoffOctaves(20000);
+const HIGHEST_TUNED_HZ = 10000;
 
 /**
- * How far a frequency turns in half a step, in radians. Solving in steps pulls high frequencies
- * flat, and the tangent puts this one back in tune.
+ * How far the cutoff turns in half a step, in radians. Solving in steps pulls high frequencies flat,
+ * and a stretch can put just one back in tune: the cutoff, unless that would spoil what is below it.
  */
-export const paceOf = (hertz, stepRate) => Math.tan((Math.PI * hertz) / stepRate);
+function paceOf(cutoffHz, stepRate) {
+  const tunedHz = Math.min(cutoffHz, HIGHEST_TUNED_HZ);
+  return (cutoffHz / tunedHz) * Math.tan((Math.PI * tunedHz) / stepRate);
+}
 
 // The curve runs level beyond the knob's range, so looking a cutoff up also limits it.
 const paceCurveFor = memoize((stepRate) => {

@@ -4,27 +4,29 @@ import {
   OP_AMP_GAIN,
   THERMAL_VOLTS,
   divider,
-  ohmsAboveWiper,
-  ohmsBelowWiper,
   parallel,
   solveLimiter,
 } from './components.js';
-import { cutoffOctaves, paceOf } from './Cutoff.js';
+import { cutoffOctaves } from './Cutoff.js';
 import { END_FARADS, LIMITER, MID_FARADS, RETURN, WIRING } from './earlyParts.js';
 import { Filter } from './Filter.js';
-import { MOST_TRIES, safeInverse } from './newton.js';
+import { BOLD_TRIES, MOST_TRIES, leewayAt, safeInverse } from './newton.js';
 import { END_WEIGHT, MID_WEIGHT, TOP_WEIGHT, junction } from './transistors.js';
 
-const SETTLED_SQUARE_VOLTS = 1e-9;
-const LONGEST_FIX_VOLTS = 0.01;
+const TOLERANCE_SQUARE_VOLTS = 1e-9;
+
+// A junction's current is exponential, so its straight line is trusted only this far.
+const LONGEST_FIX_VOLTS = 0.05;
+
 const LIMITER_REACH_VOLTS = 0.1;
 
-// The lead capacitor matters only at high cutoffs, so that is where it is kept in tune.
-const LEAD_TUNED_HZ = 6000;
+// In half steps. A far shorter time constant rings from step to step, which pulls a high whistle
+// sharp. The return has one in the last 2 % of the PEAK pot's travel.
+const SHORTEST_LAG = 1 / 16;
 
 // With the cutoff near the top, the real filter sings above hearing, and the harmonics of that
 // whistle would fold down here as a loud false tone. So the pot eases back to where it only rings.
-const EASING = { fromOctaves: cutoffOctaves(11000), toOctaves: cutoffOctaves(15000), toPeak: 0.7 };
+const EASING = { fromOctaves: cutoffOctaves(11000), toOctaves: cutoffOctaves(16000), toPeak: 0.6 };
 
 // Within one step, the op-amp's bandwidth holds its gain down to `stepGain`.
 const limiterFor = memoize((stepGain) =>
@@ -60,54 +62,58 @@ export class EarlyFilter extends Filter {
   }
 
   get passbandGain() {
-    const { limiter, wiring } = this;
-    return (wiring.topShare + wiring.footShare) * limiter.slopes[limiter.segmentAt(0)];
+    const { limiter, wiring, opAmpLag } = this;
+    const firstStepGain = limiter.slopes[limiter.segmentAt(0)];
+    const settledGain = firstStepGain / (1 - (firstStepGain * opAmpLag) / 2);
+    return (wiring.topShare + wiring.footShare) * settledGain;
   }
 
   discharge() {
     this.mid = this.lastMid = this.endRise = this.nextEndRise = this.opAmpGuess = 0;
     this.midHeld = this.endHeld = this.leadHeld = this.opAmpHeld = 0;
-    this.legVolts = this.couplingVolts = 0;
+    this.lastSwing = this.legVolts = this.couplingVolts = 0;
   }
 
-  aimPeak(octaves, frames) {
+  process(signal, octaves, frames) {
     const { fromOctaves, toOctaves, toPeak } = EASING;
-    let eased = this.peakKnob > toPeak ? 1 : 0;
-    for (let frame = 0; frame < frames && eased > 0; frame++) {
-      eased = Math.min(eased, (octaves[frame] - fromOctaves) / (toOctaves - fromOctaves));
+    let lowest = octaves[0];
+    for (let frame = 1; frame < frames && this.peakKnob > toPeak && lowest > fromOctaves; frame++) {
+      lowest = Math.min(lowest, octaves[frame]);
     }
-    this.peak.moveTo(Math.min(this.peakKnob, 1 - eased * (1 - toPeak)));
+    const shareLeft = Math.max(0, (toOctaves - lowest) / (toOctaves - fromOctaves));
+    this.highestPeak = toPeak + shareLeft * (1 - toPeak);
+    super.process(signal, octaves, frames);
   }
 
-  turnPot() {
-    const aboveOhms = ohmsAboveWiper(this.peak.value);
-    const belowOhms = ohmsBelowWiper(this.peak.value);
+  followPot() {
     const { seriesOhms, leadFarads, shuntOhms } = RETURN;
-    const lead =
-      (2 * Math.PI * LEAD_TUNED_HZ * seriesOhms * leadFarads) /
-      paceOf(LEAD_TUNED_HZ, this.stepRate);
-    const restOhms = parallel(aboveOhms, belowOhms) + shuntOhms;
-    const pathOhms = seriesOhms + restOhms * (1 + lead);
-    const share = (divider(aboveOhms, belowOhms) * shuntOhms) / pathOhms;
-    this.returnNow = share * (1 + lead);
-    this.returnDecay = (seriesOhms + restOhms * (1 - lead)) / pathOhms;
-    this.returnNext = share * (1 - lead) - this.returnDecay * this.returnNow;
+    const { aboveOhms, belowOhms } = this.pot;
+    const otherOhms = parallel(aboveOhms, belowOhms) + shuntOhms;
+    const share = (divider(aboveOhms, belowOhms) * shuntOhms) / (seriesOhms + otherOhms);
+
+    // The lead capacitor gives the return two time constants, here counted in half steps.
+    const halfStepsPerOhm = 2 * this.stepRate * leadFarads;
+    const lead = halfStepsPerOhm * seriesOhms;
+    const lag = Math.max(halfStepsPerOhm * parallel(seriesOhms, otherOhms), SHORTEST_LAG);
+    this.returnNow = (share * (1 + lead)) / (1 + lag);
+    this.returnDecay = (1 - lag) / (1 + lag);
+    this.returnNext = (share * (1 - lead)) / (1 + lag) - this.returnDecay * this.returnNow;
 
     const potOhms = aboveOhms + parallel(belowOhms, seriesOhms + shuntOhms);
     const loadOhms = parallel(potOhms, this.wiring.loadOhms);
     this.couplingCharging = 1 / (this.stepRate * loadOhms * COUPLING_FARADS);
   }
 
-  solve(signal, firstStep, endStep) {
+  solve(signal, firstStep, stopStep) {
     const { limiter, drivePerPace, topWeight, midWeight, endWeight, opAmpLag } = this;
     const { midCharging, endCharging, legCharging, couplingCharging } = this;
     const { returnNow, returnNext, returnDecay } = this;
     const { topShare, footShare } = this.wiring;
     const { paces } = this.cutoff;
     let { mid, lastMid, endRise, nextEndRise, opAmpGuess } = this;
-    let { midHeld, endHeld, leadHeld, opAmpHeld, legVolts, couplingVolts } = this;
+    let { midHeld, endHeld, leadHeld, opAmpHeld, lastSwing, legVolts, couplingVolts } = this;
 
-    for (let step = firstStep; step < endStep; step++) {
+    for (let step = firstStep; step < stopStep; step++) {
       const drive = drivePerPace * paces[step];
       const topPull = topWeight * drive * junction(topShare * signal[step]);
       const foot = footShare * signal[step];
@@ -140,14 +146,13 @@ export class EarlyFilter extends Filter {
         midFix = (midError * (1 + endFlow) + endError * feedback) * scale;
         endFix = (endError * (1 + midPush) + midError * midFlow) * scale;
         const miss = endFix * endFix + midPush * midFix * midFix;
-        if (miss < SETTLED_SQUARE_VOLTS) break;
+        if (miss < TOLERANCE_SQUARE_VOLTS * leewayAt(tries)) break;
+        if (tries === MOST_TRIES) return false;
 
-        const trust = Math.min(1, LONGEST_FIX_VOLTS / Math.sqrt(miss));
-        midFix *= trust;
-        endFix *= trust;
-        if (tries === MOST_TRIES) break;
-        mid += midFix;
-        endRise += endFix;
+        const fixVolts = Math.abs(midFix) + Math.abs(endFix);
+        const trust = Math.min(1, BOLD_TRIES / tries) * Math.min(1, LONGEST_FIX_VOLTS / fixVolts);
+        mid += trust * midFix;
+        endRise += trust * endFix;
         opAmpGuess = opAmpHeld;
       }
 
@@ -160,7 +165,8 @@ export class EarlyFilter extends Filter {
       leadHeld = returnNext * output - returnDecay * leadHeld;
       opAmpGuess = opAmpLag * amplified - opAmpHeld;
       opAmpHeld = opAmpGuess + opAmpLag * (gain * endFix);
-      legVolts += legCharging * swing;
+      legVolts += legCharging * lastSwing;
+      lastSwing = swing + endFix;
       couplingVolts += couplingCharging * output;
       signal[step] = output;
 
@@ -179,7 +185,9 @@ export class EarlyFilter extends Filter {
     this.endHeld = endHeld;
     this.leadHeld = leadHeld;
     this.opAmpHeld = opAmpHeld;
+    this.lastSwing = lastSwing;
     this.legVolts = legVolts;
     this.couplingVolts = couplingVolts;
+    return true;
   }
 }

@@ -4,18 +4,15 @@ import {
   OP_AMP_GAIN,
   THERMAL_VOLTS,
   divider,
-  ohmsAboveWiper,
-  ohmsBelowWiper,
   parallel,
   solveLimiter,
 } from './components.js';
 import { Curve } from './Curve.js';
 import { Filter } from './Filter.js';
 import { LIMITER, PAD_SHARE, PEAK_SERIES_OHMS, WIRING } from './lateParts.js';
-import { MOST_TRIES, safeInverse } from './newton.js';
+import { BOLD_TRIES, MOST_TRIES, leewayAt, safeInverse } from './newton.js';
 
-const SETTLED_SQUARE_VOLTS = 3e-5;
-const LONGEST_FIX_VOLTS = 2;
+const TOLERANCE_SQUARE_VOLTS = 3e-5;
 const LIMITER_REACH_VOLTS = 4;
 const TANH_REACH = 8;
 
@@ -50,22 +47,22 @@ export class LateFilter extends Filter {
     this.midHeld = this.endHeld = this.couplingVolts = 0;
   }
 
-  turnPot() {
-    const aboveOhms = PEAK_SERIES_OHMS + ohmsAboveWiper(this.peak.value);
-    const belowOhms = ohmsBelowWiper(this.peak.value);
+  followPot() {
+    const aboveOhms = PEAK_SERIES_OHMS + this.pot.aboveOhms;
+    const { belowOhms } = this.pot;
     const loadOhms = parallel(aboveOhms + belowOhms, this.wiring.loadOhms);
     this.wiperShare = divider(aboveOhms, belowOhms);
     this.couplingCharging = 1 / (this.stepRate * loadOhms * COUPLING_FARADS);
   }
 
-  solve(signal, firstStep, endStep) {
+  solve(signal, firstStep, stopStep) {
     const { limiter, tanh, firstPerVolt, secondPerVolt, slewVoltsPerPace } = this;
     const { wiperShare, couplingCharging } = this;
     const { topShare, footShare } = this.wiring;
     const { paces } = this.cutoff;
     let { mid, lastMid, endRise, nextEndRise, midHeld, endHeld, couplingVolts } = this;
 
-    for (let step = firstStep; step < endStep; step++) {
+    for (let step = firstStep; step < stopStep; step++) {
       const slewVolts = slewVoltsPerPace * paces[step];
       const top = topShare * signal[step];
       const foot = footShare * signal[step];
@@ -97,14 +94,12 @@ export class LateFilter extends Filter {
         midFix = (midError * (1 + secondGain) + endError * feedback) * scale;
         endFix = (endError * (1 + firstGain) + midError * secondGain) * scale;
         const miss = endFix * endFix + slewVolts * midFix * midFix;
-        if (miss < SETTLED_SQUARE_VOLTS) break;
+        if (miss < TOLERANCE_SQUARE_VOLTS * leewayAt(tries)) break;
+        if (tries === MOST_TRIES) return false;
 
-        const trust = Math.min(1, LONGEST_FIX_VOLTS / Math.sqrt(miss));
-        midFix *= trust;
-        endFix *= trust;
-        if (tries === MOST_TRIES) break;
-        mid += midFix;
-        endRise += endFix;
+        const trust = Math.min(1, BOLD_TRIES / tries);
+        mid += trust * midFix;
+        endRise += trust * endFix;
       }
 
       // Every capacitor takes its charge for the next step.
@@ -128,5 +123,6 @@ export class LateFilter extends Filter {
     this.midHeld = midHeld;
     this.endHeld = endHeld;
     this.couplingVolts = couplingVolts;
+    return true;
   }
 }

@@ -7,18 +7,12 @@ export const OP_AMP_GAIN = 1e5;
 export const COUPLING_FARADS = 33e-6;
 
 const DIODE = { saturationAmps: 10e-9, slopeFactor: 1.95 };
-const PEAK_POT = { trackOhms: 10e3, taperOhms: 2.2e3 };
 const SOLVED_VOLTS = 1e-10;
 
 export const parallel = (ohms, otherOhms) => (ohms * otherOhms) / (ohms + otherOhms);
 
 /** The share of a voltage that is left between two resistors in series. */
 export const divider = (upperOhms, lowerOhms) => lowerOhms / (upperOhms + lowerOhms);
-
-export const ohmsAboveWiper = (peak) =>
-  parallel(PEAK_POT.trackOhms * (1 - peak), PEAK_POT.taperOhms);
-
-export const ohmsBelowWiper = (peak) => PEAK_POT.trackOhms * peak;
 
 /**
  * Output volts against input volts of a non-inverting amplifier with diodes both ways across its
