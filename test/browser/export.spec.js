@@ -1,5 +1,5 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { button, control, expect, openProject, restart, test } from './app.js';
+import { button, expect, openProject, restart, test } from './app.js';
 
 function fourBarsOfNotes(project) {
   project.patterns[0].channels[0].switches.fill('on');
@@ -61,7 +61,7 @@ test(
     });
 
     await button(page, 'Export').tap();
-    await control(page, 'switch', 'Include tail').tap();
+    await button(page, 'Include tail').tap();
     await button(page, 'Bounce pattern').tap();
 
     const seconds = (await saveAndInspect(page)).frames / 44100;

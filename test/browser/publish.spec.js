@@ -24,7 +24,7 @@ async function bouncePattern(page) {
 }
 
 async function typeLogin(page) {
-  await page.getByRole('checkbox').tap();
+  await button(page, /only my own music/).tap();
   await button(page, 'Sign in to the audio platform').tap();
   await page.getByLabel('Email').fill('artist@example.com');
   await page.getByLabel('Password').fill('ring modulator');

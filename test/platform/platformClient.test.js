@@ -4,6 +4,7 @@ import {
   MAX_DESCRIPTION_LENGTH,
   MAX_SONG_BYTES,
   MAX_TITLE_LENGTH,
+  MIN_PASSWORD_LENGTH,
 } from '../../src/constants/mixdownLimits.js';
 import { createPlatformClient } from '../../src/services/publishing/platformClient.js';
 import { encodeWav } from '../../src/utils/wav.js';
@@ -148,10 +149,11 @@ describe('when the platform misbehaves', () => {
   });
 });
 
-test('the app and the server hold a song to the same limits', () => {
+test('the app and the server state the same limits', () => {
   expect({ ...serverLimits }).toMatchObject({
     MAX_SONG_BYTES,
     MAX_TITLE_LENGTH,
     MAX_DESCRIPTION_LENGTH,
+    MIN_PASSWORD_LENGTH,
   });
 });

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { MIN_PASSWORD_LENGTH } from '../../constants/mixdownLimits.js';
 import TextField from '../shared/TextField.js';
 import { useFieldLayout } from './useFieldLayout.js';
 
@@ -16,7 +17,7 @@ export default function CredentialFields({ typed, isNew, failure, onChange, onSu
     autoCorrect: false,
     returnKeyType: 'next',
     submitBehavior: 'submit',
-    style: layout.field,
+    style: [layout.field, styles.levelled],
   });
 
   return (
@@ -42,6 +43,7 @@ export default function CredentialFields({ typed, isNew, failure, onChange, onSu
         {...propsOf('password')}
         ref={passwordInput}
         label="Password"
+        placeholder={isNew ? `${MIN_PASSWORD_LENGTH} characters or more` : undefined}
         secureTextEntry
         autoCapitalize="none"
         autoComplete={isNew ? 'new-password' : 'current-password'}
@@ -51,3 +53,8 @@ export default function CredentialFields({ typed, isNew, failure, onChange, onSu
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps a row of fields level when the error above one of them wraps.
+  levelled: { justifyContent: 'flex-end' },
+});

@@ -82,7 +82,7 @@ export default function PublishSheet({ exportId, onClose }) {
     <Sheet
       {...sheet}
       title={session ? `Publish as ${session.userDisplay}` : 'Publish'}
-      action={uploadButton}
+      action={(session || isOffline) && uploadButton}
     >
       {isOffline && (
         <Notice

@@ -20,9 +20,14 @@ export function createMixdownService({ files, handover, sound, kit, createId }) 
   let lastLoad = load();
 
   async function repairAfterKill(record) {
-    if (record.publishState === 'uploading') await records.update(record.id, CUT_OFF_UPLOAD);
-    if (record.isFinished) return;
-    await (record.kind === 'liveRecording' ? exportFiles.finish : exportFiles.discard)(record);
+    try {
+      if (record.publishState === 'uploading') await records.update(record.id, CUT_OFF_UPLOAD);
+      if (record.isFinished) return;
+      if (record.kind === 'liveRecording') await exportFiles.finish(record);
+      else await exportFiles.discard(record);
+    } catch (error) {
+      records.noteProblem(record.projectId, error);
+    }
   }
 
   async function load() {

@@ -23,9 +23,15 @@ export function createExportRecords() {
     return AsyncStorage.setItem(keyOf(record), exportFormat.write(record));
   }
 
+  function noteProblem(projectId, { message }) {
+    const { problemByProjectId } = store.getState();
+    store.setState({ problemByProjectId: { ...problemByProjectId, [projectId]: message } });
+  }
+
   return {
     store,
     save,
+    noteProblem,
     get: (id) => byId()[id],
     all: () => Object.values(byId()),
 
@@ -48,13 +54,13 @@ export function createExportRecords() {
     },
 
     async load() {
-      const loaded = { byId: {}, problemByProjectId: {} };
+      const loaded = {};
       for (const [key, text] of await AsyncStorage.multiGet(await keysStartingWith(PREFIX))) {
         const record = attempt(exportFormat.read, text);
-        if (record instanceof Error) loaded.problemByProjectId[projectIdIn(key)] = record.message;
-        else loaded.byId[record.id] = record;
+        if (record instanceof Error) noteProblem(projectIdIn(key), record);
+        else loaded[record.id] = record;
       }
-      store.setState(loaded);
+      store.setState({ byId: loaded });
     },
   };
 }

@@ -102,6 +102,16 @@ test('a take cut off by a kill is repaired and listed at the next launch', async
   );
 });
 
+test('a take that cannot be repaired is reported, and holds up nothing else', async () => {
+  await startTake();
+  jest.spyOn(app.parts.files, 'overwriteStart').mockRejectedValueOnce(new Error('Disk error'));
+
+  const { loading, records } = (await app.relaunch()).mixdowns;
+
+  expect(records.store.getState().problemByProjectId).toEqual({ [PROJECT.id]: 'Disk error' });
+  expect(loading.getState().isLoaded).toBe(true);
+});
+
 test('a take killed before any audio came is gone at the next launch', async () => {
   app.mixdowns.recorder.record(PROJECT);
   await settle();

@@ -10,6 +10,8 @@ export function createUploader({ client, account, records, files }) {
 
   async function send({ id, fileUri, songDetails }, signal) {
     const onProgress = (progress) => percentById.setState({ [id]: Math.floor(progress * 100) });
+    // A phone reports a file that it cannot open as a network error.
+    if (!(await files.exists(fileUri))) throw new Error("This export's file is missing.");
     const file = await files.formPart(fileUri, FILE_PART);
     return account.withToken((token) =>
       client.upload(token, { details: songDetails, file, retryKey: id, signal, onProgress })

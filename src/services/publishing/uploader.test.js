@@ -56,6 +56,14 @@ test('an upload cut off by a kill is failed at the next launch, with what was ty
   expect(record()).toMatchObject({ publishState: 'failed', songDetails: DETAILS });
 });
 
+test('an export whose file is missing fails with that reason', async () => {
+  await app.parts.files.remove(record().fileUri);
+
+  await upload();
+
+  expect(record().errorMessage).toBe("This export's file is missing.");
+});
+
 test('a cancelled upload is not a failure', async () => {
   const { ended } = await startStalledUpload();
 
