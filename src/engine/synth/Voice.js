@@ -76,15 +76,13 @@ export class Voice {
 
   /** Legato while a note is on. `velocity` is 0 to 1. */
   noteOn(note, velocity) {
-    const { keyboard, lfo, amplifier } = this.instrument;
+    const { panel, keyboard, lfo, amplifier } = this.instrument;
     if (!keyboard.key.isClosed) lfo.startPhrase();
     keyboard.key.set(true);
     keyboard.glide.setKeyVolts(noteToHertz(note) / HERTZ_PER_VOLT);
     this.setVelocity(velocity);
-    if (amplifier.gain === 0) {
-      keyboard.velocityVolts.reset();
-      keyboard.velocityGain.reset();
-    }
+    // Silence hides a jump, so the note can start on its own velocity and sequenced settings.
+    if (amplifier.gain === 0) panel.skipFades();
   }
 
   noteOff() {

@@ -4,11 +4,11 @@ import { HIGH_VOLTS } from '../volts.js';
 // The filters are scaled to unity gain. In the circuit, this much reaches the amplifier.
 const FILTER_GAIN = 0.145;
 
-// The transistor's exponential curve as a series, which holds up to MAX_INPUT_VOLTS. The square
+// The transistor's exponential curve as a series, which holds up to MAX_VOLTS. The square
 // term gives 2.6 % of second harmonic at 0.2 V peak to peak.
-const SQUARE_TERM = 0.52;
-const CUBE_TERM = 0.133;
-const MAX_INPUT_VOLTS = 1.5;
+const SQUARE = 0.52;
+const CUBE = 0.133;
+const MAX_VOLTS = 1.5;
 
 // Gain follows the base current, which is what the control voltage has left after the base's
 // diode has taken its share. It is 1.9 at 5 V.
@@ -48,14 +48,11 @@ export class Amplifier {
         const controlVolts = Math.min(Math.max(sum, 0), MAX_CONTROL_VOLTS);
         gain = (GAIN_PER_VOLT * controlVolts * controlVolts) / (controlVolts + KNEE_VOLTS);
       }
-      output[at] = 0.5 * (lastGain + gain) * bend(audio[at]);
-      output[at + 1] = gain * bend(audio[at + 1]);
+      const first = Math.min(Math.max(FILTER_GAIN * audio[at], -MAX_VOLTS), MAX_VOLTS);
+      const second = Math.min(Math.max(FILTER_GAIN * audio[at + 1], -MAX_VOLTS), MAX_VOLTS);
+      output[at] = 0.5 * (lastGain + gain) * first * (1 + first * (SQUARE + first * CUBE));
+      output[at + 1] = gain * second * (1 + second * (SQUARE + second * CUBE));
     }
     this.gain = gain;
   }
-}
-
-function bend(filteredVolts) {
-  const volts = Math.min(Math.max(FILTER_GAIN * filteredVolts, -MAX_INPUT_VOLTS), MAX_INPUT_VOLTS);
-  return volts * (1 + volts * (SQUARE_TERM + volts * CUBE_TERM));
 }

@@ -1,12 +1,13 @@
-import { SeededRandom } from '../../dsp/SeededRandom.js';
 import { FilterPair } from '../filters/FilterPair.js';
 import { Signal } from '../patching/Signal.js';
+import { randomTable } from '../randomTable.js';
 import { RAIL_VOLTS } from '../volts.js';
 
 // The circuit's own hiss, which a filter at full peak needs to start singing. A random nudge every
 // few samples is as white as one on each, and cheaper.
 const HISS_VOLTS = 3e-4;
 const SAMPLES_PER_NUDGE = 16;
+const NUDGE_COUNT = 8192;
 
 /** Mixes the oscillators and the audio jack, and runs them through both filters. */
 export class FilterSection {
@@ -14,12 +15,13 @@ export class FilterSection {
   highpassPeak = 0;
   lowpassPeak = 0;
   nextNudge = 0;
+  nextNudgeAt = 0;
 
   constructor(panel, { osc1, osc2, audio, highpassOctaves, lowpassOctaves }, seed) {
     const osc1Level = panel.smoothed('osc1Level');
     const osc2Level = panel.smoothed('osc2Level');
     this.inputs = { osc1, osc1Level, osc2, osc2Level, audio, highpassOctaves, lowpassOctaves };
-    this.random = new SeededRandom(seed);
+    this.nudges = randomTable(seed, NUDGE_COUNT);
     this.filters = new FilterPair(panel.sampleRate);
     panel.watch('filterCircuit', (circuit) => this.filters.setCircuit(circuit));
     for (const peakId of ['highpassPeak', 'lowpassPeak']) {
@@ -31,8 +33,8 @@ export class FilterSection {
   }
 
   reset() {
-    this.random.reset();
     this.nextNudge = 0;
+    this.nextNudgeAt = 0;
     this.filters.reset();
   }
 
@@ -79,10 +81,11 @@ export class FilterSection {
 
   addHiss(frames) {
     const volts = this.outputs.filtered.values;
-    let at = this.nextNudge;
+    let at = this.nextNudgeAt;
     for (; at < 2 * frames; at += SAMPLES_PER_NUDGE) {
-      volts[at] += HISS_VOLTS * this.random.nextSigned();
+      volts[at] += HISS_VOLTS * this.nudges[this.nextNudge];
+      this.nextNudge = (this.nextNudge + 1) % NUDGE_COUNT;
     }
-    this.nextNudge = at - 2 * frames;
+    this.nextNudgeAt = at - 2 * frames;
   }
 }

@@ -1,5 +1,5 @@
-import { SeededRandom } from '../../dsp/SeededRandom.js';
 import { Signal } from '../patching/Signal.js';
+import { randomTable } from '../randomTable.js';
 
 const MAX_OCTAVES = 8 / 1200;
 const LEG_SECONDS = 0.9;
@@ -12,8 +12,7 @@ export class Drift {
 
   constructor(panel, seed) {
     this.inputs = { depth: panel.smoothed('drift', (share) => share * MAX_OCTAVES) };
-    const random = new SeededRandom(seed);
-    this.route = Float64Array.from({ length: ROUTE_POINTS }, () => random.nextSigned());
+    this.route = randomTable(seed, ROUTE_POINTS);
     this.legFrames = Math.round(LEG_SECONDS * panel.sampleRate);
     this.reset();
   }

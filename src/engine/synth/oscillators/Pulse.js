@@ -43,7 +43,6 @@ export class Pulse extends WaveShaper {
       volts = -volts;
       this.edgeSizes[edge] = 2 * volts;
     }
-    return edgeCount;
   }
 }
 

@@ -6,6 +6,7 @@ import { TriggerSwitch } from './TriggerSwitch.js';
 export class Panel {
   listeners = new Map(CONTROL_IDS.map((id) => [id, []]));
   signals = [];
+  knobs = [];
 
   constructor(rack, sampleRate) {
     this.rack = rack;
@@ -25,7 +26,9 @@ export class Panel {
   }
 
   addKnob(seconds) {
-    return this.add(new Knob(this.sampleRate, seconds));
+    const knob = this.add(new Knob(this.sampleRate, seconds));
+    this.knobs.push(knob);
+    return knob;
   }
 
   addSwitch() {
@@ -41,6 +44,10 @@ export class Panel {
     const value = CONTROLS[controlId].range.toValue(position);
     const listeners = this.listeners.get(controlId);
     for (let at = 0; at < listeners.length; at++) listeners[at](value, position);
+  }
+
+  skipFades() {
+    for (let at = 0; at < this.knobs.length; at++) this.knobs[at].reset();
   }
 
   /** Moves every knob and switch on, whether or not a module will read it in this block. */

@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize.js';
+
 /** The delay of a cable that closes a loop, and so the most that the loop can render at a time. */
 export const LOOP_FRAMES = 8;
 
@@ -63,7 +65,7 @@ class Slot {
  *
  * A module renders when one of its outputs is first read. So modules run in cable order, and one
  * that nothing reads is not run. Those that hear a loop of cables render a short slice at a time.
- * The rest render the whole block at once, which is several times cheaper.
+ * The rest render the whole block at once, which halves the cost of a loop.
  *
  * Each module's loop over frames has a method to itself. Node 20 can leave a method that both
  * reads signals and loops half compiled for good, and then it makes garbage on every call.
@@ -82,18 +84,14 @@ export class Rack {
     return module.outputs;
   }
 
-  /** Has these modules, and all that they feed, render in slices. */
+  /** Has a Set of modules, which must break every loop, and all that they feed render in slices. */
   sliceFrom(modules) {
-    const sliced = new Set(modules);
-    // A Set's iterator also visits what is added on the way.
-    for (const source of sliced) {
-      for (const { module } of this.slots) {
-        if (Object.values(module.inputs).some(({ slot }) => slot?.module === source)) {
-          sliced.add(module);
-        }
-      }
-    }
-    for (const slot of this.slots) slot.follow(sliced.has(slot.module) ? this.slice : this.block);
+    const isSliced = memoize(
+      (module) =>
+        modules.has(module) ||
+        Object.values(module.inputs).some(({ slot }) => slot !== null && isSliced(slot.module))
+    );
+    for (const slot of this.slots) slot.follow(isSliced(slot.module) ? this.slice : this.block);
   }
 
   reset() {
