@@ -25,7 +25,7 @@ export const control = (page, role, name) => page.getByRole(role, { name, exact:
 
 export const button = (page, name) => control(page, 'button', name);
 
-export const openTab = (page, name) => control(page, 'tab', name).tap();
+export const openTab = (page, name) => button(page.getByRole('tablist'), name).tap();
 
 /** Starts the app with one stored project, blank but for `edit`, and opens it. */
 export async function openProject(page, edit) {

@@ -3,10 +3,10 @@ import { button, control, expect, openProject, restart, test } from './app.js';
 test('a knob turned by touch is still there after a restart', async ({ page, fingers }) => {
   await openProject(page);
 
-  await fingers.turn(control(page, 'slider', 'Insert effect depth'), -80);
+  await fingers.turn(control(page, 'slider', 'Osc 1 level'), -80);
   await restart(page);
 
-  await expect(control(page, 'slider', 'Insert effect depth')).toContainText('10%');
+  await expect(control(page, 'slider', 'Osc 1 level')).toContainText('60%');
 });
 
 test('one undo takes back a whole drag', async ({ page, fingers }) => {
