@@ -2,7 +2,14 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 
-const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+const { resolve } = createRequire(import.meta.url);
+
+// Expo's dev server calls Promise.withResolvers, which Node 20 lacks.
+const EXPO_CLI = [
+  '--require',
+  resolve('core-js/es/promise/with-resolvers'),
+  resolve('expo/bin/cli'),
+];
 
 const SETTINGS = {
   EXPO_NO_TELEMETRY: '1',
@@ -14,7 +21,7 @@ const SETTINGS = {
 
 export function runExpo(args, moreSettings = {}) {
   const env = { ...SETTINGS, ...process.env, ...moreSettings };
-  const expo = spawn(process.execPath, [EXPO_CLI, ...args], { env, stdio: 'inherit' });
+  const expo = spawn(process.execPath, [...EXPO_CLI, ...args], { env, stdio: 'inherit' });
   expo.on('exit', (code) => process.exit(code ?? 1));
   process.on('SIGTERM', () => expo.kill());
 }
