@@ -9,6 +9,12 @@ class Player extends EventEmitter {
   playing = false;
   play = () => this.#report(true);
   pause = () => this.#report(false);
+  release = () => this.removeAllListeners();
+
+  addListener(name, listener) {
+    this.on(name, listener);
+    return { remove: () => this.off(name, listener) };
+  }
 
   #report(playing) {
     this.playing = playing;
