@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { openProject, press } from '../../../test/app/renderApp.js';
+import { toast } from 'sonner-native';
+import { openProject, PHONE, press } from '../../../test/app/renderApp.js';
 
 const LOOP = 'Test - pattern 1 loop';
 
-async function openExport(options) {
-  const app = await openProject(options);
+beforeEach(() => void toast.dismiss());
+
+async function openExport() {
+  const app = await openProject({ size: PHONE });
   await press('Export');
   return app;
 }
@@ -103,7 +106,7 @@ test('Record live closes the sheet, so that the instrument can be played', async
 });
 
 test('the record button shows how long the take is', async () => {
-  const app = await openProject();
+  const app = await openProject({ size: PHONE });
   await startRecording(app);
 
   for (let quarter = 0; quarter < 8; quarter++) await act(app.fake.recordChunk);
@@ -112,7 +115,7 @@ test('the record button shows how long the take is', async () => {
 });
 
 test('an interrupted take says where it was kept', async () => {
-  const app = await openProject();
+  const app = await openProject({ size: PHONE });
   await startRecording(app);
 
   await act(app.fake.interrupt);
@@ -121,7 +124,7 @@ test('an interrupted take says where it was kept', async () => {
 });
 
 test('leaving the project finishes its take', async () => {
-  await startRecording(await openProject());
+  await startRecording(await openProject({ size: PHONE }));
 
   await press('Test: back to projects');
 

@@ -21,7 +21,9 @@ export default function AccountSheet({ onClose }) {
   const signingOut = useTask();
   const deleting = useTask();
 
-  const handleSignOut = () => signingOut.run('Signed out on this device only', publishing.signOut);
+  function handleSignOut() {
+    signingOut.run('Signed out on this device only', publishing.signOut);
+  }
 
   function handleDelete() {
     deleting.run('Could not delete the account', async () => {

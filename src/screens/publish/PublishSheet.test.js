@@ -1,7 +1,7 @@
 import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { LOGIN, platformPerTest, setConnected } from '../../../test/app/platformPerTest.js';
-import { openProject, press } from '../../../test/app/renderApp.js';
+import { openProject, PHONE, press } from '../../../test/app/renderApp.js';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
@@ -21,7 +21,7 @@ async function pressEach(...names) {
 }
 
 async function startWithExport({ isSignedIn = true } = {}) {
-  ({ services } = await openProject({ parts }));
+  ({ services } = await openProject({ parts, size: PHONE }));
   if (isSignedIn) await act(() => services.publishing.account.signIn(LOGIN));
   await pressEach('Export', 'Bounce pattern');
   await screen.findByLabelText('Publish');
