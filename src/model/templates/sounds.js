@@ -13,6 +13,7 @@ import { SOUND_EFFECTS } from './sounds/effects.js';
 import { KEYS_AND_STRINGS } from './sounds/keys.js';
 import { LEADS } from './sounds/lead.js';
 import { PERCUSSION } from './sounds/percussion.js';
+import { STABS } from './sounds/stabs.js';
 
 const OTHER_FIELDS = ['name', 'description', 'cables', 'lfoSync', 'modKey', 'effect', 'hit'];
 
@@ -22,7 +23,7 @@ export const SOUNDS_BY_CATEGORY = {
   'Keys and strings': KEYS_AND_STRINGS,
   Drone: DRONES,
   Effects: SOUND_EFFECTS,
-  Drums: [...DRUMS, ...PERCUSSION],
+  Drums: [...DRUMS, ...PERCUSSION, ...STABS],
 };
 
 export const PROGRAM_CATEGORIES = Object.keys(SOUNDS_BY_CATEGORY);

@@ -1,0 +1,56 @@
+// Two-note hits for a drum part, which give a song harmony beside its one sequenced voice.
+import { ringsFor } from './patches.js';
+
+export const STABS = [
+  {
+    name: 'Piano stab',
+    description: 'A pulse and a saw a fifth apart, struck hard and spread by the chorus.',
+    osc1: { wave: 'pulse', pulseWidth: 24, level: 0.7 },
+    osc2: { pitch: 7, level: 0.8 },
+    highpass: { cutoff: 320, peak: 0.2 },
+    lowpass: { cutoff: 1100, peak: 0.3, envDepth: 2.6 },
+    env2: ringsFor(0.55),
+    volume: 0.8,
+    effect: { type: 'chorusFlanger', speed: 1.1, depth: 0.15 },
+    hit: { note: 60, gateSeconds: 0.1 },
+  },
+  {
+    name: 'Mellow stab',
+    description: 'A soft fifth of triangle and square, which the LFO warps like a worn record.',
+    osc1: { wave: 'triangle' },
+    osc2: { wave: 'square', pitch: 7, level: 0.45 },
+    pitch: { lfoDepth: 0.02 },
+    lowpass: { cutoff: 750, peak: 0.15, envDepth: 1.3, lfoDepth: 0.7 },
+    lfo: { rate: 4.4 },
+    env2: { ...ringsFor(2.2), attack: 0.004 },
+    volume: 0.8,
+    effect: { type: 'reverb2', time: 1, level: 0.3 },
+    hit: { note: 65, gateSeconds: 0.1 },
+  },
+  {
+    name: 'Chime stab',
+    description: 'A high triangle and a square a fifth above it, ringing in a hall.',
+    osc1: { wave: 'triangle', octave: 4 },
+    osc2: { wave: 'square', octave: 4, pitch: 7.03, level: 0.55 },
+    highpass: { cutoff: 500 },
+    lowpass: { cutoff: 2200, peak: 0.3, envDepth: 2.4 },
+    env2: ringsFor(0.8),
+    volume: 0.8,
+    effect: { type: 'reverb1', time: 1.8, level: 0.5 },
+    hit: { note: 57, gateSeconds: 0.1 },
+  },
+  {
+    name: 'Pad swell',
+    description:
+      'A fifth that rises and falls within two seconds. Pitch it down for a longer breath.',
+    osc1: { wave: 'pulse', pulseWidth: 32, level: 0.7 },
+    osc2: { pitch: 7.02, level: 0.7 },
+    lowpass: { cutoff: 1700, peak: 0.2, envDepth: 1.2 },
+    lfo: { rate: 1.3 },
+    env2: { attack: 0.35, release: 1.5 },
+    volume: 0.8,
+    cables: [['lfoWaveOut', 'pulseWidthIn']],
+    effect: { type: 'chorusFlanger', speed: 0.8, depth: 0.1 },
+    hit: { note: 62, gateSeconds: 0.45 },
+  },
+];
