@@ -3,6 +3,7 @@ import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { noteHeard } from '../test/audio/hear.js';
+import { peakDb } from '../test/audio/measure.js';
 import { readWav } from '../test/audio/spectrum.js';
 
 let folder;
@@ -30,6 +31,13 @@ test('a sound job becomes a WAV file in the user’s folder', () => {
   ]);
 });
 
+test('a song job is exactly its bars long, and has its drums', () => {
+  renderJob('{ "song": "Corner shop", "tempo": 240, "bars": 1 }');
+  const { samples } = readWav(join(folder, 'out.wav'));
+  expect(samples).toHaveLength(44100);
+  expect(peakDb(samples)).toBeGreaterThan(-24);
+});
+
 test('a job may start with a byte-order mark', () => {
   expect(renderJob('\uFEFF{ "sound": "Init", "seconds": 0.1 }').status).toBe(0);
 });
@@ -37,7 +45,7 @@ test('a job may start with a byte-order mark', () => {
 test('--list prints the names as JSON', () => {
   expect(JSON.parse(render('--list').stdout)).toEqual({
     sounds: expect.arrayContaining(['Init']),
-    songs: expect.any(Array),
+    songs: expect.arrayContaining(['Night drive']),
   });
 });
 

@@ -5,37 +5,69 @@
 //     "note": 60, "holdSeconds": 1, "seconds": 2 }
 //
 // It also takes "tempo", "modKey", "lfoSync": "1/16", and "effect": { "type": …, knob: value }.
+//
+// Or it is a template song, repeated or cut to a length:
+//
+//   { "song": "Night drive", "tempo": 133, "swing": 0, "bars": 64 }
 import { produce } from 'immer';
 import mapValues from 'lodash/mapValues.js';
+import times from 'lodash/times.js';
+import union from 'lodash/union.js';
+import uniqueId from 'lodash/uniqueId.js';
 import { CONTROLS } from '../../src/constants/controls.js';
 import { EFFECT_TYPES, EFFECTS } from '../../src/constants/effects.js';
 import { INPUT_JACK_IDS, OUTPUT_JACK_IDS } from '../../src/constants/jacks.js';
 import { LFO_NOTE_VALUES } from '../../src/constants/noteValues.js';
-import { MAX_TEMPO, MIN_TEMPO } from '../../src/constants/studio.js';
+import { MAX_TEMPO, MIN_TEMPO, SONG_BARS } from '../../src/constants/studio.js';
 import { plugCable } from '../../src/model/cables.js';
 import { createEffectSlot } from '../../src/model/effectSlot.js';
 import { programFromTemplate } from '../../src/model/program.js';
-import { TEMPLATE_PROGRAMS } from '../../src/model/templates/sounds.js';
+import { projectFromTemplate, SONG_TEMPLATES } from '../../src/model/templates/songs.js';
+import { TEMPLATE_PROGRAMS, templateProgram } from '../../src/model/templates/sounds.js';
 import { checkBoolean, checkKeys, checkName, checkNumber, JobError } from './checks.js';
 
 const SOUND_FIELDS = [
   ...['sound', 'set', 'cables', 'effect', 'modKey', 'lfoSync'],
   ...['note', 'holdSeconds', 'seconds', 'tempo'],
 ];
+const SONG_FIELDS = ['song', 'tempo', 'swing', 'bars'];
+const SWING = { min: 0, max: 100, isWhole: true };
+const BARS = { min: 1, max: SONG_BARS, isWhole: true };
 const TEMPO = { min: MIN_TEMPO, max: MAX_TEMPO };
 const NOTE = { min: 0, max: 127, isWhole: true };
 const HOLD_SECONDS = { min: 0, max: 3600 };
 const SECONDS = { min: 0.001, max: 3600 };
 
-export const TEMPLATE_NAMES = { sounds: TEMPLATE_PROGRAMS.map(({ name }) => name), songs: [] };
+export const TEMPLATE_NAMES = {
+  sounds: TEMPLATE_PROGRAMS.map(({ name }) => name),
+  songs: SONG_TEMPLATES.map(({ name }) => name),
+};
 
 /** Checks a job, and returns what `startJob` takes. A mistake throws a JobError. */
 export function parseJob(job) {
-  return parseSoundJob(checkKeys('A job', job, 'job field', SOUND_FIELDS));
+  const fields = checkKeys('A job', job, 'job field', union(SOUND_FIELDS, SONG_FIELDS));
+  if (fields.song !== undefined) {
+    return parseSongJob(checkKeys('A job', fields, 'song job field', SONG_FIELDS));
+  }
+  if (fields.sound === undefined) throw new JobError('A job needs a "sound" or a "song"');
+  return parseSoundJob(checkKeys('A job', fields, 'sound job field', SOUND_FIELDS));
+}
+
+function parseSongJob(job) {
+  const name = checkName('song', job.song, TEMPLATE_NAMES.songs);
+  const template = SONG_TEMPLATES.find((song) => song.name === name);
+  const written = template.arrangement.flat();
+  const { tempo = template.tempo, swing = template.swing, bars = written.length } = job;
+  const changed = {
+    ...template,
+    tempo: checkNumber('tempo', tempo, TEMPO),
+    swing: checkNumber('swing', swing, SWING),
+    arrangement: times(checkNumber('bars', bars, BARS), (bar) => written[bar % written.length]),
+  };
+  return { project: projectFromTemplate(changed, { name, createId: uniqueId, now: null }) };
 }
 
 function parseSoundJob(job) {
-  if (job.sound === undefined) throw new JobError('A job needs a "sound"');
   const { note = 60, holdSeconds = 1, tempo = 120 } = job;
   const program = changedProgram(job);
   const gateSeconds = checkNumber('holdSeconds', holdSeconds, HOLD_SECONDS);
@@ -47,8 +79,7 @@ function parseSoundJob(job) {
 }
 
 function changedProgram({ sound, set = {}, cables = [], effect, modKey, lfoSync }) {
-  const name = checkName('sound', sound, TEMPLATE_NAMES.sounds);
-  const template = TEMPLATE_PROGRAMS.find((program) => program.name === name);
+  const template = templateProgram(checkName('sound', sound, TEMPLATE_NAMES.sounds));
   return produce(template, (program) => {
     for (const [id, value] of Object.entries(checkValues('set', set, 'control', CONTROLS))) {
       program.params[id] = CONTROLS[id].range.toPosition(value);

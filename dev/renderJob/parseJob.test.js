@@ -1,4 +1,5 @@
 import { programFromTemplate } from '../../src/model/program.js';
+import { songLength } from '../../src/model/songLength.js';
 import { parseJob } from './parseJob.js';
 
 const programOf = (changes) => parseJob({ sound: 'Init', ...changes }).recipe.program;
@@ -64,4 +65,33 @@ test.each([
   [{ seconds: 1e9 }, 'seconds must be a number from 0.001 to 3600'],
 ])('%j is refused with its cause', (changes, message) => {
   expect(() => programOf(changes)).toThrow(message);
+});
+
+describe('a song job', () => {
+  const projectOf = (changes) => parseJob({ song: 'Night drive', ...changes }).project;
+  const patternsOf = ({ arrangement }) =>
+    arrangement.slice(0, songLength(arrangement)).map(({ patternIndex }) => patternIndex);
+  const written = patternsOf(projectOf());
+
+  test('is cut to fewer bars', () => {
+    expect(patternsOf(projectOf({ bars: 3 }))).toEqual(written.slice(0, 3));
+  });
+
+  test('is repeated to fill more bars', () => {
+    expect(patternsOf(projectOf({ bars: 2 * written.length }))).toEqual([...written, ...written]);
+  });
+
+  test('takes its own tempo and swing', () => {
+    const project = projectOf({ song: ' back ROOM', tempo: '133,5', swing: 0 });
+    expect(project).toMatchObject({ name: 'Back room', tempo: 133.5, swing: 0 });
+  });
+
+  test.each([
+    [{ song: 'Polka' }, 'Unknown song "Polka": use one of Night drive'],
+    [{ bars: 257 }, 'bars must be a whole number from 1 to 256'],
+    [{ swing: -1 }, 'swing must be a whole number from 0 to 100'],
+    [{ sound: 'Init' }, 'Unknown song job field "sound"'],
+  ])('with %j is refused with its cause', (changes, message) => {
+    expect(() => projectOf(changes)).toThrow(message);
+  });
 });
