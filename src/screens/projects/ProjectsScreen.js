@@ -1,4 +1,5 @@
 import orderBy from 'lodash/orderBy.js';
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import ProjectsHeader from '../../components/projects/ProjectsHeader.js';
@@ -8,23 +9,19 @@ import { useIsCompact } from '../../components/shared/useIsCompact.js';
 import { useSafePadding } from '../../components/shared/useSafePadding.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { createProject } from '../../model/project.js';
 import SoundCheckButton from '../soundCheck/SoundCheckButton.js';
-import { useTask } from '../useTask.js';
+import NewProjectSheet from './NewProjectSheet.js';
 import ProjectList from './ProjectList.js';
 
 export default function ProjectsScreen({ onOpen }) {
   const { projects } = useServices();
   const { summariesById, error } = useStore(projects.list);
-  const task = useTask();
+  const [isChoosingNew, setIsChoosingNew] = useState(false);
   const margin = useIsCompact() ? 12 : GAP.xl;
   const { paddingLeft, paddingRight } = useSafePadding(margin);
   const summaries = orderBy(summariesById, ({ updatedAt = '' }) => updatedAt, 'desc');
 
-  const handleNew = () =>
-    task.run('The project could not be created', async () =>
-      onOpen(await projects.create('Untitled', createProject))
-    );
+  const handleNew = () => setIsChoosingNew(true);
   const newButton = (
     <PillButton label="New project" icon="plus" tone="selected" onPress={handleNew} />
   );
@@ -61,6 +58,9 @@ export default function ProjectsScreen({ onOpen }) {
         {summaries.length > 0 && newButton}
       </ProjectsHeader>
       {renderContent()}
+      {isChoosingNew && (
+        <NewProjectSheet onCreated={onOpen} onClose={() => setIsChoosingNew(false)} />
+      )}
     </View>
   );
 }

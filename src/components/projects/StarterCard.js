@@ -1,0 +1,71 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { CORNER, GAP, PALETTE } from '../../constants/palette.js';
+import AppText from '../shared/AppText.js';
+import Tappable from '../shared/Tappable.js';
+import PatternPicture from './PatternPicture.js';
+
+/** One way to start a project, from `listStarters`. */
+export default function StarterCard({ starter, isBusy, disabled, onPress }) {
+  const { title, genre, tempo, bars, description, pattern } = starter;
+  const facts = bars > 0 ? `${tempo} BPM · ${bars} bars` : `${tempo} BPM`;
+  return (
+    <Tappable
+      name={title}
+      accessibilityHint={`${genre}, ${facts}. ${description}`}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.card, isBusy && styles.chosen]}
+    >
+      <View>
+        <PatternPicture pattern={pattern} />
+        {isBusy && (
+          <View style={[StyleSheet.absoluteFill, styles.progress]}>
+            <ActivityIndicator color={PALETTE.teal} />
+            <AppText kind="strong" aria-live="polite">
+              Creating…
+            </AppText>
+          </View>
+        )}
+      </View>
+      <View style={styles.words}>
+        <View style={styles.facts}>
+          <AppText kind="heading">{genre}</AppText>
+          <AppText kind="value">{facts}</AppText>
+        </View>
+        <AppText kind="strong" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText kind="muted">{description}</AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    minWidth: 230,
+    overflow: 'hidden',
+    backgroundColor: PALETTE.card,
+    borderRadius: CORNER.card,
+    borderWidth: 1,
+    borderColor: PALETTE.borderStrong,
+  },
+  chosen: { borderColor: PALETTE.purpleText },
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP.sm,
+    backgroundColor: PALETTE.scrim,
+  },
+  words: { padding: 10, gap: 2 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  title: { fontSize: 17 },
+});
