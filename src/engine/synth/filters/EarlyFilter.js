@@ -8,9 +8,10 @@ import {
   solveLimiter,
 } from './components.js';
 import { cutoffOctaves } from './Cutoff.js';
-import { END_FARADS, LIMITER, MID_FARADS, RETURN, WIRING } from './earlyParts.js';
+import { END_FARADS, LIMITER, MID_FARADS, WIRING } from './earlyParts.js';
 import { Filter } from './Filter.js';
 import { BOLD_TRIES, MOST_TRIES, leewayAt, safeInverse } from './newton.js';
+import { ReturnNetwork } from './ReturnNetwork.js';
 import { END_WEIGHT, MID_WEIGHT, TOP_WEIGHT, junction } from './transistors.js';
 
 const TOLERANCE_SQUARE_VOLTS = 1e-9;
@@ -19,10 +20,6 @@ const TOLERANCE_SQUARE_VOLTS = 1e-9;
 const LONGEST_FIX_VOLTS = 0.05;
 
 const LIMITER_REACH_VOLTS = 0.1;
-
-// In half steps. A far shorter time constant rings from step to step, which pulls a high whistle
-// sharp. The return has one in the last 2 % of the PEAK pot's travel.
-const SHORTEST_LAG = 1 / 16;
 
 // With the cutoff near the top, the real filter sings above hearing, and the harmonics of that
 // whistle would fold down here as a loud false tone. So the pot eases back to where it only rings.
@@ -42,11 +39,12 @@ export class EarlyFilter extends Filter {
     super(sampleRate);
     const { stepRate } = this;
     this.wiring = WIRING[kind];
+    this.returnNetwork = new ReturnNetwork(stepRate, this.pot);
 
     // Within one step, a capacitor acts as a resistor, in series with whatever is at its foot.
     const midCapacitorOhms = 1 / (2 * stepRate * MID_FARADS);
     const endCapacitorOhms = 1 / (2 * stepRate * END_FARADS);
-    const midOhms = midCapacitorOhms + parallel(RETURN.seriesOhms, RETURN.shuntOhms);
+    const midOhms = midCapacitorOhms + this.returnNetwork.outputOhms;
     const endOhms = endCapacitorOhms + this.wiring.footOhms;
     const stepGain = (Math.PI * LIMITER.bandwidthHz) / stepRate;
     this.drivePerPace = endOhms / Math.sqrt(midCapacitorOhms * endCapacitorOhms * TOP_WEIGHT);
@@ -69,16 +67,20 @@ export class EarlyFilter extends Filter {
   }
 
   discharge() {
+    // Guesses for the coming steps.
     this.mid = this.lastMid = this.endRise = this.nextEndRise = this.opAmpGuess = 0;
+    // The capacitors that shape the tone, the one inside the op-amp included.
     this.midHeld = this.endHeld = this.leadHeld = this.opAmpHeld = 0;
-    this.lastSwing = this.legVolts = this.couplingVolts = 0;
+    // The two that block DC: in the limiter's leg, and after it. The leg's charges a step late.
+    this.legVolts = this.lastSwing = this.couplingVolts = 0;
   }
 
   process(signal, octaves, frames) {
     const { fromOctaves, toOctaves, toPeak } = EASING;
+    // The block's lowest cutoff decides, so that audio-rate modulation does not shake the pot.
     let lowest = octaves[0];
-    for (let frame = 1; frame < frames && this.peakKnob > toPeak && lowest > fromOctaves; frame++) {
-      lowest = Math.min(lowest, octaves[frame]);
+    if (this.peakKnob > toPeak && lowest > fromOctaves) {
+      for (let frame = 1; frame < frames; frame++) lowest = Math.min(lowest, octaves[frame]);
     }
     const shareLeft = Math.max(0, (toOctaves - lowest) / (toOctaves - fromOctaves));
     this.highestPeak = toPeak + shareLeft * (1 - toPeak);
@@ -86,28 +88,15 @@ export class EarlyFilter extends Filter {
   }
 
   followPot() {
-    const { seriesOhms, leadFarads, shuntOhms } = RETURN;
-    const { aboveOhms, belowOhms } = this.pot;
-    const otherOhms = parallel(aboveOhms, belowOhms) + shuntOhms;
-    const share = (divider(aboveOhms, belowOhms) * shuntOhms) / (seriesOhms + otherOhms);
-
-    // The lead capacitor gives the return two time constants, here counted in half steps.
-    const halfStepsPerOhm = 2 * this.stepRate * leadFarads;
-    const lead = halfStepsPerOhm * seriesOhms;
-    const lag = Math.max(halfStepsPerOhm * parallel(seriesOhms, otherOhms), SHORTEST_LAG);
-    this.returnNow = (share * (1 + lead)) / (1 + lag);
-    this.returnDecay = (1 - lag) / (1 + lag);
-    this.returnNext = (share * (1 - lead)) / (1 + lag) - this.returnDecay * this.returnNow;
-
-    const potOhms = aboveOhms + parallel(belowOhms, seriesOhms + shuntOhms);
-    const loadOhms = parallel(potOhms, this.wiring.loadOhms);
+    this.returnNetwork.followPot();
+    const loadOhms = parallel(this.returnNetwork.inputOhms, this.wiring.loadOhms);
     this.couplingCharging = 1 / (this.stepRate * loadOhms * COUPLING_FARADS);
   }
 
   solve(signal, firstStep, stopStep) {
     const { limiter, drivePerPace, topWeight, midWeight, endWeight, opAmpLag } = this;
     const { midCharging, endCharging, legCharging, couplingCharging } = this;
-    const { returnNow, returnNext, returnDecay } = this;
+    const { returnNow, returnNext, returnDecay } = this.returnNetwork;
     const { topShare, footShare } = this.wiring;
     const { paces } = this.cutoff;
     let { mid, lastMid, endRise, nextEndRise, opAmpGuess } = this;
@@ -138,9 +127,12 @@ export class EarlyFilter extends Filter {
         const midPush = midWeight * midFlow;
         const endPull = endWeight * endFlow;
 
+        // Where its capacitor would put each node, less where the guess put it.
         const midError =
           THERMAL_VOLTS * (midPush - endPull - topPull) + (midBase - mid) + returnNow * output;
         const endError = THERMAL_VOLTS * (endFlow - midFlow) + (endHeld - endRise);
+
+        // The fix that removes both errors at once.
         const feedback = endPull + returnNow * gain;
         const scale = safeInverse((1 + midPush) * (1 + endFlow) - feedback * midFlow);
         midFix = (midError * (1 + endFlow) + endError * feedback) * scale;
@@ -149,8 +141,8 @@ export class EarlyFilter extends Filter {
         if (miss < TOLERANCE_SQUARE_VOLTS * leewayAt(tries)) break;
         if (tries === MOST_TRIES) return false;
 
-        const fixVolts = Math.abs(midFix) + Math.abs(endFix);
-        const trust = Math.min(1, BOLD_TRIES / tries) * Math.min(1, LONGEST_FIX_VOLTS / fixVolts);
+        const fixVolts = Math.max(Math.abs(midFix) + Math.abs(endFix), LONGEST_FIX_VOLTS);
+        const trust = (Math.min(1, BOLD_TRIES / tries) * LONGEST_FIX_VOLTS) / fixVolts;
         mid += trust * midFix;
         endRise += trust * endFix;
         opAmpGuess = opAmpHeld;

@@ -19,7 +19,7 @@ export class Filter {
     this.stepRate = 2 * sampleRate;
     this.cutoff = new Cutoff(this.stepRate);
     this.peak = new Ramp(sampleRate, 0);
-    this.pot = { aboveOhms: 0, belowOhms: 0 };
+    this.pot = { aboveOhms: 0, belowOhms: PEAK_POT.trackOhms };
     this.peakKnob = 0;
     this.highestPeak = 1;
   }

@@ -27,9 +27,13 @@ class Board {
   }
 
   process(signal, highpassOctaves, lowpassOctaves, frames) {
-    const { makeUpGain } = this;
     this.highpass.process(signal, highpassOctaves, frames);
     this.lowpass.process(signal, lowpassOctaves, frames);
+    this.makeUp(signal, frames);
+  }
+
+  makeUp(signal, frames) {
+    const { makeUpGain } = this;
     for (let step = 0; step < 2 * frames; step++) signal[step] *= makeUpGain;
   }
 }

@@ -88,8 +88,11 @@ export class LateFilter extends Filter {
         const firstGain = slewVolts * firstPerVolt * tanh.slopes[first];
         const secondGain = slewVolts * secondPerVolt * tanh.slopes[second];
 
+        // Where its capacitor would put each node, less where the guess put it.
         const midError = returned - slewVolts * firstFlow + (midHeld - mid);
         const endError = slewVolts * secondFlow + (endHeld - endRise);
+
+        // The fix that removes both errors at once.
         const scale = safeInverse((1 + firstGain) * (1 + secondGain) - feedback * secondGain);
         midFix = (midError * (1 + secondGain) + endError * feedback) * scale;
         endFix = (endError * (1 + firstGain) + midError * secondGain) * scale;

@@ -15,8 +15,12 @@
 // - What a step looks up in the limiter's curve never waits for the last step's fix, so the
 //   processor can work on both steps at once. That is why `endRise` is guessed two steps ahead.
 
-/** Later fixes are followed only part of the way, which stops them from swinging to and fro. */
-export const BOLD_TRIES = 5;
+/**
+ * Later fixes are followed only part of the way, which stops them from swinging to and fro. It is a
+ * fraction because V8 would compile a whole number's division for integers, and then fall back to
+ * code of half the speed.
+ */
+export const BOLD_TRIES = 4.5;
 
 export const MOST_TRIES = 22;
 
