@@ -1,5 +1,5 @@
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { ScrollView, Touchable } from 'react-native-gesture-handler';
 import { CORNER, GAP, PALETTE } from '../../constants/palette.js';
 import AppText from './AppText.js';
 import Overlay from './Overlay.js';
@@ -14,7 +14,7 @@ export default function Sheet({ title, action, width = 560, holdsTyping, onClose
   const safePadding = useSafePadding(GAP.sm);
   return (
     <Overlay onClose={onClose}>
-      <Pressable
+      <Touchable
         accessible={false}
         focusable={false}
         disabled={holdsTyping}
