@@ -1,59 +1,64 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EFFECTS } from '../../constants/effects.js';
 import { GAP } from '../../constants/palette.js';
 import { chooseEffect } from '../../model/effectSlot.js';
 import ChoicePill from './ChoicePill.js';
+import EffectRotary from './EffectRotary.js';
 import PillButton from './PillButton.js';
-import RotaryControl from './RotaryControl.js';
 
 const TYPE_OPTIONS = Object.entries(EFFECTS).map(([value, { name }]) => ({ value, label: name }));
 
-/**
- * An effect slot's selector, two knobs and bypass: in a row, or with the selector over the bypass
- * if it `isStacked`. `name` is such as "Insert effect", and `onEdit((slot) => { … }, drag)` changes
- * a draft of the slot.
- */
-export default function EffectControls({ name, slot, onEdit, isStacked, knobSize, style }) {
-  const setKnob = (id, position, drag) => onEdit((draft) => (draft.params[id] = position), drag);
-
-  const selector = (
+const Selector = memo(function Selector({ name, type, isBypassed, onEdit }) {
+  return (
     <ChoicePill
       name={name}
       options={TYPE_OPTIONS}
-      value={slot.type}
-      tone={slot.bypass ? 'plain' : 'selected'}
-      onChange={(type) => onEdit((draft) => chooseEffect(draft, type))}
+      value={type}
+      tone={isBypassed ? 'plain' : 'selected'}
+      onChange={(chosen) => onEdit((slot) => chooseEffect(slot, chosen))}
       style={styles.selector}
     />
   );
-  const bypass = (
+});
+
+const Bypass = memo(function Bypass({ name, isBypassed, onEdit }) {
+  return (
     <PillButton
       role="switch"
       name={`Bypass ${name.toLowerCase()}`}
       label="Bypass"
-      isOn={slot.bypass}
-      onPress={() => onEdit((draft) => (draft.bypass = !draft.bypass))}
+      isOn={isBypassed}
+      onPress={() => onEdit((slot) => (slot.bypass = !slot.bypass))}
     />
   );
+});
 
+/**
+ * An effect slot's selector, two knobs and bypass: in a row, or with the selector over the bypass
+ * if it `isStacked`. `name` is such as "Insert effect". `onEdit((slot) => { … }, drag)` changes a
+ * draft of the slot, and should stay the same between renders.
+ */
+export default function EffectControls({ name, slot, onEdit, isStacked, knobSize, style }) {
+  const effect = { name, isBypassed: slot.bypass, onEdit };
   return (
-    <View style={[styles.row, style]}>
+    <View role="toolbar" aria-label={name} style={[styles.row, style]}>
       <View style={styles.stack}>
-        {selector}
-        {isStacked && bypass}
+        <Selector {...effect} type={slot.type} />
+        {isStacked && <Bypass {...effect} />}
       </View>
       {Object.entries(EFFECTS[slot.type].knobs).map(([id, knob]) => (
-        <RotaryControl
+        <EffectRotary
           key={`${slot.type} ${id}`}
-          control={{ ...knob, name: `${name} ${id}` }}
+          {...effect}
+          id={id}
+          knob={knob}
           position={slot.params[id]}
-          onChange={(position, drag) => setKnob(id, position, drag)}
           size={knobSize}
           isTextBeside={!isStacked}
-          style={[isStacked ? styles.stackedKnob : styles.knob, slot.bypass && styles.bypassed]}
         />
       ))}
-      {!isStacked && bypass}
+      {!isStacked && <Bypass {...effect} />}
     </View>
   );
 }
@@ -62,7 +67,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
   stack: { gap: GAP.xs },
   selector: { width: 164 },
-  knob: { width: 106 },
-  stackedKnob: { flex: 1 },
-  bypassed: { opacity: 0.6 },
 });

@@ -26,7 +26,7 @@ export default function RotaryControl({
   const dial = (
     <RotaryDial
       position={position}
-      isCentred={control.range.isCentred}
+      range={control.range}
       size={size}
       color={grip ? PALETTE.teal : color}
     >

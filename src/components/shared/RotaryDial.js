@@ -6,6 +6,7 @@ import { FADES, PALETTE } from '../../constants/palette.js';
 const SWEEP_RADIANS = 1.5 * Math.PI;
 const ARC_RADIUS = 46;
 const CAP_RADIUS = 35;
+const MOST_CHOICES_OF_A_SWITCH = 6;
 
 function pointAt(position, radius) {
   const angle = (position - 0.5) * SWEEP_RADIANS;
@@ -22,9 +23,27 @@ function arcBetween(one, other) {
 const TRACK = arcBetween(0, 1);
 const STROKE = { fill: 'none', strokeWidth: 6, strokeLinecap: 'round' };
 
+const dotAt = (position) => `M ${pointAt(position, ARC_RADIUS - 1)} h 0.1`;
+
+/** An arc that fills as the knob turns or, for a rotary switch, a dot at each of its stops. */
+function ringOf({ choices, isCentred, toPosition }, position) {
+  if (choices && choices.length <= MOST_CHOICES_OF_A_SWITCH) {
+    const stops = choices.map((choice) => dotAt(toPosition(choice)));
+    return {
+      track: { d: stops.join(' '), stroke: PALETTE.borderStrong },
+      lit: { d: stops[Math.round(position * (stops.length - 1))], strokeWidth: 9 },
+    };
+  }
+  return {
+    track: { d: TRACK, stroke: PALETTE.border },
+    lit: { d: arcBetween(isCentred ? 0.5 : 0, position) },
+  };
+}
+
 /** The picture of a knob. `children` are SVG, drawn on its cap within 18 units of the origin. */
-export default function RotaryDial({ position, isCentred, size, color, children }) {
+export default function RotaryDial({ position, range, size, color, children }) {
   const capFade = useId().replace(/\W/g, '');
+  const { track, lit } = ringOf(range, position);
   const pointer = `M ${pointAt(position, children ? 27 : 14)} L ${pointAt(position, 30)}`;
   return (
     <Svg width={size} height={size} viewBox="-50 -50 100 100" style={styles.dial}>
@@ -34,8 +53,8 @@ export default function RotaryDial({ position, isCentred, size, color, children 
           <Stop offset="1" stopColor={FADES.knob[1]} />
         </LinearGradient>
       </Defs>
-      <Path d={TRACK} stroke={PALETTE.border} {...STROKE} />
-      <Path d={arcBetween(isCentred ? 0.5 : 0, position)} stroke={color} {...STROKE} />
+      <Path {...STROKE} {...track} />
+      <Path {...STROKE} {...lit} stroke={color} />
       <Circle
         r={CAP_RADIUS}
         fill={`url(#${capFade})`}
