@@ -26,6 +26,16 @@ export default function Cables({ layout, cables, held, areAllDimmed }) {
 
   return (
     <PanelLayer size={layout}>
+      {cables.map((cable) => (
+        <Cord
+          key={keyOf(cable)}
+          testID={`cable ${cable.fromJack} ${cable.toJack}`}
+          curve={curveOf(layout, cable)}
+          socketRadius={layout.socketRadius}
+          isBraided={isSequencerCable(cable)}
+          {...lookOf(cable)}
+        />
+      ))}
       {cables.flatMap((cable) =>
         [cable.fromJack, cable.toJack].map((jackId) => (
           <Plug
@@ -36,15 +46,6 @@ export default function Cables({ layout, cables, held, areAllDimmed }) {
           />
         ))
       )}
-      {cables.map((cable) => (
-        <Cord
-          key={keyOf(cable)}
-          testID={`cable ${cable.fromJack} ${cable.toJack}`}
-          curve={curveOf(layout, cable)}
-          isBraided={isSequencerCable(cable)}
-          {...lookOf(cable)}
-        />
-      ))}
     </PanelLayer>
   );
 }

@@ -10,16 +10,16 @@ const HALO_RADIUS = 34;
 
 /** The cable that a finger drags. Its loose plug is at `point`, or snapped into `targetJack`. */
 export default function LooseLead({ layout, lead, point, targetJack }) {
-  const color = PART_COLORS[lead.color];
+  const look = { color: PART_COLORS[lead.color], socketRadius: layout.socketRadius };
   const from = layout.jacks[lead.fixedJack];
   const to = targetJack ? layout.jacks[targetJack] : point;
   return (
     <>
       {targetJack && <View style={[styles.halo, { left: to.x, top: to.y }]} />}
       <PanelLayer size={layout}>
-        <Plug at={from} socketRadius={layout.socketRadius} color={color} />
-        <Plug at={to} socketRadius={layout.socketRadius} color={color} />
-        <Cord curve={hangCable(layout, from, to, lead.color)} color={color} />
+        <Cord curve={hangCable(layout, from, to, lead.color)} {...look} />
+        <Plug at={from} {...look} />
+        <Plug at={to} {...look} />
       </PanelLayer>
     </>
   );

@@ -4,6 +4,8 @@ import { FADES, PALETTE } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
 import Tappable from '../shared/Tappable.js';
 
+const DRAWN_SIZE = 54;
+
 /** A two-way switch that takes the place of a knob of that `size`, with the same label and value. */
 export default function SlideSwitch({ label, valueText, size, style, ...switchProps }) {
   return (
@@ -11,7 +13,7 @@ export default function SlideSwitch({ label, valueText, size, style, ...switchPr
       <AppText kind="label" numberOfLines={1}>
         {label}
       </AppText>
-      <View style={[styles.mount, { height: size }]}>
+      <View style={[styles.mount, { height: size, transform: [{ scale: size / DRAWN_SIZE }] }]}>
         <View style={[styles.slot, switchProps.isOn && styles.slotOn]}>
           <LinearGradient colors={FADES.switchCap} style={styles.cap}>
             <View style={styles.grooves} />

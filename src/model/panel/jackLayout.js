@@ -8,7 +8,7 @@ export const JACK_LABEL_HEIGHT = 14;
 
 const HEADING_HEIGHT = 18;
 const SOCKET_SHARE_OF_PLACE = 0.66;
-const LEAST_SOCKET_MARGIN = 4;
+const LEAST_SOCKET_MARGIN = 3;
 
 export const distanceBetween = (one, other) => Math.hypot(one.x - other.x, one.y - other.y);
 

@@ -13,7 +13,8 @@ export const GENERAL_HELP = {
 
 export const jackName = (jackId) => `${JACKS[jackId].name} ${JACKS[jackId].direction}`;
 
-const cableName = ({ fromJack, toJack }) => `${JACKS[fromJack].name} → ${JACKS[toJack].name}`;
+export const cableName = ({ fromJack, toJack }) =>
+  `${JACKS[fromJack].name} → ${JACKS[toJack].name}`;
 
 function listOf(names, conjunction) {
   if (names.length === 1) return names[0];

@@ -7,7 +7,7 @@ const LEAST_AUDIO_VOLTS = 0.5;
 const LEAST_CONTROL_VOLTS = 5;
 
 /** A path through `[x, y]` corners. */
-export const pathThrough = (corners) =>
+const pathThrough = (corners) =>
   `M${corners.map(([x, y]) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`).join('L')}`;
 
 /** A scope reading, with 0 V across the middle. The scale widens only for a signal that needs it. */

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Faceplate from '../../components/shared/Faceplate.js';
+import { useKnobSize } from '../../components/synth/useKnobSize.js';
 import { GAP } from '../../constants/palette.js';
 import { FRONT_PANEL_ROWS } from '../../constants/panels.js';
 import InsertEffectControls from './InsertEffectControls.js';
@@ -11,7 +12,7 @@ import PlateRow from './PlateRow.js';
 import SectionPills from './SectionPills.js';
 
 const PHONE = {
-  knobSize: 56,
+  knobShares: { ofWidth: 0.085, ofHeight: 0.148 },
   sections: {
     Osc: [['osc1', 'drift', 'osc2']],
     Filters: [['highpass', 'circuit', 'lowpass']],
@@ -21,28 +22,36 @@ const PHONE = {
     Patch: [],
     Effect: [],
   },
+  scopeSection: 'Amp',
+  effectSection: 'Effect',
 };
 
 // A tablet that is upright or shares its screen has the height for a whole panel over the keys.
-const TALL = { knobSize: 62, sections: { Panel: FRONT_PANEL_ROWS, Patch: [], Effect: [] } };
-const TALL_FROM_HEIGHT = 740;
+const TALL = {
+  knobShares: { ofWidth: 0.085, ofHeight: 0.065 },
+  sections: { Panel: FRONT_PANEL_ROWS, Patch: [] },
+  effectSection: 'Panel',
+};
+const TALL_FROM_HEIGHT = 820;
 
 function Section({ name, layout, auditionKey }) {
-  const { sections, knobSize } = layout;
+  const knobSize = useKnobSize(layout.knobShares);
   if (name === 'Patch' && layout === TALL) return <FullPatchPanel knobSize={knobSize} />;
   if (name === 'Patch') return <CompactPatchPanel auditionKey={auditionKey} />;
-  if (name === 'Effect') {
-    return (
-      <Faceplate title="Insert effect" style={styles.effectPlate}>
-        <InsertEffectControls style={styles.effect} />
-      </Faceplate>
-    );
-  }
-  return sections[name].map((plateIds) => (
-    <PlateRow key={plateIds[0]} plateIds={plateIds} knobSize={knobSize}>
-      {name === 'Amp' && <LiveScope style={styles.scope} />}
-    </PlateRow>
-  ));
+  return (
+    <>
+      {layout.sections[name].map((plateIds) => (
+        <PlateRow key={plateIds[0]} plateIds={plateIds} knobSize={knobSize}>
+          {name === layout.scopeSection && <LiveScope style={styles.scope} />}
+        </PlateRow>
+      ))}
+      {name === layout.effectSection && (
+        <Faceplate title="Insert effect" style={styles.effectPlate}>
+          <InsertEffectControls style={styles.effect} />
+        </Faceplate>
+      )}
+    </>
+  );
 }
 
 /** The instrument one section at a time, for a phone. SynthWorkbench explains the props. */

@@ -10,7 +10,13 @@ import { useControl } from './useControl.js';
 const AWAITED_MARK = (
   <>
     <Circle r={46} fill={PALETTE.gold} fillOpacity={0.14} stroke={PALETTE.gold} strokeWidth={6} />
-    <Path d="M0 -13V2M0 13v0.1" stroke={PALETTE.gold} strokeWidth={7} strokeLinecap="round" />
+    <Path
+      testID="awaited knob"
+      d="M0 -13V2M0 13v0.1"
+      stroke={PALETTE.gold}
+      strokeWidth={7}
+      strokeLinecap="round"
+    />
   </>
 );
 

@@ -1,18 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/shared/AppText.js';
+import { useKnobSize } from '../../components/synth/useKnobSize.js';
 import { GAP } from '../../constants/palette.js';
 import { FRONT_PANEL_ROWS } from '../../constants/panels.js';
 import InsertEffectControls from './InsertEffectControls.js';
 import FullPatchPanel from './patch/FullPatchPanel.js';
 import PlateRow from './PlateRow.js';
 
-const KNOB_SHARE_OF_WIDTH = 0.049;
-const KNOB_SHARE_OF_HEIGHT = 0.072;
-
 /** The whole instrument at once, for a tablet. SynthWorkbench explains the props. */
 export default function FullWorkbench({ toolbarStart, playingStrip, cover, hint }) {
-  const { width, height } = useWindowDimensions();
-  const knobSize = Math.round(Math.min(width * KNOB_SHARE_OF_WIDTH, height * KNOB_SHARE_OF_HEIGHT));
+  const knobSize = useKnobSize({ ofWidth: 0.048, ofHeight: 0.07 });
 
   return (
     <View style={styles.workbench}>
@@ -45,8 +42,8 @@ const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
   toolbarStart: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
   // The panels need their height first, and the keys grow with what a larger window adds.
-  body: { flexGrow: 2, flexShrink: 1, flexBasis: 490 },
-  strip: { flexGrow: 1, flexBasis: 104 },
+  body: { flexGrow: 2, flexShrink: 1, flexBasis: 470 },
+  strip: { flexGrow: 1, flexBasis: 94 },
   panels: { flex: 1, flexDirection: 'row', gap: GAP.sm },
   frontPanel: { flex: 11, gap: GAP.xs },
   patchPanel: { flex: 9 },

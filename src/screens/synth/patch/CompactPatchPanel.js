@@ -36,9 +36,10 @@ const styles = StyleSheet.create({
   panel: { flex: 1 },
   overToolbar: {
     position: 'absolute',
-    top: -TOUCH_SIZE - GAP.xs,
+    bottom: '100%',
     width: '100%',
-    height: TOUCH_SIZE,
+    height: TOUCH_SIZE + 2 * GAP.xs,
+    paddingVertical: GAP.xs,
     flexDirection: 'row',
     gap: GAP.xs,
     backgroundColor: PALETTE.page,

@@ -1,7 +1,9 @@
+import { toast } from 'sonner-native';
 import { createStore } from 'zustand/vanilla';
 import { isSequencerCable, removeCable } from '../../../model/cables.js';
 import { distanceBetween } from '../../../model/panel/jackLayout.js';
 import { dropLead, heldAt, takeLead, targetAt } from '../../../model/panel/patchGestures.js';
+import { cableName } from '../../../model/panel/patchHelp.js';
 import { allCables } from '../../../model/panel/wiring.js';
 
 const LONG_PRESS_MS = 500;
@@ -28,6 +30,7 @@ export function createPatcher({ read, edit, haptics, createId }) {
   function remove(cable) {
     edit((program) => removeCable(program, cable.id));
     haptics.tap();
+    toast(`Cable removed: ${cableName(cable)}`);
     letGo();
   }
 
