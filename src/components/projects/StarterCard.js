@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     flexBasis: '30%',
-    minWidth: 230,
+    minWidth: 190,
     overflow: 'hidden',
     backgroundColor: PALETTE.card,
     borderRadius: CORNER.card,

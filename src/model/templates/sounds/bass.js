@@ -1,3 +1,5 @@
+import { throughProcessor } from './patches.js';
+
 export const BASSES = [
   {
     name: 'Plucked bass',
@@ -6,7 +8,7 @@ export const BASSES = [
     osc2: { octave: 16, pitch: 0.07, level: 0.6 },
     lowpass: { cutoff: 300, peak: 0.4, envDepth: 4.5 },
     env2: { decay: 0.45, sustain: 0.35 },
-    volume: 0.8,
+    volume: 1,
   },
   {
     name: 'Sub bass',
@@ -17,7 +19,7 @@ export const BASSES = [
     env2: { attack: 0.004, decay: 0.5, sustain: 0.75, release: 0.12 },
     filterCircuit: 'late',
     glide: 0.07,
-    volume: 0.8,
+    volume: 1,
   },
   {
     name: 'Motor bass',
@@ -27,30 +29,30 @@ export const BASSES = [
     lowpass: { cutoff: 650, peak: 0.5, envDepth: 4.5 },
     env2: { attack: 0.001, decay: 0.22, sustain: 0.55, release: 0.22 },
     drift: 0.3,
-    volume: 0.8,
+    volume: 0.82,
     effect: { type: 'chorusFlanger', speed: 0.4, depth: 0.15 },
   },
   {
     name: 'Acid bass',
-    description: 'One gliding saw through the late low-pass, close to singing, and then a tube.',
-    osc1: { octave: 16, level: 0.6 },
-    lowpass: { cutoff: 480, peak: 0.74, envDepth: 3.5, lfoDepth: 1.3 },
-    env2: { attack: 0.001, decay: 0.4, sustain: 0.4, release: 0.09 },
+    description: 'One gliding saw through the late low-pass, just singing, and then a tube.',
+    osc1: { octave: 16, level: 0.55 },
+    lowpass: { cutoff: 480, peak: 0.86, envDepth: 4, lfoDepth: 1.3 },
+    env2: { attack: 0.001, decay: 0.35, sustain: 0.5, release: 0.09 },
     filterCircuit: 'late',
     glide: 0.07,
     volume: 0.8,
     lfoSync: '4 bars',
-    effect: { type: 'tube', drive: 0.45, level: 0.7 },
+    effect: { type: 'tube', drive: 0.55, level: 1 },
   },
   {
     name: 'Feedback growl',
     description: 'The phones output goes back into the filters. Volume sets how hard it snarls.',
-    osc1: { octave: 32 },
-    osc2: { wave: 'square', octave: 16, pitch: -0.08, level: 0.5 },
-    highpass: { cutoff: 70, peak: 0.4 },
-    lowpass: { cutoff: 900, peak: 0.5, envDepth: 3 },
+    osc1: { octave: 16, level: 0.7 },
+    osc2: { wave: 'square', octave: 16, pitch: -12, level: 0.4 },
+    highpass: { cutoff: 90, peak: 0.62 },
+    lowpass: { cutoff: 600, peak: 0.2, envDepth: 3.5 },
     env2: { attack: 0.01, decay: 1.2, sustain: 0.75, release: 0.1 },
-    volume: 0.7,
+    volume: 0.9,
     cables: [['phonesOut', 'audioIn']],
   },
   {
@@ -59,7 +61,7 @@ export const BASSES = [
     osc1: { wave: 'pulse', pulseWidth: 30, octave: 16, level: 0.45 },
     highpass: { cutoff: 40, peak: 0.7, envDepth: 4 },
     lowpass: { cutoff: 1400, peak: 0.1 },
-    volume: 0.8,
+    volume: 0.74,
     cables: [['keyPitchOut', 'highpassCutoffIn']],
   },
   {
@@ -80,7 +82,7 @@ export const BASSES = [
     osc2: { wave: 'square', octave: 8, pitch: 7.02 },
     lowpass: { cutoff: 240, peak: 0.66, envDepth: 2.6, lfoDepth: 8 },
     env2: { decay: 0.9, sustain: 0.15, release: 0.12 },
-    volume: 0.8,
+    volume: 1,
     cables: [['osc2Out', 'modulationIn']],
   },
   {
@@ -90,11 +92,8 @@ export const BASSES = [
     osc2: { octave: 16, pitch: 0.2, level: 1 },
     lowpass: { cutoff: 3200, peak: 0.6 },
     processor: { gain: 34, lowCut: 110, highCut: 4000 },
-    volume: 0.15,
-    cables: [
-      ['osc1Out', 'processorIn'],
-      ['processorBandOut', 'audioIn'],
-    ],
+    volume: 0.38,
+    cables: throughProcessor('osc1Out'),
   },
   {
     name: 'Organ bass',
@@ -104,7 +103,7 @@ export const BASSES = [
     lowpass: { cutoff: 520, peak: 0.3, envDepth: 3 },
     env2: { attack: 0.001, decay: 0.25, sustain: 0.6, release: 0.2 },
     filterCircuit: 'late',
-    volume: 0.8,
+    volume: 0.96,
   },
   {
     name: 'Robot bass',
@@ -114,7 +113,7 @@ export const BASSES = [
     lowpass: { cutoff: 1100, peak: 0.6, envDepth: 4 },
     env1: { attack: 0.35, release: 0.02 },
     env2: { attack: 0.001, decay: 0.12, sustain: 0.6, release: 0.1 },
-    volume: 0.8,
+    volume: 0.9,
     cables: [['env1Out', 'pulseWidthIn']],
   },
 ];

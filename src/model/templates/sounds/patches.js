@@ -18,6 +18,12 @@ export const HELD_OPEN = [['wheelOut', 'gainIn']];
 /** The pitch starts high and falls onto the key's, over envelope 1's attack. */
 export const PITCH_DROP = [['env1InvertedOut', 'pitchModIn']];
 
+/** An output joins the oscillators, after the processor's gain and its two cuts. */
+export const throughProcessor = (jackId) => [
+  [jackId, 'processorIn'],
+  ['processorBandOut', 'audioIn'],
+];
+
 /** Envelope 2 for a hit that rings out however briefly its key is down. */
 export const ringsFor = (seconds) => ({
   attack: 0.0005,
