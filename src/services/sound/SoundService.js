@@ -29,7 +29,7 @@ export function createSoundService({ PageView, audioFocus }) {
   }
 
   function claimOutput() {
-    supervisor.expectSound();
+    supervisor.insistOnSound();
     audioFocus.take();
   }
 

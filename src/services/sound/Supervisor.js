@@ -50,9 +50,14 @@ export class Supervisor extends EventEmitter {
     };
   }
 
-  /** A silent output is no fault until someone wants it: the system may hold it, as in a call. */
+  /** A clock that stands is no fault until the engine is first needed: it may wait for a touch. */
   expectSound() {
     this.#isSoundExpected = true;
+  }
+
+  /** Someone is playing, so an interruption is no excuse any more. iOS may never report its end. */
+  insistOnSound() {
+    this.expectSound();
     this.#isHeldBySystem = false;
   }
 

@@ -108,6 +108,34 @@ test('a clock that stays frozen after a call gets a new output with the project'
   expect(page.engineState().project).toEqual(project);
 });
 
+test('a bounce during a call is not cut short by repairs', async () => {
+  const sound = await startPlaying();
+  await startCall();
+
+  sound.bounce({ project, kind: 'songBounce' });
+  await pass(60);
+
+  expect(page.count()).toBe(1);
+});
+
+test('a key brings a new output when the end of a call was never reported', async () => {
+  const sound = await startPlaying();
+  await startCall();
+
+  sound.noteOn('keyboard', 60);
+  await pass(3);
+
+  expect(page.received('openOutput')).toHaveLength(1);
+});
+
+test('a page that reloads by itself is replaced', async () => {
+  await startPlaying();
+
+  await page.say({ type: 'ready' });
+
+  expect(page.count()).toBe(2);
+});
+
 test('the page is replaced when a new output does not help', async () => {
   await startPlaying();
 
