@@ -5,7 +5,7 @@ import { isInput } from '../../model/cables.js';
 import { JACK_LABEL_HEIGHT } from '../../model/panel/jackLayout.js';
 import AppText from '../shared/AppText.js';
 import AlertBadge from './AlertBadge.js';
-import { spokenButton } from './spokenButton.js';
+import { spokenButton } from '../shared/spokenButton.js';
 
 /**
  * What is printed around a socket, on a dark ground so that it can be read over a cable. It is also

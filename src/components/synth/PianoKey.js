@@ -5,7 +5,7 @@ import { FADES, GAP, PALETTE, withOpacity } from '../../constants/palette.js';
 import { BLACK_KEY_LENGTH } from '../../model/panel/keyLayout.js';
 import { noteName } from '../../utils/notes.js';
 import AppText from '../shared/AppText.js';
-import { spokenButton } from './spokenButton.js';
+import { spokenButton } from '../shared/spokenButton.js';
 
 const percent = (share) => `${share * 100}%`;
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
 import TouchArea from '../shared/TouchArea.js';
+import { spokenButton } from '../shared/spokenButton.js';
 import { housing } from './housing.js';
-import { spokenButton } from './spokenButton.js';
 
 /** The synth's momentary button, which is down for as long as a finger is on it. */
 export default function PushButton({ isDown, onPress, onRelease, onStrike }) {

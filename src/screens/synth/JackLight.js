@@ -11,5 +11,5 @@ export default function JackLight({ jackId }) {
     'lights',
     useCallback((lights) => level.set(lights[jackId]), [level, jackId])
   );
-  return <Light level={level} color={PALETTE.record} size={7} />;
+  return <Light testID={`${jackId} light`} level={level} color={PALETTE.record} size={7} />;
 }
