@@ -1,5 +1,5 @@
 import { CONTROL_IDS, CONTROLS } from '../../../constants/controls.js';
-import { Knob } from './Knob.js';
+import { Potentiometer } from './Potentiometer.js';
 import { TriggerSwitch } from './TriggerSwitch.js';
 
 /** Everything that is set from outside the circuit. Modules ask it for the controls they need. */
@@ -26,7 +26,7 @@ export class Panel {
   }
 
   addKnob(seconds) {
-    const knob = this.add(new Knob(this.sampleRate, seconds));
+    const knob = this.add(new Potentiometer(this.sampleRate, seconds));
     this.knobs.push(knob);
     return knob;
   }

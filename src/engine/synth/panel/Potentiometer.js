@@ -4,8 +4,8 @@ import { Signal } from '../patching/Signal.js';
 // Long enough to make no click, and short enough for a sequenced change to land with its note.
 const TURN_SECONDS = 0.01;
 
-/** A value set from outside, as a signal that slides to each new setting. */
-export class Knob {
+/** A knob or other value set from outside, as a signal that slides to each new setting. */
+export class Potentiometer {
   inputs = {};
   outputs = { signal: new Signal() };
 
