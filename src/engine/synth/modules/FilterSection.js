@@ -5,7 +5,7 @@ import { RAIL_VOLTS } from '../volts.js';
 
 // The circuit's own hiss, which a filter at full peak needs to start singing. A random nudge every
 // few samples is as white as one on each, and cheaper.
-const HISS_VOLTS = 3e-4;
+const HISS_VOLTS = 3e-5;
 const SAMPLES_PER_NUDGE = 16;
 const NUDGE_COUNT = 8192;
 
