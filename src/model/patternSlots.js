@@ -29,6 +29,7 @@ export const copyPattern = (project) => ({
 });
 
 export function pastePattern(project, { pattern: { channels, parts }, recipes }) {
+  clearPattern(project);
   Object.assign(editedPattern(project), { channels, parts });
   Object.assign(project.recipes, recipes);
   dropUnusedRecipes(project);

@@ -27,9 +27,9 @@ export default function VuMeter({ leftDegrees, rightDegrees, overload, height })
           R
         </AppText>
       </View>
-      <View testID="Overload light" style={[styles.corner, styles.overload]}>
+      <View style={[styles.corner, styles.overload]}>
         <AppText kind="label">Over</AppText>
-        <Light level={overload} color={PALETTE.record} />
+        <Light testID="Overload light" level={overload} color={PALETTE.record} />
       </View>
       <VuPointer testID="Right needle" degrees={rightDegrees} color={RIGHT_COLOR} />
       <VuPointer testID="Left needle" degrees={leftDegrees} color={LEFT_COLOR} />

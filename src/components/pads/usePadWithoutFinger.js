@@ -22,8 +22,8 @@ export function usePadWithoutFinger({ name, columns, describe, onMove, onLift })
 
   const placeOf = ({ column, row }) => ({ x: Math.min(column / (columns - 1), 1), y: row / ROWS });
 
-  function handleAction({ nativeEvent }) {
-    const { across, up } = ACTIONS.find((action) => action.name === nativeEvent.actionName);
+  function perform(actionName) {
+    const { across, up } = ACTIONS.find((action) => action.name === actionName);
     const moved = {
       column: clamp(spot.column + across, 0, columns - 1),
       row: clamp(spot.row + up, 0, ROWS),
@@ -40,6 +40,7 @@ export function usePadWithoutFinger({ name, columns, describe, onMove, onLift })
     'aria-label': name,
     'aria-valuetext': describe(placeOf(spot)),
     accessibilityActions: ACTIONS.map((action) => ({ name: action.name, label: action.label })),
-    onAccessibilityAction: handleAction,
+    onAccessibilityAction: ({ nativeEvent }) => perform(nativeEvent.actionName),
+    onAccessibilityTap: () => perform('activate'),
   };
 }

@@ -4,11 +4,11 @@ import { PALETTE, withOpacity } from '../../constants/palette.js';
 import { SONG_BARS } from '../../constants/studio.js';
 import AppText from '../shared/AppText.js';
 import Icon from '../shared/Icon.js';
+import { spokenButton } from '../synth/spokenButton.js';
 import { patternColor } from './patternColor.js';
 
 const BARS_PER_PHRASE = 4;
 const MARGIN = 1.5;
-const SCREEN_READER_ACTIONS = [{ name: 'activate' }];
 
 function describeBar(bar, patternIndex) {
   if (bar > SONG_BARS) return 'past the song limit';
@@ -29,11 +29,7 @@ export default memo(function BarCell({ bar, patternIndex, width, onActivate }) {
   const ink = patternIndex === null ? PALETTE.textMuted : PALETTE.text;
   return (
     <View
-      accessible
-      role="button"
-      aria-label={`Bar ${bar}: ${describeBar(bar, patternIndex)}`}
-      accessibilityActions={SCREEN_READER_ACTIONS}
-      onAccessibilityAction={() => onActivate(bar)}
+      {...spokenButton(`Bar ${bar}: ${describeBar(bar, patternIndex)}`, () => onActivate(bar))}
       style={[styles.cell, { width: width - 2 * MARGIN }, groundOf(bar, patternIndex)]}
     >
       <AppText kind="value" color={ink} style={styles.barNumber}>

@@ -5,6 +5,7 @@ import StepMarker from '../../components/shared/StepMarker.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
 import { GAP, TOUCH_SIZE } from '../../constants/palette.js';
 import { PATTERN_COUNT } from '../../constants/studio.js';
+import EditedPatternName from './EditedPatternName.js';
 import PatternActions from './PatternActions.js';
 import PatternSlot from './PatternSlot.js';
 import { usePlaying } from './usePlaying.js';
@@ -15,7 +16,7 @@ export default function PatternsPlate({ copied, onCopy }) {
   const layout = useIsCompact() ? phoneStyles : tabletStyles;
   const playingSlot = usePlaying('patternIndex');
   return (
-    <Faceplate title="Patterns" style={layout.plate}>
+    <Faceplate title="Patterns" accessory={<EditedPatternName />} style={layout.plate}>
       <View style={[styles.content, layout.content]}>
         <View role="radiogroup" aria-label="Patterns" style={[styles.slots, layout.slots]}>
           {range(1, PATTERN_COUNT + 1).map((index) => (
