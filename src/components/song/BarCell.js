@@ -4,7 +4,7 @@ import { PALETTE, withOpacity } from '../../constants/palette.js';
 import { SONG_BARS } from '../../constants/studio.js';
 import AppText from '../shared/AppText.js';
 import Icon from '../shared/Icon.js';
-import { spokenButton } from '../synth/spokenButton.js';
+import { spokenButton } from '../shared/spokenButton.js';
 import { patternColor } from './patternColor.js';
 
 const BARS_PER_PHRASE = 4;
