@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import AppText from '../../components/shared/AppText.js';
 import Icon from '../../components/shared/Icon.js';
@@ -12,6 +12,9 @@ import { formatHertz, formatSeconds, formatShare } from '../../utils/units.js';
 
 // Above this share of the time, one slow block is likely to be heard as a click.
 const HEAVY_LOAD = 0.7;
+
+// WebKit ignores Web Audio's latencyHint, so on iOS the switch would do nothing.
+const CAN_CHOOSE_BUFFER = Platform.OS !== 'ios';
 
 const STATES = {
   starting: { title: 'Sound is starting', icon: 'timer-sand', color: PALETTE.gold },
@@ -60,23 +63,25 @@ export default function SoundCheckSheet({ onClose }) {
         <Readout label="Load" value={health.load} format={formatShare} isAlarming={isHeavy} />
       </View>
 
-      <View style={styles.row}>
-        <View style={styles.words}>
-          <AppText kind="strong">Larger buffer</AppText>
-          <AppText kind="muted">
-            Turn this on if you hear crackles. Keys will answer a little later. Changing it stops
-            playback.
-          </AppText>
+      {CAN_CHOOSE_BUFFER && (
+        <View style={styles.row}>
+          <View style={styles.words}>
+            <AppText kind="strong">Larger buffer</AppText>
+            <AppText kind="muted">
+              Turn this on if you hear crackles. Keys will answer a little later. Changing it stops
+              playback.
+            </AppText>
+          </View>
+          <PillButton
+            name="Larger buffer"
+            label={largeBuffer ? 'On' : 'Off'}
+            role="switch"
+            isOn={largeBuffer}
+            onPress={() => settings.setState({ largeBuffer: !largeBuffer })}
+            style={styles.button}
+          />
         </View>
-        <PillButton
-          name="Larger buffer"
-          label={largeBuffer ? 'On' : 'Off'}
-          role="switch"
-          isOn={largeBuffer}
-          onPress={() => settings.setState({ largeBuffer: !largeBuffer })}
-          style={styles.button}
-        />
-      </View>
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { press, startApp } from '../../../test/app/renderApp.js';
 
 const HEALTH = {
@@ -50,15 +51,23 @@ test('nothing is measured once the sheet is closed', async () => {
   expect(fake.watched).toEqual([]);
 });
 
-test('the larger buffer is used again after a restart', async () => {
-  await openSoundCheck();
-  await press('Larger buffer');
-  await screen.unmount();
+if (Platform.OS === 'ios') {
+  test('the larger buffer is not offered, since WebKit has none', async () => {
+    await openSoundCheck();
 
-  const { fake } = await startApp();
+    expect(screen.queryByLabelText('Larger buffer')).toBeNull();
+  });
+} else {
+  test('the larger buffer is used again after a restart', async () => {
+    await openSoundCheck();
+    await press('Larger buffer');
+    await screen.unmount();
 
-  expect(fake.hasLargeBuffer).toBe(true);
-});
+    const { fake } = await startApp();
+
+    expect(fake.hasLargeBuffer).toBe(true);
+  });
+}
 
 test('a banner names the cause when sound cannot start', async () => {
   const { fake } = await startApp();
