@@ -3,14 +3,15 @@
 //   patterns     by name. Each has a `note` row, up to two `knobs` rows by destination, and `drums`
 //                rows by part. `modes` gives a sequence mode to any of those rows, by the same keys.
 //   arrangement  a pattern's name for each bar, grouped in phrases
-//   levels       faders that are not at unity, by the strip's name
+//   synthLevel   the fader of the three strips that play `sound`
+//   key, scale   for the performance pad, so that it plays along in tune
 import { MIXER_STRIP_NAMES } from '../../constants/studio.js';
+import { KEY_NAMES } from '../../utils/notes.js';
 import { createEffectSlot } from '../effectSlot.js';
 import { createPattern } from '../pattern.js';
 import { loadProgram } from '../program.js';
 import { createProject } from '../project.js';
 import { newSampleUri } from '../samples.js';
-import { KEY_NAMES } from '../../utils/notes.js';
 import { recipeFor } from './drumRecipes.js';
 import { readChannelRow, readDrumRow } from './notation.js';
 import { BACK_ROOM } from './songs/backRoom.js';
@@ -57,9 +58,9 @@ export function projectFromTemplate(template, { name, createId, now }) {
   return project;
 }
 
-function setMix(project, { levels, masterEffect }) {
-  for (const [stripName, level] of Object.entries(levels)) {
-    project.mixer[MIXER_STRIP_NAMES.indexOf(stripName)].level = level;
+function setMix(project, { synthLevel, masterEffect }) {
+  for (const stripName of ['Synth', 'Sequencer', 'Pad']) {
+    project.mixer[MIXER_STRIP_NAMES.indexOf(stripName)].level = synthLevel;
   }
   project.master.effect = createEffectSlot(masterEffect.type, masterEffect);
 }

@@ -14,10 +14,10 @@ const ACCENTS = {
 };
 
 // The stab's C and G make a different chord over each of the bass's roots.
-const ON_A = 'A2 . A2 - | . . A3 . | . A2 C3 - | . . E3 G3';
-const ON_F = 'F2 . F2 - | . . F3 . | . F2 A2 - | . . C3 E3';
-const ON_D = 'D3 . D3 - | . . A3 . | . D3 F3 - | . . D3 C3';
-const ON_E = 'E2 . E2 - | . . E3 . | . G2 G2 - | . G3 ~E3 G2';
+const ON_A = 'A3 . A3 - | . . A4 . | . A3 C4 - | . . E4 G4';
+const ON_F = 'F3 . F3 - | . . F4 . | . F3 A3 - | . . C4 E4';
+const ON_D = 'D3 . D3 - | . . D4 . | . D3 F3 - | . . A3 C4';
+const ON_E = 'E3 . E3 - | . . E4 . | . G3 G3 - | . G4 ~E4 G3';
 
 export const BACK_ROOM = {
   name: 'Back room',
@@ -29,12 +29,12 @@ export const BACK_ROOM = {
   scale: 'minorPentatonic',
   sound: 'Organ bass',
   kit: {
-    kick: { sound: 'Punch kick', volume: 0.8, note: 62 },
+    kick: { sound: 'Punch kick', volume: 0.75, note: 62 },
     clap: { sound: 'Clap', volume: 0.55 },
-    shaker: { sound: 'Shaker', volume: 0.25, pan: -0.35 },
-    open: { sound: 'Open hat', volume: 0.3, pan: 0.2, note: 61 },
+    shaker: { sound: 'Shaker', volume: 0.3, pan: -0.35 },
+    open: { sound: 'Open hat', volume: 0.38, pan: 0.2, note: 61 },
     stab: { sound: 'Piano stab', volume: 0.45, pan: -0.1 },
-    conga: { sound: 'Conga', volume: 0.3, pan: 0.45, note: 62 },
+    conga: { sound: 'Conga', volume: 0.45, pan: 0.45, note: 62 },
   },
   patterns: {
     'Groove A': { note: ON_A, knobs: ACCENTS, drums: FULL },
@@ -51,10 +51,10 @@ export const BACK_ROOM = {
       },
     },
     Intro: { drums: { ...TOPS, kick: KICK, stab: STABS } },
-    'Break F': { note: 'F2 - - - | - - - - | - - . . | . . F3 .', drums: { ...TOPS, stab: STABS } },
-    'Break D': { note: 'D3 - - - | - - - - | - - . . | . . A2 .', drums: { ...TOPS, stab: STABS } },
+    'Break F': { note: 'F3 - - - | - - - - | - - . . | . . F4 .', drums: { ...TOPS, stab: STABS } },
+    'Break D': { note: 'D3 - - - | - - - - | - - . . | . . A3 .', drums: { ...TOPS, stab: STABS } },
     Build: {
-      note: 'E2 - - - | - - . . | G2 - - . | G2 . G3 .',
+      note: 'E3 - - - | - - . . | G3 - - . | G3 . G4 .',
       drums: { shaker: 'x', clap: 'x...|x...|x.x.|xxxx', stab: 'x..' },
     },
   },
@@ -67,6 +67,6 @@ export const BACK_ROOM = {
     ['Groove A', 'Groove F', 'Groove D', 'Turn'],
     ['Groove A', 'Intro'],
   ],
-  levels: { Sequencer: 0.8 },
+  synthLevel: 0.6,
   masterEffect: { type: 'reverb2', time: 1.1, level: 0.16 },
 };

@@ -28,12 +28,12 @@ export const CORNER_SHOP = {
   scale: 'minorPentatonic',
   sound: 'Sub bass',
   kit: {
-    kick: { sound: 'Dusty kick', volume: 0.8 },
-    snare: { sound: 'Dusty snare', volume: 0.8 },
-    hat: { sound: 'Closed hat', volume: 0.3, pan: 0.25, note: 55 },
-    open: { sound: 'Open hat', volume: 0.22, pan: 0.25, note: 56 },
-    keys: { sound: 'Mellow stab', volume: 0.5, pan: -0.15 },
-    rim: { sound: 'Rimshot', volume: 0.3, pan: -0.4, note: 57 },
+    kick: { sound: 'Dusty kick', volume: 0.72 },
+    snare: { sound: 'Dusty snare', volume: 0.85 },
+    hat: { sound: 'Closed hat', volume: 0.32, pan: 0.25, note: 55 },
+    open: { sound: 'Open hat', volume: 0.25, pan: 0.25, note: 56 },
+    keys: { sound: 'Mellow stab', volume: 0.28, pan: -0.15 },
+    rim: { sound: 'Rimshot', volume: 0.45, pan: -0.4, note: 57 },
   },
   patterns: {
     'Verse D': { note: 'D4 - - - | . . . D4 | - . A3 - | - . C4 ~D4', knobs: TOUCH, drums: BEAT },
@@ -71,6 +71,6 @@ export const CORNER_SHOP = {
     ['Verse D', 'Verse A#', 'Verse G', 'Turn'],
     ['Verse D', 'Intro'],
   ],
-  levels: { Sequencer: 0.8 },
-  masterEffect: { type: 'compressor', sensitivity: 0.3, attack: 0.002 },
+  synthLevel: 0.46,
+  masterEffect: { type: 'compressor', sensitivity: 0.25, attack: 0.002 },
 };

@@ -1,7 +1,7 @@
 const BREATH = { volume: '1 0.6 0.8 0.55 0.9', pan: '-0.6 -0.3 0 0.3 0.6' };
 const DRIFTING = { pan: 'pingPong', volume: 'random' };
 
-const AIR = { pad: 'x...|....|x...|....' };
+const AIR = { pad: 'x...|....|....|....' };
 const PULSE = {
   ...AIR,
   heart: 'x..x|....|....|....',
@@ -23,12 +23,12 @@ export const LOW_TIDE = {
   scale: 'majorPentatonic',
   sound: 'Glass harp',
   kit: {
-    heart: { sound: 'Deep kick', volume: 0.4, note: 62 },
-    pad: { sound: 'Pad swell', volume: 0.4, note: 48 },
-    shaker: { sound: 'Shaker', volume: 0.1, pan: 0.5 },
-    cymbal: { sound: 'Ride', volume: 0.08, pan: -0.5, note: 55 },
-    drop: { sound: 'Conga', volume: 0.15, pan: -0.6, note: 79 },
-    chime: { sound: 'Chime stab', volume: 0.15, pan: 0.5, note: 72 },
+    heart: { sound: 'Deep kick', volume: 0.45, note: 62 },
+    pad: { sound: 'Pad swell', volume: 0.45, note: 48 },
+    shaker: { sound: 'Shaker', volume: 0.2, pan: 0.5 },
+    cymbal: { sound: 'Ride', volume: 0.12, pan: -0.5, note: 55 },
+    drop: { sound: 'Conga', volume: 0.25, pan: -0.6, note: 79 },
+    chime: { sound: 'Chime stab', volume: 0.2, pan: 0.5, note: 72 },
   },
   patterns: {
     Shore: phrase('D3 . A3 . | . F#4 . . | E4 . . A3 | . . C#4 .', TIDE),
@@ -40,7 +40,7 @@ export const LOW_TIDE = {
       ...phrase('A4 . F#4 . B4 . . E4 . D4 .', AIR),
       modes: { ...DRIFTING, note: 'random' },
     },
-    Still: phrase('D3 . . . | . . . . | . . . . | . . . .', { pad: 'x...|....|....|....' }),
+    Still: phrase('D3 . . . | . . . . | . . . . | . . . .', AIR),
   },
   arrangement: [
     ['Mist', 'Mist'],
@@ -50,6 +50,6 @@ export const LOW_TIDE = {
     ['Deep', 'Current', 'Deep', 'Turn'],
     ['Shore', 'Gulls', 'Mist', 'Still'],
   ],
-  levels: { Sequencer: 0.8 },
+  synthLevel: 0.7,
   masterEffect: { type: 'reverb1', time: 7, level: 0.6 },
 };

@@ -29,12 +29,12 @@ export const NIGHT_DRIVE = {
   scale: 'aeolian',
   sound: 'Motor bass',
   kit: {
-    kick: { sound: 'Punch kick', volume: 0.8 },
-    snare: { sound: 'Big snare', volume: 0.6 },
-    hat: { sound: 'Closed hat', volume: 0.25, pan: -0.3 },
+    kick: { sound: 'Punch kick', volume: 0.75 },
+    snare: { sound: 'Big snare', volume: 0.5 },
+    hat: { sound: 'Closed hat', volume: 0.35, pan: -0.3 },
     open: { sound: 'Noise hat', volume: 0.35, pan: 0.3 },
-    chime: { sound: 'Chime stab', volume: 0.35, pan: 0.15 },
-    tom: { sound: 'Disco tom', volume: 0.5, pan: -0.25 },
+    chime: { sound: 'Chime stab', volume: 0.45, pan: 0.15 },
+    tom: { sound: 'Disco tom', volume: 0.45, pan: -0.25 },
   },
   patterns: {
     'A minor': { note: ON_A, knobs: OPEN, drums: DRUMS },
@@ -86,6 +86,6 @@ export const NIGHT_DRIVE = {
     ['A minor', 'F major', 'C major', 'Fill'],
     ['Intro', 'End'],
   ],
-  levels: { Sequencer: 0.8 },
+  synthLevel: 0.8,
   masterEffect: { type: 'reverb1', time: 2, level: 0.16 },
 };

@@ -23,12 +23,12 @@ export const SERVO_FUNK = {
   scale: 'minorBlues',
   sound: 'Robot bass',
   kit: {
-    kick: { sound: 'Deep kick', volume: 0.8 },
-    snare: { sound: 'Tight snare', volume: 0.8 },
-    hat: { sound: 'Closed hat', volume: 0.35, pan: 0.25 },
-    clave: { sound: 'Clave', volume: 0.25, pan: -0.5 },
-    bell: { sound: 'Cowbell', volume: 0.35, pan: 0.4 },
-    zap: { sound: 'Zap', volume: 0.35, pan: -0.3 },
+    kick: { sound: 'Deep kick', volume: 0.75 },
+    snare: { sound: 'Tight snare', volume: 0.6 },
+    hat: { sound: 'Closed hat', volume: 0.4, pan: 0.25 },
+    clave: { sound: 'Clave', volume: 0.35, pan: -0.5 },
+    bell: { sound: 'Cowbell', volume: 0.4, pan: 0.4 },
+    zap: { sound: 'Zap', volume: 0.3, pan: -0.3 },
   },
   patterns: {
     Riff: { note: RIFF, knobs: TALK, drums: FULL },
@@ -64,6 +64,6 @@ export const SERVO_FUNK = {
     ['Riff', 'Riff', 'Riff', 'Fill', 'Riff up', 'Riff up', 'Riff', 'Fill'],
     ['Riff', 'Intro'],
   ],
-  levels: { Sequencer: 0.8 },
+  synthLevel: 0.58,
   masterEffect: { type: 'reverb2', time: 0.8, level: 0.18 },
 };

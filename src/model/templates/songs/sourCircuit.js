@@ -18,12 +18,12 @@ export const SOUR_CIRCUIT = {
   scale: 'phrygian',
   sound: 'Acid bass',
   kit: {
-    kick: { sound: 'Punch kick', volume: 0.8 },
-    snare: { sound: 'Snare', volume: 0.5 },
+    kick: { sound: 'Punch kick', volume: 0.58 },
+    snare: { sound: 'Snare', volume: 0.28 },
     hat: { sound: 'Closed hat', volume: 0.3, pan: -0.3 },
     open: { sound: 'Open hat', volume: 0.3, pan: -0.15 },
-    clap: { sound: 'Clap', volume: 0.55 },
-    ride: { sound: 'Ride', volume: 0.2, pan: 0.4 },
+    clap: { sound: 'Clap', volume: 0.38 },
+    ride: { sound: 'Ride', volume: 0.12, pan: 0.4 },
   },
   patterns: {
     Line: { note: LINE, knobs: cutoffAt('380'), drums: FULL },
@@ -39,6 +39,7 @@ export const SOUR_CIRCUIT = {
       drums: { ...FULL, ride: 'x.', snare: '....|...x|.x..|..xx' },
     },
     Intro: { note: LINE, knobs: cutoffAt('170'), drums: PULSE },
+    Alone: { note: LINE, knobs: cutoffAt('110'), drums: { hat: '..x.' } },
     Lift: {
       note: ANSWER,
       knobs: cutoffAt('190 - - - | 230 - - - | 280 - - - | 340 - - -'),
@@ -57,12 +58,12 @@ export const SOUR_CIRCUIT = {
     },
   },
   arrangement: [
-    ['Intro', 'Intro', 'Intro', 'Lift'],
+    ['Alone', 'Alone', 'Intro', 'Lift'],
     ['Line', 'Line', 'Line', 'Answer', 'Line', 'Answer', 'Line', 'Answer'],
     ['Break', 'Break', 'Break', 'Build'],
     ['Peak', 'Peak', 'Peak', 'Scream', 'Peak', 'Scream', 'Peak', 'Scream'],
-    ['Line', 'Answer', 'Intro', 'Intro'],
+    ['Line', 'Answer', 'Intro', 'Alone'],
   ],
-  levels: { Sequencer: 0.8, Return: 0.5 },
-  masterEffect: { type: 'reverb2', time: 0.9, level: 0.3 },
+  synthLevel: 0.62,
+  masterEffect: { type: 'reverb2', time: 0.9, level: 0.16 },
 };

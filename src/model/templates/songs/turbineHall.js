@@ -17,12 +17,12 @@ export const TURBINE_HALL = {
   scale: 'phrygian',
   sound: 'Steel stab',
   kit: {
-    kick: { sound: 'Hard kick', volume: 0.8 },
-    rumble: { sound: 'Low tom', volume: 0.4, note: 53 },
-    hat: { sound: 'Closed hat', volume: 0.3, pan: -0.25 },
-    open: { sound: 'Open hat', volume: 0.3, pan: 0.2, note: 62 },
-    clap: { sound: 'Clap', volume: 0.5, note: 58 },
-    rim: { sound: 'Rimshot', volume: 0.35, pan: 0.4 },
+    kick: { sound: 'Hard kick', volume: 0.72 },
+    rumble: { sound: 'Low tom', volume: 0.28, note: 53 },
+    hat: { sound: 'Closed hat', volume: 0.36, pan: -0.25 },
+    open: { sound: 'Open hat', volume: 0.36, pan: 0.2, note: 62 },
+    clap: { sound: 'Clap', volume: 0.45, note: 58 },
+    rim: { sound: 'Rimshot', volume: 0.4, pan: 0.4 },
   },
   patterns: {
     Groove: {
@@ -65,6 +65,6 @@ export const TURBINE_HALL = {
     ['Groove', 'Groove', 'Groove', 'Turn'],
     ['Intro', 'Intro', 'Intro', 'Break'],
   ],
-  levels: { Sequencer: 0.8 },
+  synthLevel: 0.45,
   masterEffect: { type: 'reverb1', time: 2.6, level: 0.15 },
 };

@@ -18,12 +18,12 @@ export const UNDERPASS = {
   scale: 'minorPentatonic',
   sound: 'Wobble bass',
   kit: {
-    kick: { sound: 'Filter kick', volume: 0.8 },
-    snare: { sound: 'Big snare', volume: 0.8, note: 62 },
-    hat: { sound: 'Closed hat', volume: 0.35, pan: -0.3 },
-    crash: { sound: 'Crash', volume: 0.3, pan: 0.2 },
-    rim: { sound: 'Rimshot', volume: 0.3, pan: 0.45 },
-    chime: { sound: 'Chime stab', volume: 0.35, note: 56 },
+    kick: { sound: 'Hard kick', volume: 0.75, note: 67 },
+    snare: { sound: 'Big snare', volume: 0.58, note: 62 },
+    hat: { sound: 'Closed hat', volume: 0.4, pan: -0.3 },
+    crash: { sound: 'Crash', volume: 0.25, pan: 0.2 },
+    rim: { sound: 'Rimshot', volume: 0.4, pan: 0.45 },
+    chime: { sound: 'Chime stab', volume: 0.4, note: 56 },
   },
   patterns: {
     Wobble: {
@@ -71,6 +71,6 @@ export const UNDERPASS = {
     ['Drop', 'Answer', 'Wobble', 'Fill', 'Drop', 'Answer', 'Fill', 'Fill'],
     ['Drop', 'Intro'],
   ],
-  levels: { Sequencer: 0.8 },
+  synthLevel: 0.66,
   masterEffect: { type: 'reverb1', time: 2.4, level: 0.14 },
 };

@@ -1,5 +1,3 @@
-import { throughProcessor } from './patches.js';
-
 export const BASSES = [
   {
     name: 'Plucked bass',
@@ -87,20 +85,20 @@ export const BASSES = [
   },
   {
     name: 'Fuzz bass',
-    description: 'The processor clips a triangle and drives the filters far past their limit.',
-    osc1: { wave: 'triangle', octave: 16, level: 0 },
-    osc2: { octave: 16, pitch: 0.2, level: 1 },
-    lowpass: { cutoff: 3200, peak: 0.6 },
-    processor: { gain: 34, lowCut: 110, highCut: 4000 },
-    volume: 0.38,
-    cables: throughProcessor('osc1Out'),
+    description: 'A saw and a square a fifth apart grind against each other in a saturated tube.',
+    osc1: { octave: 16 },
+    osc2: { wave: 'square', octave: 16, pitch: 7.08, level: 0.6 },
+    highpass: { cutoff: 240, peak: 0.4 },
+    lowpass: { cutoff: 5000, peak: 0.5 },
+    volume: 0.8,
+    effect: { type: 'tube', drive: 0.9, level: 0.6 },
   },
   {
     name: 'Organ bass',
     description: 'A triangle and a square a twelfth above it, like two drawbars with a key click.',
     osc1: { wave: 'triangle', octave: 16 },
     osc2: { wave: 'square', octave: 8, pitch: 7.02, level: 0.42 },
-    lowpass: { cutoff: 520, peak: 0.3, envDepth: 3 },
+    lowpass: { cutoff: 700, peak: 0.3, envDepth: 3 },
     env2: { attack: 0.001, decay: 0.25, sustain: 0.6, release: 0.2 },
     filterCircuit: 'late',
     volume: 0.96,

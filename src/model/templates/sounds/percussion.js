@@ -1,13 +1,14 @@
 // Hats, cymbals, toms and hand percussion.
 import { PITCH_DROP, ringsFor, thumpsFor } from './patches.js';
 
-// Velocity's 5 V take the LFO up to audio rate, where it splits each partial of the ring into many.
+// The wheel takes the LFO up to audio rate, where it splits each partial of the ring into many.
 const METAL = {
   osc1: { wave: 'noise', pulseWidth: 37, octave: 4, level: 0.12 },
-  osc2: { wave: 'ring', octave: 2, pitch: -5.3, level: 1 },
+  osc2: { wave: 'ring', octave: 2, pitch: -3.7, level: 1 },
   pitch: { lfoDepth: 0.14 },
   lfo: { rate: 11.3 },
-  cables: [['velocityOut', 'lfoRateIn']],
+  wheel: 5,
+  cables: [['wheelOut', 'lfoRateIn']],
 };
 
 export const PERCUSSION = [
@@ -15,7 +16,7 @@ export const PERCUSSION = [
     name: 'Closed hat',
     description: 'The ring modulator, shaken by the LFO at audio rate, ticks above the high-pass.',
     ...METAL,
-    highpass: { cutoff: 9000, peak: 0.65 },
+    highpass: { cutoff: 10000, peak: 0.65 },
     env2: ringsFor(0.09),
     filterCircuit: 'late',
     volume: 1,
@@ -26,7 +27,7 @@ export const PERCUSSION = [
     name: 'Open hat',
     description: 'The closed hat’s metal, a little lower and left to ring.',
     ...METAL,
-    highpass: { cutoff: 7800, peak: 0.65 },
+    highpass: { cutoff: 8500, peak: 0.65 },
     env2: ringsFor(0.5),
     filterCircuit: 'late',
     volume: 1,
@@ -47,7 +48,7 @@ export const PERCUSSION = [
     name: 'Ride',
     description: 'The hats’ metal with its lower partials left in, ringing for over a second.',
     ...METAL,
-    highpass: { cutoff: 4800, peak: 0.6 },
+    highpass: { cutoff: 6000, peak: 0.6 },
     env2: ringsFor(1.5),
     volume: 1,
     effect: { type: 'highpass', cutoff: 2800, resonance: 0.3 },

@@ -47,10 +47,10 @@ export const STABS = [
     osc2: { pitch: 7.02, level: 0.7 },
     lowpass: { cutoff: 1700, peak: 0.2, envDepth: 1.2 },
     lfo: { rate: 1.3 },
-    env2: { attack: 0.35, release: 1.5 },
+    env2: { attack: 0.35, release: 1.3 },
     volume: 0.88,
     cables: [['lfoWaveOut', 'pulseWidthIn']],
     effect: { type: 'chorusFlanger', speed: 0.8, depth: 0.1 },
-    hit: { note: 62, gateSeconds: 0.45 },
+    hit: { note: 62, gateSeconds: 0.75 },
   },
 ];
