@@ -3,7 +3,6 @@ import {
   COUPLING_FARADS,
   OP_AMP_GAIN,
   THERMAL_VOLTS,
-  divider,
   parallel,
   solveLimiter,
 } from './components.js';
