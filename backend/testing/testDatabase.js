@@ -16,15 +16,18 @@ function localServerUrl() {
 
 const SERVER_URL = process.env.DATABASE_URL?.trim() || localServerUrl();
 
-async function runQuery(connectionString, text, values) {
+async function withClient(connectionString, work) {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 5000 });
   await client.connect();
   try {
-    return (await client.query(text, values)).rows;
+    return await work(client);
   } finally {
     await client.end();
   }
 }
+
+const runQuery = (url, text, values) =>
+  withClient(url, async (client) => (await client.query(text, values)).rows);
 
 /** A new, empty database on the server at DATABASE_URL, or on the local one. */
 export async function createTestDatabase() {
@@ -39,6 +42,7 @@ export async function createTestDatabase() {
   const url = SERVER_URL.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
   return {
     url,
+    withClient: (work) => withClient(url, work),
     query: (text, values) => runQuery(url, text, values),
     drop: () => runQuery(SERVER_URL, `DROP DATABASE ${name} WITH (FORCE)`),
   };

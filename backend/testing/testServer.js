@@ -90,6 +90,14 @@ export function serverPerTest() {
       await start(environment);
     },
 
+    /** Locks the sessions table for as long as `work` takes. */
+    whileTokenChecksWait: (work) =>
+      database.withClient(async (client) => {
+        const waiting = `SELECT FROM pg_locks WHERE relation = 'sessions'::regclass AND NOT granted`;
+        await client.query('BEGIN; LOCK sessions');
+        await work(async () => (await client.query(waiting)).rowCount > 0);
+      }),
+
     async newToken(artist) {
       return (await this.register(artist)).body.accessToken;
     },

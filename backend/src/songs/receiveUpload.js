@@ -44,6 +44,8 @@ async function saveAudio(stream, path) {
 /** Streams the form's file to `path`. Its text fields may come before the file or after it. */
 export async function receiveUpload(request, path) {
   if (!request.isMultipart()) throw new Refusal(415, 'Send the song as multipart/form-data');
+  // The parser would wait for ever on a request that closed before it began to listen.
+  if (request.raw.destroyed) throw new Refusal(400, 'The upload was cut off');
   const fields = {};
   let audio = null;
 

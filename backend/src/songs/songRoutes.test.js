@@ -126,6 +126,19 @@ test('uploads under way cannot add up to more than the quota', async () => {
   assert.equal((await upload400Kb(1)).status, 429);
 });
 
+test('an upload cut off while its token is checked holds up no later one', async () => {
+  await server.restart({ ACCOUNT_QUOTA_MB: '1' });
+
+  await server.whileTokenChecksWait(async (isOneWaiting) => {
+    const upload = server.beginUpload(token, '');
+    await eventually(isOneWaiting);
+    upload.cut();
+    await server.call('GET', '/health');
+  });
+
+  assert.equal((await upload400Kb(1)).status, 201);
+});
+
 test('an upload that outlives its account is refused and leaves no file', async () => {
   const upload = server.beginUpload(token, wavBytes());
   await eventually(hasFiles(1));
