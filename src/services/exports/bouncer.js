@@ -1,9 +1,11 @@
+import throttle from 'lodash/throttle.js';
 import { createStore } from 'zustand/vanilla';
 import { MAX_TAIL_SECONDS } from '../../constants/mixdownLimits.js';
 import { bounceLength } from '../../model/audioExport.js';
 import { whileAwake } from '../whileAwake.js';
 
 const IDLE = { isBouncing: false, percent: 0 };
+const PROGRESS_INTERVAL_MS = 100;
 
 /** Renders a song or a pattern to a file, one bounce at a time. */
 export function createBouncer({ sound, kit, exportFiles, whenLoaded }) {
@@ -16,9 +18,13 @@ export function createBouncer({ sound, kit, exportFiles, whenLoaded }) {
     const expectedSeconds = bounceLength(project, kind).seconds + tailSeconds;
     const record = await exportFiles.begin({ project, kind, expectedSeconds });
 
+    // Chunks come faster than a screen can be drawn, and the next one waits while it is.
+    const show = (progress) => status.setState({ percent: Math.floor(progress * 100) });
+    const showNowAndThen = throttle(show, PROGRESS_INTERVAL_MS, { trailing: false });
+
     async function onChunk(pcmBase64, progress) {
       await exportFiles.append(record, pcmBase64);
-      status.setState({ percent: Math.floor(progress * 100) });
+      showNowAndThen(progress);
     }
 
     try {
