@@ -12,7 +12,14 @@ const SAMPLE_URI = 'saw';
 const PATCHES = [
   { set: { osc2Level: 1, lowpassCutoff: 800, lowpassEnvDepth: 2, env2Sustain: 0.5 } },
   {
-    set: { osc1Wave: 'pulse', osc2Wave: 'ring', osc2Level: 1, filterCircuit: 'late', glide: 0.1 },
+    set: {
+      osc1Wave: 'pulse',
+      osc1PulseWidth: 0.5,
+      osc2Wave: 'ring',
+      osc2Level: 1,
+      filterCircuit: 'late',
+      glide: 0.1,
+    },
     cables: [
       ['lfoWaveOut', 'modAmpIn'],
       ['modAmpOut', 'pulseWidthIn'],
