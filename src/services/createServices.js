@@ -1,7 +1,9 @@
 import { randomUUID as createId } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { createMixdownService } from './exports/MixdownService.js';
+import { createProgramService } from './programs/ProgramService.js';
 import { createKitService } from './projects/KitService.js';
+import { createOutlineReader } from './projects/outlineReader.js';
 import { createProjectService } from './projects/ProjectService.js';
 import { createSampleService } from './projects/SampleService.js';
 import { createPublishingService } from './publishing/PublishingService.js';
@@ -16,6 +18,7 @@ export function createServices(parts) {
   const mixdowns = createMixdownService({ ...parts, kit, createId });
   const publishing = createPublishingService({ ...parts, records: mixdowns.records });
   const projects = createProjectService({ files, samples, mixdowns, createId });
+  const programs = createProgramService({ ...parts, createId });
   const haptics = { tap: () => impactAsync(ImpactFeedbackStyle.Light) };
 
   parts.lockLandscape();
@@ -26,8 +29,10 @@ export function createServices(parts) {
     sound,
     settings,
     samples,
+    readSampleOutline: createOutlineReader(files),
     kit,
     projects,
+    programs,
     mixdowns,
     publishing,
     haptics,

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/shared/AppText.js';
+import ConfirmSheet from '../../../components/shared/ConfirmSheet.js';
+import Overlay from '../../../components/shared/Overlay.js';
+import RoundButton from '../../../components/shared/RoundButton.js';
+import SlidingWhenNarrow from '../../../components/shared/SlidingWhenNarrow.js';
+import { useIsCompact } from '../../../components/shared/useIsCompact.js';
+import { useSafePadding } from '../../../components/shared/useSafePadding.js';
+import { GAP, PALETTE, PART_COLORS } from '../../../constants/palette.js';
+import { createEditStore } from '../../../contexts/editStore.js';
+import { useProjectValue } from '../../../contexts/OpenProjectContext.js';
+import { partName, recipeOfPart } from '../../../model/drumParts.js';
+import { useTask } from '../../useTask.js';
+import TransportButtons from '../../workspace/TransportButtons.js';
+import HistoryButtons from '../../HistoryButtons.js';
+import CaptureControls from './CaptureControls.js';
+import RecipeSynth from './RecipeSynth.js';
+
+/** Where a part's sound is made. It has its own undo, and changes the project only by a capture. */
+export default function SampleEditor({ row, onClose }) {
+  const gap = useIsCompact() ? GAP.xs : GAP.sm;
+  const safePadding = useSafePadding(gap);
+  const partRecipe = useProjectValue((project) => recipeOfPart(project, row));
+  const [recipeStore] = useState(() => createEditStore(partRecipe));
+  const [isConfirming, setIsConfirming] = useState(false);
+  const capturing = useTask();
+
+  function handleClose() {
+    if (capturing.isBusy) return;
+    if (recipeStore.getState().present === partRecipe) onClose();
+    else setIsConfirming(true);
+  }
+
+  return (
+    <Overlay onClose={handleClose}>
+      <SlidingWhenNarrow>
+        <View style={[styles.page, safePadding, { gap }]}>
+          <View style={[styles.header, { gap, paddingBottom: gap }]}>
+            <RoundButton name="Close editor" icon="close" onPress={handleClose} />
+            <View style={[styles.stripe, { backgroundColor: PART_COLORS[row] }]} />
+            <AppText kind="title" role="heading" numberOfLines={1} style={styles.title}>
+              {partName(row)} sound
+            </AppText>
+            <TransportButtons />
+            <HistoryButtons store={recipeStore} />
+            <CaptureControls
+              row={row}
+              recipeStore={recipeStore}
+              task={capturing}
+              onCaptured={onClose}
+            />
+          </View>
+          <RecipeSynth recipeStore={recipeStore} />
+        </View>
+      </SlidingWhenNarrow>
+      {isConfirming && (
+        <ConfirmSheet
+          title="Discard this sound?"
+          message="It has not been captured, so the part will stay as it was."
+          confirmLabel="Discard"
+          onConfirm={onClose}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: PALETTE.page },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderBottomColor: PALETTE.goldRule,
+  },
+  stripe: { width: 5, height: 24, borderRadius: 2, marginLeft: GAP.xs },
+  title: { flex: 1, marginLeft: GAP.xs },
+});

@@ -1,0 +1,98 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Notice from '../../components/export/Notice.js';
+import ShelfRail from '../../components/programs/ShelfRail.js';
+import AppText from '../../components/shared/AppText.js';
+import ChoicePill from '../../components/shared/ChoicePill.js';
+import Faceplate from '../../components/shared/Faceplate.js';
+import PillButton from '../../components/shared/PillButton.js';
+import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { GAP, PALETTE } from '../../constants/palette.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import ProgramActions from './ProgramActions.js';
+import ProgramShelf from './ProgramShelf.js';
+import { useLibrary } from './useLibrary.js';
+import { OWN_SHELF, useShelves } from './useShelves.js';
+
+const RAIL_FROM_HEIGHT = 740;
+
+function OwnShelfNotice({ isEmpty }) {
+  const { programs } = useServices();
+  const { error } = useLibrary();
+  if (error) {
+    return (
+      <Notice title="Could not read your programs" message={error.message}>
+        <PillButton label="Retry" onPress={programs.load} />
+      </Notice>
+    );
+  }
+  if (!isEmpty) return null;
+  return (
+    <View style={styles.empty}>
+      <AppText kind="strong">No programs of your own yet</AppText>
+      <AppText kind="muted">Shape a sound and tap Save, or import a file.</AppText>
+    </View>
+  );
+}
+
+/** Templates and user programs, in place of the synth's panels so that the keys stay playable. */
+export default function ProgramBrowser({ onLoad, onClose }) {
+  const hasRail = useWindowDimensions().height >= RAIL_FROM_HEIGHT;
+  const columns = useIsCompact() ? 2 : 3;
+  const { shelf, entries, options, choose } = useShelves();
+  const shelfChoice = { name: 'Category', options, value: shelf, onChange: choose };
+
+  const openShelf = (
+    <View key={`${shelf} ${hasRail} ${columns}`} style={styles.fill}>
+      {shelf === OWN_SHELF && <OwnShelfNotice isEmpty={entries.length === 0} />}
+      {entries.length > 0 && (
+        <ProgramShelf entries={entries} columns={hasRail ? columns : null} onLoad={onLoad} />
+      )}
+    </View>
+  );
+
+  if (!hasRail) {
+    return (
+      <Faceplate style={styles.strip}>
+        <View style={styles.stripControls}>
+          <ChoicePill {...shelfChoice} />
+          <ProgramActions isTight onLoad={onLoad} />
+        </View>
+        {openShelf}
+      </Faceplate>
+    );
+  }
+
+  return (
+    <Faceplate title="Programs" style={styles.fill}>
+      <View style={styles.shelves}>
+        <ShelfRail {...shelfChoice} />
+        {openShelf}
+      </View>
+      <View style={styles.footer}>
+        <ProgramActions onLoad={onLoad} />
+        <PillButton label="Done" icon="check" tone="main" onPress={onClose} />
+      </View>
+    </Faceplate>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: GAP.xs },
+  strip: { flex: 1, flexDirection: 'row', padding: GAP.xs },
+  stripControls: {
+    width: 226,
+    justifyContent: 'space-evenly',
+    paddingRight: 6,
+    borderRightWidth: 1,
+    borderRightColor: PALETTE.borderStrong,
+  },
+  shelves: { flex: 1, flexDirection: 'row', padding: GAP.sm, paddingBottom: 0 },
+  footer: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    padding: GAP.sm,
+    borderTopWidth: 1,
+    borderTopColor: PALETTE.border,
+  },
+});
