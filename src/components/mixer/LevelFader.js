@@ -9,6 +9,7 @@ import FaderCap from './FaderCap.js';
 import FaderScale from './FaderScale.js';
 
 const UNMEASURED_TRAVEL = 200;
+const SHORT_READOUT_LETTERS = 6;
 const CAP_SIZES = { long: { width: 40, height: 52 }, short: { width: 30, height: 24 } };
 
 /** A fader for a gain. Its cap follows the finger from wherever the finger lands. */
@@ -25,6 +26,7 @@ export default function LevelFader({ name, level, isLong, onChange, style }) {
 
   const cap = isLong ? CAP_SIZES.long : CAP_SIZES.short;
   const color = grip ? PALETTE.teal : PALETTE.purpleText;
+  const hasRoomForUnit = isLong || valueText.length <= SHORT_READOUT_LETTERS;
   const capPlace = { transform: [{ translateY: cap.height / 2 - position * travel }] };
   return (
     <TouchArea {...touchProps} style={[styles.fader, style]}>
@@ -34,7 +36,7 @@ export default function LevelFader({ name, level, isLong, onChange, style }) {
         numberOfLines={1}
         style={isLong && styles.readout}
       >
-        {isLong ? valueText : valueText.replace(' dB', '')}
+        {hasRoomForUnit ? valueText : valueText.replace(' dB', '')}
       </AppText>
       <View
         onLayout={handleSlotLayout}

@@ -32,7 +32,7 @@ export default function VuMeter({ leftDegrees, rightDegrees, overload, height })
         <Light testID="Overload light" level={overload} color={PALETTE.record} />
       </View>
       <VuPointer testID="Right needle" degrees={rightDegrees} color={RIGHT_COLOR} />
-      <VuPointer testID="Left needle" degrees={leftDegrees} color={LEFT_COLOR} />
+      <VuPointer testID="Left needle" degrees={leftDegrees} color={LEFT_COLOR} isInFront />
       <View style={[StyleSheet.absoluteFill, styles.bezel]} />
     </View>
   );

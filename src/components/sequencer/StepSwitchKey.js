@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { CORNER, GAP, PALETTE, TOUCH_SIZE, withOpacity } from '../../constants/palette.js';
+import { CORNER, PALETTE, TOUCH_SIZE, withOpacity } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
 import { BUTTON_TONES } from '../shared/buttonTones.js';
 import Tappable from '../shared/Tappable.js';
@@ -8,7 +8,7 @@ import Tappable from '../shared/Tappable.js';
 export default function StepSwitchKey({ name, number, setting, isDimmed, onPress }) {
   const isOff = setting === 'off';
   return (
-    <Tappable name={`${name}: ${setting}`} onPress={onPress}>
+    <Tappable name={`${name}: ${setting}`} onPress={onPress} style={styles.button}>
       <View style={[styles.key, keyStyles[setting], isDimmed && styles.dimmed]}>
         <View style={[styles.lamp, !isOff && styles.lit, setting === 'tie' && styles.reaching]} />
         <AppText kind="label" color={isOff && !isDimmed ? PALETTE.textMuted : PALETTE.text}>
@@ -21,29 +21,31 @@ export default function StepSwitchKey({ name, number, setting, isDimmed, onPress
 
 const keyStyles = StyleSheet.create({
   off: BUTTON_TONES.plain.fill,
-  on: BUTTON_TONES.selected.fill,
-  tie: { ...BUTTON_TONES.selected.fill, backgroundColor: withOpacity(PALETTE.purple, 0.3) },
+  on: { ...BUTTON_TONES.selected.fill, backgroundColor: withOpacity(PALETTE.purple, 0.7) },
+  tie: { ...BUTTON_TONES.selected.fill, backgroundColor: withOpacity(PALETTE.purple, 0.2) },
 });
 
 const styles = StyleSheet.create({
+  button: { height: TOUCH_SIZE, flexGrow: 0.2, flexShrink: 1 },
   key: {
-    height: TOUCH_SIZE,
+    flex: 1,
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingBottom: GAP.sm,
+    justifyContent: 'space-evenly',
     borderRadius: CORNER.card - 2,
   },
   dimmed: { opacity: 0.5 },
   lamp: {
-    position: 'absolute',
-    top: 10,
-    left: '30%',
-    right: '30%',
+    width: '40%',
     height: 4,
     borderRadius: 2,
     backgroundColor: PALETTE.well,
   },
   lit: { backgroundColor: PALETTE.text, boxShadow: `0 0 6px ${PALETTE.text}` },
   // A tie's lamp reaches back towards the note that it holds.
-  reaching: { left: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
+  reaching: {
+    alignSelf: 'flex-start',
+    width: '70%',
+    borderTopLeftRadius: 0,
+    borderBottomLeftRadius: 0,
+  },
 });

@@ -30,5 +30,5 @@ export default function MuteSolo({ name, mute, solo, onChange, style }) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: GAP.xs },
-  key: { paddingHorizontal: 0, borderRadius: CORNER.card },
+  key: { flexShrink: 1, paddingHorizontal: 0, borderRadius: CORNER.card },
 });

@@ -51,9 +51,16 @@ export default function PatternSlotKey({ index, pattern, isEdited, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  slot: { width: '25%', height: '25%', padding: 2 },
-  key: { flex: 1, gap: 3, padding: '9%', paddingTop: '4%', borderRadius: CORNER.card - 2 },
+  slot: { flex: 1, padding: 2 },
+  key: {
+    flex: 1,
+    gap: 2,
+    justifyContent: 'space-between',
+    padding: 5,
+    paddingTop: 2,
+    borderRadius: CORNER.card - 2,
+  },
   empty: { backgroundColor: PALETTE.well, borderWidth: 1, borderColor: PALETTE.border },
-  thumbnail: { flex: 1, pointerEvents: 'none' },
+  thumbnail: { flex: 1, maxHeight: 36, pointerEvents: 'none' },
   band: { height: 2, borderRadius: 1 },
 });

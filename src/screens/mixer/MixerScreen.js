@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Faceplate from '../../components/shared/Faceplate.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsShort } from '../../components/shared/useIsShort.js';
 import { GAP } from '../../constants/palette.js';
 import MasterEffect from './MasterEffect.js';
 import MasterLevel from './MasterLevel.js';
@@ -9,11 +10,10 @@ import OutputMeter from './OutputMeter.js';
 
 const TABLET = { gap: GAP.sm, inset: GAP.md, meterHeight: 184, effectKnob: 72, masterKnob: 104 };
 const PHONE = { gap: 2, inset: GAP.xs, meterHeight: 98, effectKnob: 48, masterKnob: 56 };
-const LEAST_HEIGHT_FOR_TALL_STRIPS = 600;
 
 export default function MixerScreen() {
   const isCompact = useIsCompact();
-  const { height } = useWindowDimensions();
+  const isShort = useIsShort();
   const { gap, inset, meterHeight, effectKnob, masterKnob } = isCompact ? PHONE : TABLET;
   return (
     <View style={[styles.fill, { gap }]}>
@@ -30,7 +30,7 @@ export default function MixerScreen() {
           />
         </Faceplate>
       </View>
-      <MixerStrips isShort={height < LEAST_HEIGHT_FOR_TALL_STRIPS} />
+      <MixerStrips isShort={isShort} />
     </View>
   );
 }

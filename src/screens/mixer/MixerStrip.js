@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
   keys: { justifyContent: 'center', gap: GAP.sm },
   short: { flex: 1, flexDirection: 'row', paddingVertical: 2 },
   beside: { flex: 1, alignItems: 'center' },
-  shortPan: { flex: 1, alignSelf: 'stretch', justifyContent: 'flex-start' },
-  stackedKeys: { flexDirection: 'column', gap: 2 },
+  shortPan: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'flex-start' },
+  stackedKeys: { flexDirection: 'column', flexShrink: 1, gap: 2 },
 });

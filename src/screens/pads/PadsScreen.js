@@ -1,25 +1,29 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducer } from 'react';
+import { StyleSheet, View } from 'react-native';
 import PadPlate from '../../components/pads/PadPlate.js';
+import { useIsUpright } from '../../components/shared/useIsUpright.js';
 import { GAP } from '../../constants/palette.js';
+import { useLetGo } from '../synth/useLetGo.js';
 import ParameterPad from './ParameterPad.js';
 import PerformancePad from './PerformancePad.js';
 import ScaleSettings from './ScaleSettings.js';
 import TargetSettings from './TargetSettings.js';
 
 export default function PadsScreen() {
-  const { width, height } = useWindowDimensions();
-  // A hidden pad may never hear that its finger lifted, so it is taken away and forgets it.
-  const isShown = useIsFocused();
+  const isUpright = useIsUpright();
+  // A pad that may have missed a finger's lifting is replaced by a new one, which holds none.
+  const [generation, replacePads] = useReducer((count) => count + 1, 0);
+  useLetGo(replacePads);
+
   return (
-    <View style={[styles.pads, width > height && styles.sideBySide]}>
+    <View style={[styles.pads, !isUpright && styles.sideBySide]}>
       <PadPlate title="Performance pad">
         <ScaleSettings />
-        {isShown && <PerformancePad />}
+        <PerformancePad key={generation} />
       </PadPlate>
       <PadPlate title="Parameter pad">
         <TargetSettings />
-        {isShown && <ParameterPad />}
+        <ParameterPad key={generation} />
       </PadPlate>
     </View>
   );

@@ -75,6 +75,18 @@ describe.each([
   });
 });
 
+test('a finger lost to an interruption does not come back as a stuck note', async () => {
+  const { fake } = await openPads();
+  await touch(notePad());
+  await act(() => fake.interrupt());
+  await layOut(notePad(), WIDTH, HEIGHT);
+
+  const finger = await touch(notePad(), WIDTH, 0);
+  await finger.lift();
+
+  expect(fake.notes.pad).toEqual([]);
+});
+
 test('a note held through a change of key ends when the finger lifts', async () => {
   const { fake } = await openPads();
   const finger = await touch(notePad());

@@ -1,4 +1,3 @@
-import clamp from 'lodash/clamp.js';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import StepGrid from '../../components/sequencer/StepGrid.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
@@ -10,15 +9,19 @@ import { channelName } from './controlNames.js';
 import StepRotary from './StepRotary.js';
 import StepSwitch from './StepSwitch.js';
 
-const KNOB_SHARE_OF_WINDOW = 0.046;
-const LARGEST_KNOB = 64;
+const KNOB_SHARE_OF_WIDTH = 0.048;
+const HEIGHT_WITHOUT_KNOBS = 570;
+
+/** As large as lets 16 knobs across and three down fit the window. */
+const tabletKnobSize = ({ width, height }) =>
+  Math.floor(Math.min(width * KNOB_SHARE_OF_WIDTH, (height - HEIGHT_WITHOUT_KNOBS) / 3));
 
 export default function ChannelSteps({ row, style }) {
   const isCompact = useIsCompact();
-  const { width } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const stepCount = useProjectValue((project) => editedChannel(project, row).stepCount);
   const playingStep = usePlayingStep('channelSteps', row);
-  const knobSize = clamp(Math.round(width * KNOB_SHARE_OF_WINDOW), TOUCH_SIZE, LARGEST_KNOB);
+  const knobSize = isCompact ? TOUCH_SIZE : tabletKnobSize(windowSize);
 
   const renderStep = (step) => (
     <View key={step} style={[styles.step, step >= stepCount && styles.unused]}>
@@ -41,5 +44,5 @@ export default function ChannelSteps({ row, style }) {
 const styles = StyleSheet.create({
   step: { flex: 1, paddingHorizontal: 3, paddingBottom: 3 },
   unused: { opacity: 0.3 },
-  knob: { flex: 1 },
+  knob: { flexGrow: 1 },
 });

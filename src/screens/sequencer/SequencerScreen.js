@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   oneChannel: { flex: 1, gap: GAP.xs },
   toolbar: { flexDirection: 'row', gap: GAP.xs },
   channelPill: { paddingHorizontal: 0 },
-  destination: { flex: 1 },
-  pill: { minWidth: '14%' },
+  destination: { flexGrow: 2, flexShrink: 1, marginLeft: GAP.xs },
+  pill: { flexGrow: 1 },
   steps: { flex: 1 },
 });

@@ -1,8 +1,10 @@
+import chunk from 'lodash/chunk.js';
 import range from 'lodash/range.js';
 import { StyleSheet, View } from 'react-native';
 import Faceplate from '../../components/shared/Faceplate.js';
 import StepMarker from '../../components/shared/StepMarker.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsUpright } from '../../components/shared/useIsUpright.js';
 import { GAP, TOUCH_SIZE } from '../../constants/palette.js';
 import { PATTERN_COUNT } from '../../constants/studio.js';
 import EditedPatternName from './EditedPatternName.js';
@@ -11,16 +13,22 @@ import PatternSlot from './PatternSlot.js';
 import { usePlaying } from './usePlaying.js';
 
 const SLOTS_PER_SIDE = Math.sqrt(PATTERN_COUNT);
+const SLOT_ROWS = chunk(range(1, PATTERN_COUNT + 1), SLOTS_PER_SIDE);
 
 export default function PatternsPlate({ copied, onCopy }) {
-  const layout = useIsCompact() ? phoneStyles : tabletStyles;
+  const sidewaysStyles = useIsCompact() ? phoneStyles : tabletStyles;
+  const layout = useIsUpright() ? uprightStyles : sidewaysStyles;
   const playingSlot = usePlaying('patternIndex');
   return (
     <Faceplate title="Patterns" accessory={<EditedPatternName />} style={layout.plate}>
       <View style={[styles.content, layout.content]}>
-        <View role="radiogroup" aria-label="Patterns" style={[styles.slots, layout.slots]}>
-          {range(1, PATTERN_COUNT + 1).map((index) => (
-            <PatternSlot key={index} index={index} />
+        <View role="radiogroup" aria-label="Patterns" style={layout.slots}>
+          {SLOT_ROWS.map((indexes, row) => (
+            <View key={row} style={styles.row}>
+              {indexes.map((index) => (
+                <PatternSlot key={index} index={index} />
+              ))}
+            </View>
           ))}
           <StepMarker
             testID="Playing pattern"
@@ -37,7 +45,7 @@ export default function PatternsPlate({ copied, onCopy }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1, padding: GAP.xs, gap: GAP.xs },
-  slots: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { flex: 1, flexDirection: 'row' },
   actions: { gap: GAP.xs, padding: 2 },
 });
 
@@ -45,6 +53,13 @@ const tabletStyles = StyleSheet.create({
   plate: { width: '26%' },
   slots: { flex: 1 },
   actions: { flexDirection: 'row' },
+});
+
+const uprightStyles = StyleSheet.create({
+  plate: { height: '26%' },
+  content: { flexDirection: 'row' },
+  slots: { flex: 6 },
+  actions: { flex: 1 },
 });
 
 const phoneStyles = StyleSheet.create({

@@ -1,7 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import PillButton from '../../components/shared/PillButton.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsShort } from '../../components/shared/useIsShort.js';
+import { useIsUpright } from '../../components/shared/useIsUpright.js';
 import { GAP } from '../../constants/palette.js';
 import MasterLevel from '../mixer/MasterLevel.js';
 import SwingControl from '../workspace/SwingControl.js';
@@ -12,11 +14,10 @@ import MiniMixer from './MiniMixer.js';
 import PatternsPlate from './PatternsPlate.js';
 import PlayModeSwitch from './PlayModeSwitch.js';
 
-const LEAST_HEIGHT_FOR_MIXER_BELOW = 600;
-
 export default function SongScreen() {
   const gap = useIsCompact() ? GAP.xs : GAP.sm;
-  const isMixerBelow = useWindowDimensions().height >= LEAST_HEIGHT_FOR_MIXER_BELOW;
+  const isMixerBelow = !useIsShort();
+  const isUpright = useIsUpright();
   const [wantsMixer, setWantsMixer] = useState(false);
   const [isErasing, setIsErasing] = useState(false);
   const [copied, setCopied] = useState(null);
@@ -56,7 +57,7 @@ export default function SongScreen() {
       {isMixerAlone ? (
         <MiniMixer style={styles.fill} />
       ) : (
-        <View style={[styles.fill, styles.row, { gap }]}>
+        <View style={[styles.fill, !isUpright && styles.row, { gap }]}>
           <PatternsPlate copied={copied} onCopy={setCopied} />
           <ArrangementPlate isErasing={isErasing} />
         </View>
@@ -72,5 +73,5 @@ const styles = StyleSheet.create({
   pill: { paddingHorizontal: 12 },
   help: { flex: 1, justifyContent: 'center' },
   master: { width: 108 },
-  mixerBelow: { height: '27%', minHeight: 176 },
+  mixerBelow: { height: '27%', minHeight: 176, maxHeight: 200 },
 });
