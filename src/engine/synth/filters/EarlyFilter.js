@@ -35,7 +35,7 @@ const limiterFor = memoize((stepGain) =>
  */
 export class EarlyFilter extends Filter {
   constructor(sampleRate, kind) {
-    super(sampleRate);
+    super(sampleRate, kind);
     const { stepRate } = this;
     this.wiring = WIRING[kind];
     this.returnNetwork = new ReturnNetwork(stepRate, this.pot);
@@ -55,6 +55,7 @@ export class EarlyFilter extends Filter {
     this.legCharging = 1 / (stepRate * LIMITER.legOhms * LIMITER.legFarads);
     this.opAmpLag = 2 / (stepGain * LIMITER.bufferGain);
     this.limiter = limiterFor(stepGain);
+    this.couplingCharging = NaN;
     this.reset();
   }
 

@@ -7,19 +7,27 @@ const PEAK_POT = { trackOhms: 10e3, taperOhms: 2.2e3 };
 // A turning pot moves on this often, which is fine enough not to be heard as steps.
 const POT_FRAMES = 4;
 
+// Solved in steps, a low-pass falls away faster than its circuit: by up to 0.76 dB at 10 kHz when
+// closed, and hardly at all when open. Adding this share of each change in its input splits that.
+const TREBLE_LIFT = 1 / 8;
+
 /**
- * The controls of one filter, which takes two steps for each frame. A circuit extends it with:
+ * One `highpass` or `lowpass` and its controls. It takes two steps for each frame.
+ * A circuit extends it with:
  * - `discharge()`, to empty its capacitors;
  * - `followPot()`, to work out its PEAK network from the ohms above and below the wiper;
  * - `solve(signal, firstStep, stopStep)`, to replace input volts by output volts. It returns false
  *   if a step would not settle.
  */
 export class Filter {
-  constructor(sampleRate) {
+  constructor(sampleRate, kind) {
+    this.isLowpass = kind === 'lowpass';
     this.stepRate = 2 * sampleRate;
     this.cutoff = new Cutoff(this.stepRate);
     this.peak = new Ramp(sampleRate, 0);
-    this.pot = { aboveOhms: 0, belowOhms: PEAK_POT.trackOhms };
+    // Whatever follows the pot is NaN until `reset`. V8 takes a field that has only had one value
+    // for a constant, and would throw the compiled solver away at the knob's first turn.
+    this.pot = { aboveOhms: NaN, belowOhms: NaN };
     this.peakKnob = 0;
     this.highestPeak = 1;
   }
@@ -29,6 +37,7 @@ export class Filter {
   }
 
   reset() {
+    this.lastInput = 0;
     this.cutoff.reset();
     this.peak.moveTo(this.peakKnob);
     this.peak.jumpToTarget();
@@ -38,6 +47,7 @@ export class Filter {
 
   /** Filters `2 * frames` samples in place. `octaves` is each frame's cutoff: see `cutoffOctaves`. */
   process(signal, octaves, frames) {
+    if (this.isLowpass) this.liftTreble(signal, frames);
     this.cutoff.follow(octaves, frames);
     this.peak.moveTo(Math.min(this.peakKnob, this.highestPeak));
     let start = 0;
@@ -49,6 +59,16 @@ export class Filter {
       start = stop;
     }
     this.solveOrRestart(signal, 2 * start, 2 * frames);
+  }
+
+  liftTreble(signal, frames) {
+    let { lastInput } = this;
+    for (let step = 0; step < 2 * frames; step++) {
+      const input = signal[step];
+      signal[step] = input + TREBLE_LIFT * (input - lastInput);
+      lastInput = input;
+    }
+    this.lastInput = lastInput;
   }
 
   turnPot() {

@@ -26,7 +26,7 @@ const sharedTanh = once(() => new Curve(Math.tanh, TANH_REACH));
  */
 export class LateFilter extends Filter {
   constructor(sampleRate, kind) {
-    super(sampleRate);
+    super(sampleRate, kind);
     this.wiring = WIRING[kind];
     this.firstPerVolt = this.wiring.firstPadShare / (2 * THERMAL_VOLTS);
     this.secondPerVolt = PAD_SHARE / (2 * THERMAL_VOLTS);
@@ -34,6 +34,7 @@ export class LateFilter extends Filter {
     this.slewVoltsPerPace = 1 / Math.sqrt(this.firstPerVolt * this.secondPerVolt);
     this.limiter = sharedLimiter();
     this.tanh = sharedTanh();
+    this.wiperShare = this.couplingCharging = NaN;
     this.reset();
   }
 

@@ -15,7 +15,7 @@ export class ReturnNetwork {
     this.halfStepsPerOhm = 2 * stepRate * RETURN.leadFarads;
     this.outputOhms = parallel(RETURN.seriesOhms, RETURN.shuntOhms);
     this.pot = pot;
-    this.followPot();
+    this.returnNow = this.returnDecay = this.returnNext = this.inputOhms = NaN;
   }
 
   followPot() {
