@@ -1,18 +1,24 @@
 import difference from 'lodash/difference.js';
 import memoize from 'lodash/memoize.js';
 import uniq from 'lodash/uniq.js';
-import { peakDb } from '../../../test/audio/measure.js';
-import { renderNote } from '../../../test/audio/rig.js';
+import { patternOf, writeDrum } from '../../../test/audio/compose.js';
+import { between, centroidHz, onsets, peakDb } from '../../../test/audio/measure.js';
+import { openRig, renderBounce, renderNote } from '../../../test/audio/rig.js';
 import { distanceDb, outlineOf } from '../../../test/audio/soundDistance.js';
+import { blankProject } from '../../../test/blankProject.js';
 import { CONTROL_IDS } from '../../constants/controls.js';
 import { EFFECTS } from '../../constants/effects.js';
 import { JACKS } from '../../constants/jacks.js';
+import { captureDrum } from '../../engine/capture.js';
 import { programSchema } from '../formats/programSchema.js';
+import { loadProgram } from '../program.js';
+import { recipeFor } from './drumRecipes.js';
 import {
   controlValuesOf,
   PROGRAM_CATEGORIES,
   SOUNDS_BY_CATEGORY,
   TEMPLATE_PROGRAMS,
+  templateProgram,
 } from './sounds.js';
 
 const SOUNDS = Object.values(SOUNDS_BY_CATEGORY).flat();
@@ -93,4 +99,33 @@ test('the spectrograms of every two sounds are at least 5 dB apart', () => {
   );
 
   expect(alike).toEqual([]);
+});
+
+test.each(['Punch kick', 'Snare'])('Drum follower sounds once for each hit of %s', (name) => {
+  const samples = { drum: captureDrum(recipeFor(templateProgram(name)), 120) };
+  const project = blankProject((draft) => {
+    loadProgram(draft, templateProgram('Drum follower'));
+    writeDrum(patternOf(draft), 0, 'x...x...x', { sampleUri: 'drum', volume: 0.5 });
+    draft.mixer[1].mute = true;
+  });
+
+  const { left } = renderBounce(project, { samples, kind: 'patternBounce' });
+
+  expect(onsets(left, { quietFrames: 4410 })).toHaveLength(3);
+});
+
+test('Step chopper brightens a held key for the first half of a step', () => {
+  const rig = openRig(
+    blankProject((draft) => {
+      loadProgram(draft, templateProgram('Step chopper'));
+      draft.tempo = 30;
+    })
+  );
+  rig.engine.noteOn('keyboard', 60, 1);
+
+  const { left } = rig.play(0.5);
+
+  expect(centroidHz(between(left, 0.1, 0.25))).toBeGreaterThan(
+    1.3 * centroidHz(between(left, 0.35, 0.5))
+  );
 });

@@ -17,7 +17,7 @@ export const TURBINE_HALL = {
   scale: 'phrygian',
   sound: 'Steel stab',
   kit: {
-    kick: { sound: 'Hard kick', volume: 0.72 },
+    kick: { sound: 'Hard kick', volume: 0.7 },
     rumble: { sound: 'Low tom', volume: 0.28, note: 53 },
     hat: { sound: 'Closed hat', volume: 0.36, pan: -0.25 },
     open: { sound: 'Open hat', volume: 0.36, pan: 0.2, note: 62 },
@@ -65,6 +65,6 @@ export const TURBINE_HALL = {
     ['Groove', 'Groove', 'Groove', 'Turn'],
     ['Intro', 'Intro', 'Intro', 'Break'],
   ],
-  synthLevel: 0.45,
+  synthLevel: 0.43,
   masterEffect: { type: 'reverb1', time: 2.6, level: 0.15 },
 };

@@ -18,7 +18,7 @@ export const UNDERPASS = {
   scale: 'minorPentatonic',
   sound: 'Wobble bass',
   kit: {
-    kick: { sound: 'Hard kick', volume: 0.75, note: 67 },
+    kick: { sound: 'Hard kick', volume: 0.72, note: 67 },
     snare: { sound: 'Big snare', volume: 0.58, note: 62 },
     hat: { sound: 'Closed hat', volume: 0.4, pan: -0.3 },
     crash: { sound: 'Crash', volume: 0.25, pan: 0.2 },
@@ -71,6 +71,6 @@ export const UNDERPASS = {
     ['Drop', 'Answer', 'Wobble', 'Fill', 'Drop', 'Answer', 'Fill', 'Fill'],
     ['Drop', 'Intro'],
   ],
-  synthLevel: 0.66,
+  synthLevel: 0.62,
   masterEffect: { type: 'reverb1', time: 2.4, level: 0.14 },
 };

@@ -50,7 +50,7 @@ export const DRUMS = [
   },
   {
     name: 'Hard kick',
-    description: 'A wide, slow drop in pitch, driven into the tube until it is nearly square.',
+    description: 'A wide, slow drop in pitch, driven hard into the tube.',
     osc1: { wave: 'triangle', octave: 32 },
     pitch: { envDepth: 4.3 },
     highpass: { cutoff: 45, peak: 0.5 },

@@ -33,7 +33,7 @@ export const SOUND_EFFECTS = [
     description:
       'Press Play and hold a key: channel 2 chops it, and channel 1 moves the high-pass.',
     osc1: { level: 0.7 },
-    osc2: { octave: 8, pitch: 3, level: 0.7 },
+    osc2: { pitch: 3, level: 0.7 },
     highpass: { cutoff: 60, peak: 0.55, envDepth: 5 },
     lowpass: { cutoff: 380, peak: 0.4, envDepth: 4 },
     env1: { attack: 0.004, release: 0.08 },

@@ -55,13 +55,15 @@ export const KEYS_AND_STRINGS = [
   },
   {
     name: 'Tine piano',
-    description: 'A triangle rings on while the low-pass fades a bright tine two octaves above it.',
+    description:
+      'A triangle rings on as the low-pass fades its tine. A soft touch on the pad is darker.',
     osc1: { wave: 'triangle' },
     osc2: { wave: 'pulse', octave: 4, pitch: 0.03, level: 0.35 },
-    lowpass: { cutoff: 600, envDepth: 2.4 },
+    lowpass: { cutoff: 260, envDepth: 2.4, lfoDepth: 1.4 },
     env2: { attack: 0.001, decay: 3.2, sustain: 0, release: 0.3 },
     filterCircuit: 'late',
-    volume: 1,
+    volume: 0.96,
+    cables: [['velocityOut', 'modulationIn']],
     effect: { type: 'chorusFlanger', speed: 0.9, depth: 0.1 },
   },
   {
@@ -75,7 +77,7 @@ export const KEYS_AND_STRINGS = [
   },
   {
     name: 'Reed organ',
-    description: 'A square and a pulse two octaves up, with a tremulant from the LFO.',
+    description: 'Two squares two octaves apart, with a tremulant from the LFO.',
     osc1: { wave: 'pulse', octave: 16, level: 0.5 },
     osc2: { wave: 'square', octave: 4, pitch: 0.02, level: 0.5 },
     pitch: { lfoDepth: 0.012 },

@@ -18,14 +18,21 @@ export const LEADS = [
   },
   {
     name: 'Screaming lead',
-    description: 'Both early filters sing and fight the saw for the harmonics between them.',
+    description:
+      'Both early filters sing and fight the saw. Hold the button to bend it up an octave.',
     osc1: { level: 0.7 },
+    pitch: { envDepth: 1 },
     highpass: { cutoff: 700, peak: 0.86, envDepth: 1.5 },
     lowpass: { cutoff: 2600, peak: 0.92, envDepth: 2.5, lfoDepth: 0.5 },
     lfo: { rate: 0.7 },
+    env1: { attack: 0.6, release: 0.6 },
     env2: { attack: 0.08, decay: 1.5, sustain: 0.7, release: 0.2 },
     glide: 0.12,
     volume: 0.7,
+    cables: [
+      ['buttonOut', 'env1TriggerIn'],
+      ['env1Out', 'pitchModIn'],
+    ],
   },
   {
     name: 'Fifths lead',
