@@ -3,19 +3,11 @@ import { editedPattern } from './pattern.js';
 import { dropUnusedRecipes } from './samples.js';
 import { STARTING_RECIPES } from './templates/drumRecipes.js';
 
-const isSoloed = (part) => part.solo;
-
 export const partName = (row) => `Part ${row + 1}`;
 
 export const editedPart = (project, row) => editedPattern(project).parts[row];
 
 export const isPartEmpty = (project, row) => editedPart(project, row).sampleUri === null;
-
-/** A solo silences the parts without one, and a mute outranks a solo. */
-export function isPartHeard({ parts }, row) {
-  const { mute, solo } = parts[row];
-  return !mute && (solo || !parts.some(isSoloed));
-}
 
 /** Makes every step from `firstStep` to `lastStep`, in either direction, like the first. */
 export function spreadStep({ steps }, firstStep, lastStep) {

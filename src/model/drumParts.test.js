@@ -1,6 +1,6 @@
 import { blankProject } from '../../test/blankProject.js';
-import { isPartHeard, placeSample, recipeOfPart, spreadStep } from './drumParts.js';
-import { selectPattern } from './pattern.js';
+import { placeSample, recipeOfPart, spreadStep } from './drumParts.js';
+import { isPartHeard, selectPattern } from './pattern.js';
 import { STARTING_RECIPES } from './templates/drumRecipes.js';
 
 const [KICK, SNARE] = STARTING_RECIPES;

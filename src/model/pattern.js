@@ -59,3 +59,11 @@ export function selectPattern(project, index, newId) {
   project.patterns[index - 1] ??= createPattern({ id: newId, index, kitPattern });
   project.currentPattern = index;
 }
+
+const isSoloed = (part) => part.solo;
+
+/** A solo silences the drum parts without one, and a mute outranks a solo. */
+export function isPartHeard({ parts }, row) {
+  const { mute, solo } = parts[row];
+  return !mute && (solo || !parts.some(isSoloed));
+}

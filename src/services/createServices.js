@@ -3,7 +3,6 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { createMixdownService } from './exports/MixdownService.js';
 import { createProgramService } from './programs/ProgramService.js';
 import { createKitService } from './projects/KitService.js';
-import { createOutlineReader } from './projects/outlineReader.js';
 import { createProjectService } from './projects/ProjectService.js';
 import { createSampleService } from './projects/SampleService.js';
 import { createPublishingService } from './publishing/PublishingService.js';
@@ -29,7 +28,6 @@ export function createServices(parts) {
     sound,
     settings,
     samples,
-    readSampleOutline: createOutlineReader(files),
     kit,
     projects,
     programs,

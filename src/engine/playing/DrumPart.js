@@ -1,4 +1,5 @@
 import { DRUM_ROOT_NOTE, FILE_SAMPLE_RATE } from '../../constants/studio.js';
+import { isPartHeard } from '../../model/pattern.js';
 import { createBlock } from '../block.js';
 import { SampleReader } from './SampleReader.js';
 import { StereoGain } from './StereoGain.js';
@@ -6,7 +7,6 @@ import { StereoGain } from './StereoGain.js';
 // One hit sounds while the one before fades. The third is for a tap that lands inside that fade.
 const HIT_COUNT = 3;
 
-const isSoloed = (part) => part.solo;
 const isSounding = (hit) => !hit.reader.isFinished && !hit.gain.isOff;
 
 /** One row of the drum machine. A new hit fades the one before it out. */
@@ -46,9 +46,8 @@ export class DrumPart {
       gain.moveTo(0, 0);
       return;
     }
-    const { mute, solo, volume, pan } = pattern.parts[this.partIndex];
-    const isAudible = !mute && (solo || !pattern.parts.some(isSoloed));
-    gain.moveTo(isAudible ? volume : 0, pan);
+    const { volume, pan } = pattern.parts[this.partIndex];
+    gain.moveTo(isPartHeard(pattern, this.partIndex) ? volume : 0, pan);
   }
 
   reset() {

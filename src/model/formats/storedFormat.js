@@ -1,5 +1,10 @@
 import attempt from 'lodash/attempt.js';
 
+const FIRST_NAME = /"name":"([^"]+)"/;
+
+/** The name in a record that cannot be read, if that much of it is left. */
+export const nameIn = (text) => FIRST_NAME.exec(text)?.[1];
+
 /** Stored text that cannot be used. `reason` is 'damaged', or 'newer' than this app. */
 export class UnreadableError extends Error {
   constructor(reason, cause) {

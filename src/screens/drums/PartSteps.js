@@ -12,8 +12,8 @@ import {
   useProjectValue,
 } from '../../contexts/OpenProjectContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { editedPart, isPartHeard, partName, spreadStep } from '../../model/drumParts.js';
-import { editedPattern } from '../../model/pattern.js';
+import { editedPart, partName, spreadStep } from '../../model/drumParts.js';
+import { editedPattern, isPartHeard } from '../../model/pattern.js';
 import { usePlayingStep } from '../usePlayingStep.js';
 import { useHitWhileStopped, usePartValue } from './usePart.js';
 

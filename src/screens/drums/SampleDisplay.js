@@ -9,13 +9,13 @@ import { formatSeconds } from '../../utils/units.js';
 import { usePartValue } from './usePart.js';
 
 function Outline({ sampleUri, color }) {
-  const { readSampleOutline } = useServices();
+  const { samples } = useServices();
   const [outline, setOutline] = useState(null);
   const [isUnreadable, setIsUnreadable] = useState(false);
 
   useEffect(() => {
-    readSampleOutline(sampleUri).then(setOutline, () => setIsUnreadable(true));
-  }, [readSampleOutline, sampleUri]);
+    samples.readOutline(sampleUri).then(setOutline, () => setIsUnreadable(true));
+  }, [samples, sampleUri]);
 
   if (isUnreadable) {
     return (

@@ -5,7 +5,7 @@ import Tappable from '../../components/shared/Tappable.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
 import { useSafePadding } from '../../components/shared/useSafePadding.js';
 import { GAP, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
-import { useProjectValue } from '../../contexts/OpenProjectContext.js';
+import { useProjectStore, useProjectValue } from '../../contexts/OpenProjectContext.js';
 import ExportButton from '../export/ExportButton.js';
 import RecordButton from '../export/RecordButton.js';
 import PatternControl from './PatternControl.js';
@@ -15,6 +15,7 @@ import TransportButtons from './TransportButtons.js';
 import UndoButtons from './UndoButtons.js';
 
 export default function TopBar({ onClose }) {
+  const store = useProjectStore();
   const name = useProjectValue((project) => project.name);
   const isCompact = useIsCompact();
   const gap = isCompact ? GAP.xs : GAP.sm;
@@ -38,7 +39,7 @@ export default function TopBar({ onClose }) {
       <SwingControl />
       <PatternControl />
       <View style={[styles.end, { gap }, !isCompact && styles.balanced]}>
-        <UndoButtons />
+        <UndoButtons store={store} />
         <ExportButton />
       </View>
     </View>

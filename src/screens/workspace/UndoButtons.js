@@ -1,9 +1,8 @@
 import { useStore } from 'zustand';
 import RoundButton from '../../components/shared/RoundButton.js';
-import { useProjectStore } from '../../contexts/OpenProjectContext.js';
 
-export default function UndoButtons() {
-  const store = useProjectStore();
+/** Undo and Redo for an edit store. */
+export default function UndoButtons({ store }) {
   const canUndo = useStore(store, ({ past }) => past.length > 0);
   const canRedo = useStore(store, ({ future }) => future.length > 0);
   const { undo, redo } = store.getState();

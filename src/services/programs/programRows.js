@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import attempt from 'lodash/attempt.js';
 import { programFormat } from '../../model/formats/programFormat.js';
-import { nameIn } from '../../model/formats/nameIn.js';
+import { nameIn } from '../../model/formats/storedFormat.js';
 
 const PREFIX = 'program:';
 

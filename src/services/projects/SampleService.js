@@ -1,7 +1,12 @@
+import { decode } from 'base64-arraybuffer';
+import { outlineOf } from '../../model/sampleOutline.js';
 import { newSampleUri, sampleFolder, usedSampleUris } from '../../model/samples.js';
+import { decodeWav } from '../../utils/wav.js';
 
 /** The drum samples' files. */
 export function createSampleService({ files, sound, createId }) {
+  const outlines = new Map();
+
   async function captureTo(sampleUri, recipe, tempo) {
     const wavBase64 = await sound.capture(recipe, tempo);
     if (wavBase64 === null) return null;
@@ -18,6 +23,14 @@ export function createSampleService({ files, sound, createId }) {
       for (const [sampleUri, recipe] of Object.entries(recipes)) {
         await captureTo(sampleUri, recipe, tempo);
       }
+    },
+
+    /** A sample's file never changes, so it is decoded for its picture only once. */
+    async readOutline(sampleUri) {
+      if (!outlines.has(sampleUri)) {
+        outlines.set(sampleUri, outlineOf(decodeWav(decode(await files.readBase64(sampleUri)))));
+      }
+      return outlines.get(sampleUri);
     },
 
     async copyAll(fromProjectId, toProjectId) {

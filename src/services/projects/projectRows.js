@@ -2,10 +2,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import attempt from 'lodash/attempt.js';
 import { projectFormat, summaryFormat } from '../../model/formats/projectFormat.js';
+import { nameIn } from '../../model/formats/storedFormat.js';
 import { songLength } from '../../model/songLength.js';
 
 const PROJECT_PREFIX = 'project:';
-const FIRST_NAME = /"name":"([^"]+)"/;
 
 const projectKey = (id) => `${PROJECT_PREFIX}${id}`;
 const summaryKey = (id) => `projectSummary:${id}`;
@@ -34,7 +34,7 @@ async function summarizeFromProjectRow(id) {
   const text = await AsyncStorage.getItem(projectKey(id));
   const project = attempt(projectFormat.read, text);
   if (!(project instanceof Error)) return summarize(project);
-  return { id, name: FIRST_NAME.exec(text)?.[1] ?? 'Unnamed project', problem: project.reason };
+  return { id, name: nameIn(text) ?? 'Unnamed project', problem: project.reason };
 }
 
 /** One for each project. One that cannot be read has only `id`, `name` and `problem`. */

@@ -13,7 +13,7 @@ import { useProjectValue } from '../../../contexts/OpenProjectContext.js';
 import { partName, recipeOfPart } from '../../../model/drumParts.js';
 import { useTask } from '../../useTask.js';
 import TransportButtons from '../../workspace/TransportButtons.js';
-import HistoryButtons from '../../HistoryButtons.js';
+import UndoButtons from '../../workspace/UndoButtons.js';
 import CaptureControls from './CaptureControls.js';
 import RecipeSynth from './RecipeSynth.js';
 
@@ -43,7 +43,7 @@ export default function SampleEditor({ row, onClose }) {
               {partName(row)} sound
             </AppText>
             <TransportButtons />
-            <HistoryButtons store={recipeStore} />
+            <UndoButtons store={recipeStore} />
             <CaptureControls
               row={row}
               recipeStore={recipeStore}
