@@ -15,14 +15,15 @@ export default function NoteLanes({ notes, playingLane }) {
     <View style={styles.lanes}>
       {notes.map((note, lane) => {
         const isKeyNote = (note - notes[0]) % 12 === 0;
+        const keyName = KEY_NAMES[note % 12];
         return (
           <View key={note} style={[styles.lane, isKeyNote && styles.keyLane]}>
             <AppText
               kind="value"
               color={isKeyNote ? PALETTE.gold : PALETTE.textMuted}
-              style={styles.name}
+              style={[styles.name, isCrowded && keyName.endsWith('#') && styles.raised]}
             >
-              {isCrowded ? KEY_NAMES[note % 12] : noteName(note)}
+              {isCrowded ? keyName : noteName(note)}
             </AppText>
           </View>
         );
@@ -44,5 +45,6 @@ const styles = StyleSheet.create({
   },
   keyLane: { backgroundColor: withOpacity(PALETTE.purpleText, 0.1) },
   name: { width: 30, marginBottom: 8, textAlign: 'center' },
+  raised: { marginBottom: 24 },
   playing: { borderWidth: 0, borderRadius: 0, backgroundColor: withOpacity(PALETTE.teal, 0.2) },
 });

@@ -8,7 +8,7 @@ const colorOf = ({ patternIndex }) =>
   patternIndex === null ? PALETTE.bar : patternColor(patternIndex);
 
 /** The whole timeline in miniature, in the same rows and columns. */
-export default function SongMap({ arrangement, columns, rows }) {
+export default function SongMap({ arrangement, columns, rows, children }) {
   const dashOf = ({ bar }) => `M ${(bar - 1) % columns} ${Math.floor((bar - 1) / columns)} h 1`;
   return (
     <View style={styles.map}>
@@ -22,6 +22,7 @@ export default function SongMap({ arrangement, columns, rows }) {
           <Path key={color} d={bars.map(dashOf).join(' ')} stroke={color} strokeWidth={0.6} />
         ))}
       </Svg>
+      {children}
     </View>
   );
 }

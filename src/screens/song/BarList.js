@@ -57,8 +57,9 @@ export default function BarList({ width, height, isErasing }) {
         offset={scrollOffset}
         onScrollTo={(offset) => listRef.current.scrollToOffset({ offset, animated: false })}
       >
-        <ArrangementMap columns={columns} rows={rows} />
-        <StepMarker step={playingCell} columns={columns} rows={rows} />
+        <ArrangementMap columns={columns} rows={rows}>
+          <StepMarker step={playingCell} columns={columns} rows={rows} />
+        </ArrangementMap>
       </Scrubber>
     </View>
   );

@@ -70,7 +70,7 @@ export default function SongScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  pill: { paddingHorizontal: 12 },
+  pill: { flexShrink: 1, paddingHorizontal: 12 },
   help: { flex: 1, justifyContent: 'center' },
   master: { width: 108 },
   mixerBelow: { height: '27%', minHeight: 176, maxHeight: 200 },

@@ -65,6 +65,17 @@ test('drawing a drag back gives the bars back', async () => {
   expect(songOf(fake)).toBe('1122......');
 });
 
+test('a drag past bar 256 stops there, and names the limit', async () => {
+  const { fake } = await openSong();
+
+  const finger = await touchBar(1);
+  await finger.moveTo(xOf(2), 0);
+  await finger.moveTo(xOf(2), 100 * NEXT_ROW_Y);
+
+  expect(fake.project.arrangement.at(-1)).toEqual({ bar: 256, patternIndex: 1 });
+  expect(await screen.findByText('Song limit: 256 bars')).toBeOnTheScreen();
+});
+
 test('one undo takes back a whole drag', async () => {
   const { fake } = await openSong();
   const finger = await touchBar(1);
@@ -168,6 +179,15 @@ test('the song plays on without a render', async () => {
   await reportPosition(fake, { bar: 8 });
 
   expect(await redrawnBy(() => reportPosition(fake, { bar: 9, patternIndex: 2 }))).toEqual([]);
+});
+
+test('the tab’s tempo field changes the tempo in the top bar', async () => {
+  await openSong();
+
+  await fireEvent.changeText(screen.getByLabelText('Song tempo'), '96');
+  await fireEvent(screen.getByLabelText('Song tempo'), 'blur');
+
+  expect(screen.getByLabelText('Tempo')).toHaveDisplayValue('96');
 });
 
 test('the mini mixer mirrors the Mixer tab', async () => {
