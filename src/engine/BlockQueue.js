@@ -1,4 +1,5 @@
 import { BLOCK_FRAMES, createBlock } from './block.js';
+import { copyFrames } from './dsp/copyValues.js';
 
 /**
  * Serves any number of frames from whole blocks, so the samples do not depend on the size of the
@@ -25,16 +26,5 @@ export class BlockQueue {
       this.framesServed += count;
       done += count;
     }
-  }
-}
-
-/** Like `target.set(source.subarray(…))`, which would allocate. */
-export function copyFrames(source, sourceStart, target, targetStart, count) {
-  if (count === source.length) {
-    target.set(source, targetStart);
-    return;
-  }
-  for (let frame = 0; frame < count; frame++) {
-    target[targetStart + frame] = source[sourceStart + frame];
   }
 }

@@ -89,7 +89,7 @@ export class Engine {
     this.transport.cue.startOver();
   }
 
-  /** Knob positions by control id while the parameter pad is touched, and null when it is let go. */
+  /** Positions by control id while the parameter pad is touched, and null when it is let go. */
   setPadControls(positions) {
     this.ensemble.setPadPositions(positions ?? {});
     this.transport.cue.startOver();

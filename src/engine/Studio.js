@@ -1,5 +1,5 @@
 import { BLOCK_FRAMES, createBlock } from './block.js';
-import { copyFrames } from './BlockQueue.js';
+import { copyFrames } from './dsp/copyValues.js';
 import { Mixer } from './mixing/Mixer.js';
 import { DrumKit } from './playing/DrumKit.js';
 import { Ensemble } from './playing/Ensemble.js';
@@ -49,7 +49,8 @@ export class Studio {
     const keys = this.ensemble.players.keyboard;
     transport.startBlock();
     for (let done = 0; done < BLOCK_FRAMES;) {
-      const frames = keys.countDownHold(transport.playDue(BLOCK_FRAMES - done));
+      const framesToTick = transport.playDue(BLOCK_FRAMES - done);
+      const frames = keys.countDownHold(framesToTick);
       this.renderPiece(frames);
       transport.advance(frames);
       copyFrames(this.left, 0, left, done, frames);

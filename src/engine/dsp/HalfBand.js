@@ -1,3 +1,5 @@
+import { DENORMAL_GUARD } from './denormals.js';
+
 // An elliptic half-band low-pass, built as two chains of three all-pass sections that take turns
 // at the samples (Valenzuela and Constantinides, 1983). At twice 44.1 kHz it is flat to 20 kHz
 // and 99 dB down from 26.1 kHz, so nothing folds back below 18 kHz.
@@ -7,9 +9,6 @@ const EVEN_3 = 0.690580833769485;
 const ODD_1 = 0.15696950478286614;
 const ODD_2 = 0.5013185857452724;
 const ODD_3 = 0.8899643893558261;
-
-// Keeps a fading signal from reaching the tiny numbers that processors handle very slowly.
-export const DENORMAL_GUARD = 1e-20;
 
 /** Carries one signal up to twice the sample rate, or one signal back down from it. */
 export class HalfBand {

@@ -1,9 +1,17 @@
 export const decibelsToGain = (decibels) => 10 ** (decibels / 20);
 
+export const semitonesToRatio = (semitones) => 2 ** (semitones / 12);
+
 export const beatsToSeconds = (beats, bpm) => (beats * 60) / bpm;
 
-/** The share of the way to its input that a value goes each frame, to lag it by `seconds`. */
+/**
+ * A capacitor that charges through a resistor covers the same share of what is left in each frame:
+ * `value += share * (input - value)`. This share takes it 63 % of the way in `seconds`.
+ */
 export const lagShare = (seconds, sampleRate) => 1 - Math.exp(-1 / (seconds * sampleRate));
+
+/** The same, to come within 1 % in `seconds`, which is what the panel's times mean. */
+export const settlingShare = (seconds, sampleRate) => lagShare(seconds / Math.log(100), sampleRate);
 
 /** The same, for a lag that serves as a gentle low-pass filter. */
 export const lowpassShare = (cutoffHz, sampleRate) =>

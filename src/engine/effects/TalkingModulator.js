@@ -1,4 +1,5 @@
 import { createBlock } from '../block.js';
+import { semitonesToRatio } from '../dsp/conversions.js';
 import { StereoFilter } from './parts/StereoFilter.js';
 
 // The three lowest resonances (formants) of a mouth that says a, e, i, o and u.
@@ -33,7 +34,7 @@ export class TalkingModulator {
     const after = VOWEL_FORMANTS_HZ[Math.ceil(vowel)];
     this.formants.forEach(({ filter }, index) => {
       const blendedHz = before[index] * (after[index] / before[index]) ** (vowel % 1);
-      filter.tune({ hz: blendedHz * 2 ** (shift / 12), ...FORMANT_SHAPES[index] });
+      filter.tune({ hz: blendedHz * semitonesToRatio(shift), ...FORMANT_SHAPES[index] });
     });
   }
 
@@ -53,6 +54,7 @@ export class TalkingModulator {
   }
 
   sumFormants(left, right, frames) {
+    // An array pattern here would allocate an iterator.
     const { 0: low, 1: middle, 2: high } = this.formants;
     for (let frame = 0; frame < frames; frame++) {
       left[frame] = low.left[frame] + middle.left[frame] + high.left[frame];

@@ -55,7 +55,9 @@ export class DrumKit {
       const first = this.parts[2 * pair];
       const second = this.parts[2 * pair + 1];
       if (!first.isSounding && !second.isSounding) continue;
-      first.addTo(left.fill(0), right.fill(0), frames);
+      left.fill(0);
+      right.fill(0);
+      first.addTo(left, right, frames);
       second.addTo(left, right, frames);
       for (let frame = 0; frame < frames; frame++) bus[frame] += (left[frame] + right[frame]) / 2;
       mixer.add(FIRST_DRUM_STRIP + pair, left, right, frames);

@@ -1,6 +1,7 @@
 import { DRUM_ROOT_NOTE, FILE_SAMPLE_RATE } from '../../constants/studio.js';
 import { isPartHeard } from '../../model/pattern.js';
 import { createBlock } from '../block.js';
+import { semitonesToRatio } from '../dsp/conversions.js';
 import { SampleReader } from './SampleReader.js';
 import { StereoGain } from './StereoGain.js';
 
@@ -34,7 +35,7 @@ export class DrumPart {
     this.latest = (this.latest + 1) % HIT_COUNT;
     const { reader, gain } = this.hits[this.latest];
     const semitones = pattern.parts[this.partIndex].note - DRUM_ROOT_NOTE;
-    reader.start(pcm, this.rootSpeed * 2 ** (semitones / 12));
+    reader.start(pcm, this.rootSpeed * semitonesToRatio(semitones));
     this.follow(pattern);
     gain.jumpToTarget();
   }

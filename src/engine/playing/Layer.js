@@ -1,7 +1,7 @@
 import { BLOCK_FRAMES, createBlock } from '../block.js';
 import { InsertEffect } from '../effects/InsertEffect.js';
 import { Voice } from '../synth/Voice.js';
-import { Gate } from './Gate.js';
+import { VoiceGate } from './VoiceGate.js';
 import { StereoGain } from './StereoGain.js';
 import { VoiceSettings } from './VoiceSettings.js';
 
@@ -22,7 +22,7 @@ export class Layer {
     this.stripIndex = stripIndex;
     this.voice = new Voice(sampleRate, stripIndex + 1);
     this.settings = new VoiceSettings(sampleRate, this.voice);
-    this.gate = new Gate(sampleRate);
+    this.gate = new VoiceGate(sampleRate);
     this.placement = new StereoGain(sampleRate);
     this.insert = new InsertEffect(sampleRate);
     this.left = createBlock();

@@ -9,11 +9,12 @@ const POINTS_PER_CROSSING = 256;
 // Past three octaves up the sinc stays as it is.
 const MAX_WIDENING = 8;
 
+const blackmanWindow = (angle) => 0.42 + 0.5 * Math.cos(angle) + 0.08 * Math.cos(2 * angle);
+
 const SINC = Float64Array.from({ length: ZERO_CROSSINGS * POINTS_PER_CROSSING + 2 }, (_, point) => {
   if (point === 0) return 1;
   const angle = (Math.PI * point) / POINTS_PER_CROSSING;
-  const along = angle / ZERO_CROSSINGS;
-  return (Math.sin(angle) / angle) * (0.42 + 0.5 * Math.cos(along) + 0.08 * Math.cos(2 * along));
+  return (Math.sin(angle) / angle) * blackmanWindow(angle / ZERO_CROSSINGS);
 });
 
 const NO_PCM = new Int16Array(0);

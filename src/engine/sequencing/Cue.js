@@ -1,4 +1,4 @@
-import { Playhead } from './Playhead.js';
+import { PlayPosition } from './PlayPosition.js';
 
 /**
  * Gets the sequencer voice ready for Play: reset, set to the first step's knobs, and run unheard
@@ -10,7 +10,7 @@ export class Cue {
   constructor(layer, sequencer) {
     this.layer = layer;
     this.sequencer = sequencer;
-    this.firstStep = new Playhead();
+    this.firstStep = new PlayPosition();
     this.blocksDone = 0;
   }
 

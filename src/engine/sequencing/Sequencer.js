@@ -20,22 +20,22 @@ export class Sequencer {
     this.patterns = patterns;
   }
 
-  /** Sets the sequencer voice alone to the knobs under `playhead`, and plays nothing. */
-  preset(playhead) {
+  /** Sets the sequencer voice alone to the knobs at `position`, and plays nothing. */
+  preset(position) {
     this.knobs.fill(0);
-    const routing = this.readKnobs(playhead);
+    const routing = this.readKnobs(position);
     this.ensemble.sequenced.follow(routing, this.knobs);
   }
 
-  startStep(playhead) {
-    if (playhead.pattern === null) {
+  startStep(position) {
+    if (position.pattern === null) {
       this.rest();
       return;
     }
-    const routing = this.readKnobs(playhead);
+    const routing = this.readKnobs(position);
     this.ensemble.follow(routing, this.knobs);
     for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) {
-      const stepSwitch = switchUnder(playhead, index);
+      const stepSwitch = switchUnder(position, index);
       if (stepSwitch !== 'tie') this.release(index);
       if (stepSwitch !== 'off') this.fire(index, stepSwitch);
     }
@@ -56,17 +56,18 @@ export class Sequencer {
 
   rest() {
     for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) this.release(index);
-    this.ensemble.follow(NO_ROUTING, this.knobs.fill(0));
+    this.knobs.fill(0);
+    this.ensemble.follow(NO_ROUTING, this.knobs);
   }
 
   /** Fills `knobs`, and returns where they go. A channel that rests keeps its last knob. */
-  readKnobs(playhead) {
-    if (playhead.pattern === null) return NO_ROUTING;
+  readKnobs(position) {
+    if (position.pattern === null) return NO_ROUTING;
     for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) {
-      const step = playhead.channelStep(index);
-      if (step !== null) this.knobs[index] = playhead.pattern.channels[index].steps[step];
+      const step = position.channelStep(index);
+      if (step !== null) this.knobs[index] = position.pattern.channels[index].steps[step];
     }
-    return this.routings[playhead.patternIndex - 1];
+    return this.routings[position.patternIndex - 1];
   }
 
   fire(index, stepSwitch) {
@@ -87,7 +88,7 @@ export class Sequencer {
   }
 }
 
-function switchUnder(playhead, channelIndex) {
-  if (playhead.pattern === null) return 'off';
-  return switchAt(playhead.pattern.channels[channelIndex], playhead.channelStep(channelIndex));
+function switchUnder(position, channelIndex) {
+  if (position.pattern === null) return 'off';
+  return switchAt(position.pattern.channels[channelIndex], position.channelStep(channelIndex));
 }

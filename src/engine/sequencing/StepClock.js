@@ -70,7 +70,8 @@ export class StepClock {
   scheduleTick() {
     const isEnd = this.tick === TICKS.end;
     const step = isEnd ? this.step + 1 : this.step;
-    const steps = step + (step % 2) * this.swingSteps + (this.tick === TICKS.middle ? 0.5 : 0);
+    const start = step % 2 === 1 ? step + this.swingSteps : step;
+    const steps = this.tick === TICKS.middle ? start + 0.5 : start;
     const frame = this.anchorFrame + Math.round((steps - this.anchorSteps) * this.stepFrames);
     // Less swing can move a tick into the past. It then happens at once.
     this.framesToTick = Math.max(0, frame - (isEnd ? STEP_GAP_FRAMES : 0) - this.frame);

@@ -1,7 +1,7 @@
 import { DRUM_PART_COUNT, SEQUENCER_CHANNEL_COUNT, STEPS_PER_BAR } from '../../constants/studio.js';
 import { songLength } from '../../model/songLength.js';
 import { Cue } from './Cue.js';
-import { Playhead } from './Playhead.js';
+import { PlayPosition } from './PlayPosition.js';
 import { Sequencer } from './Sequencer.js';
 import { StepClock, TICKS } from './StepClock.js';
 
@@ -20,8 +20,8 @@ export class Transport {
     this.clock = new StepClock(sampleRate);
     this.sequencer = new Sequencer(ensemble);
     this.cue = new Cue(ensemble.sequenced, this.sequencer);
-    this.playhead = new Playhead();
-    this.nextStep = new Playhead();
+    this.position = new PlayPosition();
+    this.nextStep = new PlayPosition();
     this.project = null;
     this.songBars = 0;
     this.stepLimit = Infinity;
@@ -68,7 +68,7 @@ export class Transport {
   stop() {
     if (this.state === 'running') this.sequencer.rest();
     this.state = 'stopped';
-    this.playhead.rewind();
+    this.position.rewind();
     this.ensemble.setTransportRunning(false);
   }
 
@@ -96,39 +96,39 @@ export class Transport {
       this.startStep();
       return;
     }
-    this.nextStep.moveAfter(this.playhead, this.project);
+    this.nextStep.moveAfter(this.position, this.project);
     if (tick === TICKS.middle) this.sequencer.passMiddle(this.nextStep);
     else this.sequencer.endStep(this.nextStep);
   }
 
   startStep() {
-    const { playhead } = this;
-    playhead.moveAfter(playhead, this.project);
-    const isPastSong = playhead.bar !== null && playhead.bar > this.songBars;
-    if (isPastSong || playhead.clockStep >= this.stepLimit) {
+    const { position } = this;
+    position.moveAfter(position, this.project);
+    const isPastSong = position.bar !== null && position.bar > this.songBars;
+    if (isPastSong || position.clockStep >= this.stepLimit) {
       this.stop();
       return;
     }
     this.ensemble.setBeat(this.clock.beats);
-    this.sequencer.startStep(playhead);
+    this.sequencer.startStep(position);
     for (let partIndex = 0; partIndex < DRUM_PART_COUNT; partIndex++) {
-      const step = playhead.partStep(partIndex);
-      if (step !== null && playhead.pattern.parts[partIndex].steps[step]) {
-        this.drums.hit(playhead.patternIndex, partIndex);
+      const step = position.partStep(partIndex);
+      if (step !== null && position.pattern.parts[partIndex].steps[step]) {
+        this.drums.hit(position.patternIndex, partIndex);
       }
     }
   }
 
   readPosition() {
-    const { playhead } = this;
+    const { position } = this;
     const rows = (length, stepOf) => Array.from({ length }, (_, index) => stepOf(index));
     return {
       isPlaying: this.isPlaying,
-      bar: playhead.bar,
-      patternIndex: playhead.patternIndex,
-      step: this.state === 'running' ? playhead.clockStep % STEPS_PER_BAR : null,
-      channelSteps: rows(SEQUENCER_CHANNEL_COUNT, (index) => playhead.channelStep(index)),
-      partSteps: rows(DRUM_PART_COUNT, (index) => playhead.partStep(index)),
+      bar: position.bar,
+      patternIndex: position.patternIndex,
+      step: this.state === 'running' ? position.clockStep % STEPS_PER_BAR : null,
+      channelSteps: rows(SEQUENCER_CHANNEL_COUNT, (index) => position.channelStep(index)),
+      partSteps: rows(DRUM_PART_COUNT, (index) => position.partStep(index)),
     };
   }
 }

@@ -3,7 +3,7 @@ import { noteToHertz } from '../../utils/notes.js';
 import { createBlock } from '../block.js';
 import { decibelsToGain } from '../dsp/conversions.js';
 import { Lights } from './Lights.js';
-import { copyValues } from './patching/copyValues.js';
+import { copyValues } from '../dsp/copyValues.js';
 import { LOOP_FRAMES } from './patching/Rack.js';
 import { HERTZ_PER_VOLT, HIGH_VOLTS } from './volts.js';
 import { buildInstrument } from './wiring/buildInstrument.js';

@@ -1,6 +1,5 @@
-import { lagShare } from '../../dsp/conversions.js';
+import { lagShare, settlingShare } from '../../dsp/conversions.js';
 import { Signal } from '../patching/Signal.js';
-import { settlingShare } from './settlingShare.js';
 
 // A curve that comes this close has arrived, so that a finished envelope costs nothing.
 const SETTLED_VOLTS = 1e-4;

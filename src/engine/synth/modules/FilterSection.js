@@ -24,12 +24,14 @@ export class FilterSection {
     this.nudges = randomTable(seed, NUDGE_COUNT);
     this.filters = new FilterPair(panel.sampleRate);
     panel.watch('filterCircuit', (circuit) => this.filters.setCircuit(circuit));
-    for (const peakId of ['highpassPeak', 'lowpassPeak']) {
-      panel.watch(peakId, (peak) => {
-        this[peakId] = peak;
-        this.filters.setPeaks(this.highpassPeak, this.lowpassPeak);
-      });
-    }
+    panel.watch('highpassPeak', (peak) => this.setPeaks(peak, this.lowpassPeak));
+    panel.watch('lowpassPeak', (peak) => this.setPeaks(this.highpassPeak, peak));
+  }
+
+  setPeaks(highpassPeak, lowpassPeak) {
+    this.highpassPeak = highpassPeak;
+    this.lowpassPeak = lowpassPeak;
+    this.filters.setPeaks(highpassPeak, lowpassPeak);
   }
 
   reset() {

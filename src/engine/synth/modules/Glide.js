@@ -1,5 +1,5 @@
+import { settlingShare } from '../../dsp/conversions.js';
 import { Signal } from '../patching/Signal.js';
-import { settlingShare } from './settlingShare.js';
 
 // A fiftieth of a cent.
 const SETTLED_RATIO = 1e-5;

@@ -1,6 +1,6 @@
 import { SYNCED_LFO_RATE } from '../../../constants/controls.js';
 import { octavesToRatios } from '../../dsp/octavesToRatios.js';
-import { copyValues } from '../patching/copyValues.js';
+import { copyValues } from '../../dsp/copyValues.js';
 import { Signal } from '../patching/Signal.js';
 import { Splice } from '../patching/Splice.js';
 import { HIGH_VOLTS } from '../volts.js';

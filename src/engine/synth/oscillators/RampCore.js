@@ -2,6 +2,8 @@ import { octavesToRatios } from '../../dsp/octavesToRatios.js';
 import { Signal } from '../patching/Signal.js';
 import { HERTZ_PER_VOLT } from '../volts.js';
 
+// Octaves are named by the length of an organ pipe: half as long is an octave higher.
+const WRITTEN_PITCH_FEET = 8;
 const MIN_KEY_VOLTS = 0.03;
 const MAX_KEY_VOLTS = 64;
 // The wave shapers count on a cycle lasting over two frames.
@@ -20,7 +22,7 @@ export class RampCore {
   constructor(panel, { key, modulation, detune, drift }, octaveId) {
     this.inputs = { key, modulation, detune, drift };
     panel.watch(octaveId, (feet) => {
-      this.speedPerVolt = (HERTZ_PER_VOLT * (8 / feet)) / panel.sampleRate;
+      this.speedPerVolt = (HERTZ_PER_VOLT * (WRITTEN_PITCH_FEET / feet)) / panel.sampleRate;
     });
     this.reset();
   }

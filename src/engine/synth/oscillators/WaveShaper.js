@@ -1,6 +1,6 @@
 import { BLOCK_FRAMES } from '../../block.js';
 import { EDGE_LEAD_FRAMES, ROW_TAPS, ROWS_PER_FRAME } from '../../dsp/edgeTables.js';
-import { copyValues } from '../patching/copyValues.js';
+import { copyValues } from '../../dsp/copyValues.js';
 import { Signal } from '../patching/Signal.js';
 
 /** Where a block's first plain sample goes. */

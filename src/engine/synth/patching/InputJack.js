@@ -1,5 +1,5 @@
 import { createBlock } from '../../block.js';
-import { copyValues } from './copyValues.js';
+import { copyValues } from '../../dsp/copyValues.js';
 import { LOOP_FRAMES } from './Rack.js';
 import { Signal } from './Signal.js';
 import { Splice } from './Splice.js';

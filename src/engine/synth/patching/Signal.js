@@ -1,5 +1,5 @@
 import { BLOCK_FRAMES } from '../../block.js';
-import { copyValues } from './copyValues.js';
+import { copyValues } from '../../dsp/copyValues.js';
 import { LOOP_FRAMES } from './Rack.js';
 
 /** What one wire carries during the block being rendered. */
@@ -53,7 +53,8 @@ export class Signal {
   /** Ends a write. The writer of a steady signal need only have written the first value. */
   finish(isSteady) {
     const { values } = this;
-    if (isSteady && !(this.isSteady && values[0] === values[1])) {
+    const isFilledAlready = this.isSteady && values[0] === values[1];
+    if (isSteady && !isFilledAlready) {
       for (let at = 1; at < values.length; at++) values[at] = values[0];
     }
     this.isSteady = isSteady;

@@ -1,4 +1,4 @@
-import { DENORMAL_GUARD } from '../../dsp/HalfBand.js';
+import { DENORMAL_GUARD } from '../../dsp/denormals.js';
 import { Signal } from '../patching/Signal.js';
 
 /** Two resistor-and-capacitor stages on one knob, which keep what is below or above the cutoff. */

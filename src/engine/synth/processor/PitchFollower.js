@@ -1,4 +1,4 @@
-import { lagShare } from '../../dsp/conversions.js';
+import { lagShare, semitonesToRatio } from '../../dsp/conversions.js';
 import { Signal } from '../patching/Signal.js';
 import { HERTZ_PER_VOLT } from '../volts.js';
 import { ENVELOPE_GAIN } from './EnvelopeFollower.js';
@@ -20,7 +20,7 @@ export class PitchFollower {
     this.sampleRate = panel.sampleRate;
     this.share = lagShare(SMOOTHING_SECONDS, panel.sampleRate);
     panel.watch('processorPitchTrim', (semitones) => {
-      this.trimRatio = 2 ** (semitones / 12);
+      this.trimRatio = semitonesToRatio(semitones);
     });
     this.reset();
   }

@@ -8,6 +8,7 @@ import { Downsampler, Upsampler } from '../modules/resamplers.js';
 import { NO_VOLTS, Signal } from '../patching/Signal.js';
 import { wireDepthKnobs } from './modulators.js';
 
+// The headphone amplifier turns the wave upside down, so a cable back from it is negative feedback.
 const PHONES_GAIN = Signal.constant(-5.74);
 
 export function wireFilters(parts, { osc1, osc2 }, envelope2) {

@@ -1,6 +1,6 @@
 // The circuits that make and shape control voltages, with their jacks and internal wiring.
 import { Envelope } from '../modules/Envelope.js';
-import { Gate } from '../modules/Gate.js';
+import { TriggerDetector } from '../modules/TriggerDetector.js';
 import { Lfo } from '../modules/Lfo.js';
 import { LightCellAmplifier } from '../modules/LightCellAmplifier.js';
 import { ModulationSum } from '../modules/ModulationSum.js';
@@ -12,6 +12,7 @@ import { HIGH_VOLTS } from '../volts.js';
 const HIGH = Signal.constant(HIGH_VOLTS);
 const LOGIC = { isLogic: true };
 
+// The hardware's voltages. An attack that aims far above its peak is nearly a straight line.
 const ENVELOPE_1 = { aimVolts: HIGH_VOLTS, peakVolts: 0.99 * HIGH_VOLTS };
 const ENVELOPE_2 = { aimVolts: 8.87, peakVolts: 5.2 };
 const FULL_SUSTAIN_VOLTS = 4.9;
@@ -19,10 +20,10 @@ const FULL_SUSTAIN_VOLTS = 4.9;
 /** Attack, decay, sustain and release, with a hold that lengthens the gate. */
 export function wireEnvelope2({ rack, panel, bay, sampleRate }) {
   const trigger = bay.addInput('triggerIn', bay.signals.keyTriggerOut, LOGIC);
-  const gate = new Gate(sampleRate, { trigger });
+  const detector = new TriggerDetector(sampleRate, { trigger });
   const sustain = panel.smoothed('env2Sustain', (share) => share * FULL_SUSTAIN_VOLTS);
-  const envelope = new Envelope(sampleRate, { ...rack.add(gate), sustain }, ENVELOPE_2);
-  panel.watch('env2Hold', (seconds) => gate.setHold(seconds));
+  const envelope = new Envelope(sampleRate, { ...rack.add(detector), sustain }, ENVELOPE_2);
+  panel.watch('env2Hold', (seconds) => detector.setHold(seconds));
   panel.watch('env2Attack', (seconds) => envelope.setAttack(seconds));
   panel.watch('env2Decay', (seconds) => envelope.setDecay(seconds));
   panel.watch('env2Release', (seconds) => envelope.setRelease(seconds));
@@ -33,9 +34,9 @@ export function wireEnvelope2({ rack, panel, bay, sampleRate }) {
 /** Delay, attack and release. It has no decay: past 99 % the attack's curve goes on to the top. */
 export function wireEnvelope1({ rack, panel, bay, sampleRate }) {
   const trigger = bay.addInput('env1TriggerIn', bay.signals.triggerIn, LOGIC);
-  const gate = new Gate(sampleRate, { trigger });
-  const envelope = new Envelope(sampleRate, { ...rack.add(gate), sustain: HIGH }, ENVELOPE_1);
-  panel.watch('env1Delay', (seconds) => gate.setDelay(seconds));
+  const detector = new TriggerDetector(sampleRate, { trigger });
+  const envelope = new Envelope(sampleRate, { ...rack.add(detector), sustain: HIGH }, ENVELOPE_1);
+  panel.watch('env1Delay', (seconds) => detector.setDelay(seconds));
   panel.watch('env1Attack', (seconds) => {
     envelope.setAttack(seconds);
     envelope.setDecay(seconds);
@@ -62,7 +63,7 @@ export function wireNoise({ rack, bay, sampleRate, nextSeed }) {
 export function wireTrackAndHold({ rack, bay, sampleRate }) {
   const signal = bay.addInput('holdSignalIn', NO_VOLTS);
   const trigger = bay.addInput('holdClockIn', HIGH, LOGIC);
-  const hold = rack.add(new Gate(sampleRate, { trigger })).gate;
+  const hold = rack.add(new TriggerDetector(sampleRate, { trigger })).gate;
   bay.addOutputs({ holdOut: rack.add(new TrackAndHold({ signal, hold })).held });
 }
 

@@ -4,7 +4,7 @@ import { stepAt } from './stepOrder.js';
 const ROW_COUNT = SEQUENCER_CHANNEL_COUNT + DRUM_PART_COUNT;
 
 /** A place in the song or the looping pattern, and the step that each row plays there. */
-export class Playhead {
+export class PlayPosition {
   constructor() {
     this.rewind();
   }
@@ -18,7 +18,7 @@ export class Playhead {
     this.pattern = null;
   }
 
-  /** Goes to the step after that of `from`, which may be this playhead. */
+  /** Goes to the step after that of `from`, which may be this position. */
   moveAfter(from, project) {
     let { bar, patternIndex } = from;
     const clockStep = from.clockStep + 1;

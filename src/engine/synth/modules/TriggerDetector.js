@@ -5,7 +5,7 @@ import { LOGIC_HIGH_VOLTS, LOGIC_LOW_VOLTS } from '../volts.js';
  * Reads a trigger or clock voltage. Its gate is 1 while that is low and 0 otherwise, but it may
  * open late, by a delay, and close late, by a hold.
  */
-export class Gate {
+export class TriggerDetector {
   outputs = { gate: new Signal() };
   delayFrames = 0;
   holdFrames = 0;

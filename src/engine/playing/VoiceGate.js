@@ -5,7 +5,7 @@ import { QUICK_FADE_SECONDS, scaleByRamp } from './StereoGain.js';
  * Lets a voice be heard while it runs free, holds a note or releases one. Three voices play one
  * sound, so without their gates a drone would be heard three times.
  */
-export class Gate {
+export class VoiceGate {
   constructor(sampleRate) {
     this.gain = new Ramp(sampleRate, 0, QUICK_FADE_SECONDS);
     this.isFree = false;
@@ -23,18 +23,18 @@ export class Gate {
 
   setFree(isFree) {
     this.isFree = isFree;
-    this.aim();
+    this.openOrShut();
   }
 
   hold() {
     this.isHeld = true;
-    this.aim();
+    this.openOrShut();
   }
 
   release(frames) {
     this.isHeld = false;
     this.releaseFramesLeft = frames;
-    this.aim();
+    this.openOrShut();
   }
 
   endRelease() {
@@ -46,7 +46,7 @@ export class Gate {
     this.endRelease();
     this.gain.moveTo(0);
     this.gain.jumpToTarget();
-    this.aim();
+    this.openOrShut();
   }
 
   process(signal, frames) {
@@ -56,7 +56,7 @@ export class Gate {
     if (this.releaseFramesLeft <= 0) this.endRelease();
   }
 
-  aim() {
+  openOrShut() {
     this.gain.moveTo(this.isFree || this.hasNote ? 1 : 0);
   }
 }
