@@ -3,13 +3,12 @@ export class SeededRandom {
   constructor(seed) {
     // A typed cell, because a plain field would box values that need all 32 bits.
     this.state = new Int32Array(1);
-    this.seed = seed;
-    this.reset();
+    this.startFrom(seed);
   }
 
-  reset() {
+  startFrom(seed) {
     // Knuth's multiplier spreads neighbouring seeds apart. The state must never be zero.
-    this.state[0] = Math.imul(this.seed + 1, 0x9e3779b1) | 1;
+    this.state[0] = Math.imul(seed + 1, 0x9e3779b1) | 1;
   }
 
   /** Evenly spread from -1 up to, but not including, 1. */

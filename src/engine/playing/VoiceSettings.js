@@ -3,6 +3,8 @@ import { SEQUENCER_CHANNEL_COUNT } from '../../constants/studio.js';
 import { STEP_RANGES } from '../../model/destinations.js';
 import { NO_CHANNEL, NO_ROUTING } from '../sequencing/routing.js';
 
+const isFromSequencer = ({ fromJack }) => fromJack.startsWith('seq');
+
 /**
  * Decides what one voice's controls and cables are: the parameter pad overrides the sequencer,
  * which overrides the program.
@@ -67,10 +69,8 @@ export class VoiceSettings {
   }
 
   applyCables() {
-    const added = this.routing.cables;
-    const isDisplaced = (cable) => added.some(({ toJack }) => toJack === cable.toJack);
-    const cables = [...this.program.cables.filter((cable) => !isDisplaced(cable)), ...added];
-    this.voice.setCables(cables);
-    this.hasSequencerCable = cables.some(({ fromJack }) => fromJack.startsWith('seq'));
+    const { program, routing } = this;
+    this.voice.setCables(program.cables, routing.cables);
+    this.hasSequencerCable = routing.cables.length > 0 || program.cables.some(isFromSequencer);
   }
 }

@@ -51,6 +51,6 @@ export class Lights {
   }
 
   reset() {
-    for (const lamp of this.lamps) lamp.brightness = 0;
+    for (let at = 0; at < this.lamps.length; at++) this.lamps[at].brightness = 0;
   }
 }

@@ -13,22 +13,22 @@ const FULL_SCALE_PER_VOLT = 1.6;
 const VELOCITY_RANGE_DB = 24;
 
 // These keep time, so they run even while nothing listens: a depth knob may be turned up mid-note.
-const TIMEKEEPING_JACK_IDS = ['lfoWaveOut', 'env1Out'];
+const TIMEKEEPING_JACK_IDS = ['lfoWaveOut', 'env1Out', 'keyPitchOut'];
 
 /** The whole synthesizer, without its insert effect. docs/instrument.md describes its circuits. */
 export class Voice {
   constructor(sampleRate, seed) {
     this.instrument = buildInstrument(sampleRate, seed);
-    const { signals, inputJacks } = this.instrument.bay;
+    const { signals, inputJacksById } = this.instrument.bay;
     this.signalOut = signals.signalOut;
     this.probed = signals.signalOut;
     this.probedSlices = createBlock();
     this.timekeepers = TIMEKEEPING_JACK_IDS.map((id) => signals[id]);
     this.processorTrigger = signals.processorTriggerOut;
-    this.processorJack = inputJacks.get('processorIn');
-    this.triggerJack = inputJacks.get('triggerIn');
-    this.envelope1Jack = inputJacks.get('env1TriggerIn');
-    this.gainJack = inputJacks.get('gainIn');
+    this.processorJack = inputJacksById.processorIn;
+    this.triggerJack = inputJacksById.triggerIn;
+    this.envelope1Jack = inputJacksById.env1TriggerIn;
+    this.gainJack = inputJacksById.gainIn;
     this.lights = new Lights(signals);
     for (const [id, position] of Object.entries(INIT_PROGRAM.params)) this.setControl(id, position);
     this.reset();
@@ -53,8 +53,9 @@ export class Voice {
     this.instrument.panel.setControl(id, position);
   }
 
-  setCables(cables) {
-    this.instrument.bay.setCables(cables);
+  /** Each of `sequencerCables` takes its input from any of `cables` that is there. */
+  setCables(cables, sequencerCables = []) {
+    this.instrument.bay.setCables(cables, sequencerCables);
   }
 
   setModKey(isOn) {
@@ -118,10 +119,11 @@ export class Voice {
 
   /** As new, but with the same controls, cables, button, tempo and sequencer voltages. */
   reset() {
-    const { rack, keyboard, channels } = this.instrument;
+    const { rack, panel, keyboard, channels } = this.instrument;
     this.setVelocity(1);
     keyboard.key.set(false);
-    for (const channel of channels) channel.trigger.set(false);
+    for (let at = 0; at < channels.length; at++) channels[at].trigger.set(false);
+    panel.reset();
     rack.reset();
     this.lights.reset();
   }
@@ -138,8 +140,9 @@ export class Voice {
       rack.slice.moveTo(start, count);
       this.writeOutput(output, start, count);
       this.runUnheardModules();
-      if (bay.hasLoop) copyValues(this.probed.read(), 0, this.probedSlices, start, count);
       bay.feedDelays(count);
+      const probedVolts = rack.probe(this.probed);
+      if (bay.hasLoop) copyValues(probedVolts, 0, this.probedSlices, start, count);
     }
     this.lights.watch();
   }
@@ -154,7 +157,6 @@ export class Voice {
     for (let at = 0; at < this.timekeepers.length; at++) this.timekeepers[at].update();
     // The processor's light helps to set its threshold before its trigger is cabled to anything.
     if (this.processorJack.hasCable) this.processorTrigger.update();
-    this.probed.update();
   }
 }
 

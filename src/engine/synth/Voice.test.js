@@ -125,18 +125,52 @@ describe('lights', () => {
   });
 });
 
-test('probing a jack does not change the sound', () => {
-  function soundAfterProbing(jackAt) {
-    const { voice, record } = createVoice({ set: { osc1Wave: 'noise', osc2Level: 1, drift: 1 } });
+describe('a module that is not heard at first', () => {
+  const UNHEARD = [
+    ['pinkOut', 'holdSignalIn'],
+    ['lfoPulseOut', 'holdClockIn'],
+    ['osc2Out', 'modAmpIn'],
+  ];
+  const HEARD = {
+    set: { osc2Level: 1, drift: 1, lowpassCutoff: 900, lowpassEnvDepth: 2, highpassEnvDepth: 2 },
+    cables: [
+      ...UNHEARD,
+      ['holdOut', 'lowpassCutoffIn'],
+      ['modAmpOut', 'audioIn'],
+      ['osc1Out', 'highpassCutoffIn'],
+    ],
+  };
+
+  function soundAfterProbing(jack) {
+    const { voice, record } = createVoice({ cables: UNHEARD });
     voice.noteOn(60, 1);
-    for (const jack of OUTPUT_JACK_IDS) record(0.005, { jack: jackAt(jack) });
-    return record(0.1);
+    record(0.12, { jack });
+    loadPatch(voice, HEARD);
+    return record(0.02);
   }
-  const unprobed = soundAfterProbing(() => 'signalOut');
-  expect(
-    firstDifference(
-      soundAfterProbing((jack) => jack),
-      unprobed
-    )
-  ).toBeNull();
+
+  test('sounds the same whichever jack was probed meanwhile', () => {
+    const unprobed = soundAfterProbing('signalOut');
+    const changesSound = (jack) => firstDifference(soundAfterProbing(jack), unprobed) !== null;
+    expect(OUTPUT_JACK_IDS.filter(changesSound)).toEqual([]);
+  });
+
+  test('gives new noise each time it is let in', () => {
+    const { voice, record } = createVoice();
+    function burst() {
+      voice.setCables([]);
+      record(0.02);
+      voice.setCables([{ fromJack: 'whiteOut', toJack: 'audioIn' }]);
+      return record(0.01, { jack: 'whiteOut' });
+    }
+    expect(firstDifference(burst(), burst())).toBe(0);
+  });
+});
+
+test('a glide goes on while no oscillator is heard', () => {
+  const { voice, record } = createVoice({ set: { osc1Wave: 'noise', glide: 0.05 } });
+  voice.noteOn(48, 1);
+  voice.noteOn(60, 1);
+  record(0.2);
+  expect(record(0.01, { jack: 'keyPitchOut' })[0]).toBeCloseTo(2);
 });

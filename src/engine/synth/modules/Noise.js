@@ -14,14 +14,16 @@ export class Noise {
   pinkVolts = 0;
 
   constructor(sampleRate, seed) {
+    this.seed = seed;
     this.random = new SeededRandom(seed);
     this.pinkShare = lowpassShare(PINK_CUTOFF_HZ, sampleRate);
     // Random numbers from -1 to 1 have a power of 1/3, and the low-pass keeps share/2 of that.
     this.pinkGain = PINK_RMS_VOLTS / Math.sqrt(this.pinkShare / 6);
   }
 
-  reset() {
-    this.random.reset();
+  /** Noise that a sequenced knob lets in now and then must not be the same noise each time. */
+  reset(blockNumber) {
+    this.random.startFrom(this.seed + blockNumber);
     this.pinkVolts = 0;
   }
 

@@ -9,13 +9,14 @@ import { FIRST_SAMPLE, WaveShaper } from './WaveShaper.js';
 export class Pulse extends WaveShaper {
   /** Each comparator takes `{ phase, speed, width }`. */
   constructor(peakVolts, first, second = null) {
-    super([first, second ?? {}].flatMap(Object.values), JUMP_TABLE);
+    super([...Object.values(first), ...Object.values(second ?? {})], JUMP_TABLE);
     this.first = new Comparator(first);
     this.second = second && new Comparator(second);
     this.peakVolts = peakVolts;
   }
 
   reset() {
+    super.reset();
     this.first.reset();
     this.second?.reset();
   }

@@ -35,15 +35,20 @@ export class WaveShaper {
     this.outputs.wave.finish(false);
   }
 
-  render(frames, isResuming) {
-    const { samples, playedCount } = this;
-    const spillCount = isResuming ? 0 : this.spillCount;
+  reset() {
+    this.playedCount = 0;
+    this.spillCount = 0;
+  }
+
+  render(frames) {
+    const { samples, playedCount, spillCount } = this;
+    // The wave is played late, so the last block left its end, and the ringing of its edges.
     copyValues(samples, playedCount + FIRST_SAMPLE, this.spill, 0, spillCount);
     samples.copyWithin(0, playedCount, playedCount + FIRST_SAMPLE);
     samples.fill(0, FIRST_SAMPLE + 2 * frames, ROW_TAPS + 2 * frames);
 
     const edgeCount = this.drawBlock(frames);
-    if (isResuming) this.leadIn();
+    if (playedCount === 0) this.leadIn();
     this.addSpill(spillCount);
     this.roundOffEdges(edgeCount);
 
@@ -57,7 +62,7 @@ export class WaveShaper {
     return this.draw(phase.read(), speed.read(), speed.isSteady ? 1 : frames, frames);
   }
 
-  /** What was drawn before a pause would end in a step, so the wave starts from a level line. */
+  /** Nothing was drawn before the first block, so the wave starts from a level line. */
   leadIn() {
     const { samples } = this;
     for (let at = 0; at < FIRST_SAMPLE; at++) samples[at] = samples[FIRST_SAMPLE];

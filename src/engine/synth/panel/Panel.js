@@ -7,6 +7,7 @@ export class Panel {
   listeners = new Map(CONTROL_IDS.map((id) => [id, []]));
   signals = [];
   knobs = [];
+  switches = [];
 
   constructor(rack, sampleRate) {
     this.rack = rack;
@@ -32,7 +33,9 @@ export class Panel {
   }
 
   addSwitch() {
-    return this.add(new TriggerSwitch());
+    const contact = this.add(new TriggerSwitch());
+    this.switches.push(contact);
+    return contact;
   }
 
   add(part) {
@@ -47,7 +50,13 @@ export class Panel {
   }
 
   skipFades() {
-    for (let at = 0; at < this.knobs.length; at++) this.knobs[at].reset();
+    for (let at = 0; at < this.knobs.length; at++) this.knobs[at].skipFade();
+  }
+
+  /** Keeps every setting, as if it had always been so. */
+  reset() {
+    this.skipFades();
+    for (let at = 0; at < this.switches.length; at++) this.switches[at].forgetOpening();
   }
 
   /** Moves every knob and switch on, whether or not a module will read it in this block. */

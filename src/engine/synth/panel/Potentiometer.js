@@ -18,8 +18,7 @@ export class Potentiometer {
     this.outputs.signal.isResting = this.ramp.isSettled;
   }
 
-  /** Jumps to the setting. */
-  reset() {
+  skipFade() {
     this.ramp.jumpToTarget();
   }
 

@@ -15,7 +15,7 @@ export class TriggerSwitch {
     this.outputs.signal.isResting = false;
   }
 
-  reset() {
+  forgetOpening() {
     this.hasOpened = false;
   }
 

@@ -11,17 +11,19 @@ export class InputJack {
   copy = createBlock();
   delayLine = new Float64Array(LOOP_FRAMES);
   isDelayed = false;
+  cable = null;
 
   /** A trigger or clock input changes source at once, because a fade would make it fire late. */
   constructor(sampleRate, normal, { isLogic = false } = {}) {
+    this.inputs = { normal };
     this.normal = normal;
     this.source = normal;
     this.isLogic = isLogic;
     this.splice = new Splice(sampleRate);
   }
 
-  get inputs() {
-    return { source: this.source };
+  get slot() {
+    return this.outputs.signal.slot;
   }
 
   get hasCable() {
@@ -36,6 +38,7 @@ export class InputJack {
   connect(source) {
     if (source !== this.source && !this.isLogic) this.splice.start();
     this.source = source;
+    this.slot.inputs[0] = source;
   }
 
   setDelayed(isDelayed) {

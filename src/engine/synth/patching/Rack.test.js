@@ -1,3 +1,4 @@
+import { sliceLoops } from './loops.js';
 import { Rack } from './Rack.js';
 import { Signal } from './Signal.js';
 
@@ -40,7 +41,8 @@ test('only the modules that hear a loop render in slices', () => {
   const { rack, log, add } = createLoggingRack();
   const delayed = add('delayed');
   const mixer = add('mixer', add('source'), delayed);
-  rack.sliceFrom(new Set([delayed.slot.module]));
+  delayed.slot.isDelayed = true;
+  sliceLoops(rack);
   for (const start of [0, 8]) {
     rack.slice.moveTo(start, 8);
     mixer.read();
