@@ -13,7 +13,7 @@ import { BOLD_TRIES, MOST_TRIES, leewayAt, safeInverse } from './newton.js';
 import { ReturnNetwork } from './ReturnNetwork.js';
 import { END_WEIGHT, MID_WEIGHT, TOP_WEIGHT, junction } from './transistors.js';
 
-const TOLERANCE_SQUARE_VOLTS = 1e-9;
+const TOLERANCE_SQUARE_VOLTS = 1e-10;
 
 // A junction's current is exponential, so its straight line is trusted only this far.
 const LONGEST_FIX_VOLTS = 0.05;

@@ -12,7 +12,7 @@ import { Filter } from './Filter.js';
 import { LIMITER, PAD_SHARE, PEAK_SERIES_OHMS, WIRING } from './lateParts.js';
 import { BOLD_TRIES, MOST_TRIES, leewayAt, safeInverse } from './newton.js';
 
-const TOLERANCE_SQUARE_VOLTS = 3e-5;
+const TOLERANCE_SQUARE_VOLTS = 1e-5;
 const LIMITER_REACH_VOLTS = 4;
 const TANH_REACH = 8;
 

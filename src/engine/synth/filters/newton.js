@@ -22,7 +22,7 @@
  */
 export const BOLD_TRIES = 4.5;
 
-export const MOST_TRIES = 22;
+export const MOST_TRIES = 26;
 
 const LEAST_DETERMINANT = 0.25;
 
