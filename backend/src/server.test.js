@@ -24,7 +24,7 @@ test('sessions and songs survive a restart', async () => {
 
 test('the server is healthy again after the database drops its connections', async () => {
   await server.query(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-    WHERE datname = current_database() AND pid <> pg_backend_pid()`);
+    WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`);
 
   await eventually(async () => (await server.call('GET', '/health')).status === 200);
 

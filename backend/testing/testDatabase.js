@@ -44,6 +44,6 @@ export async function createTestDatabase() {
     url,
     withClient: (work) => withClient(url, work),
     query: (text, values) => runQuery(url, text, values),
-    drop: () => runQuery(SERVER_URL, `DROP DATABASE ${name} WITH (FORCE)`),
+    drop: () => runQuery(SERVER_URL, `DROP DATABASE ${name}`),
   };
 }
