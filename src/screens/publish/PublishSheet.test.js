@@ -62,6 +62,18 @@ describe('signing in', () => {
     await expectText('The stand-in has suspended you');
   });
 
+  test("shows a field's refusal until that field is edited", async () => {
+    await openSignIn();
+    const refusal = { status: 400, field: 'email', message: 'That is not an email address' };
+    jest.spyOn(services.publishing.account, 'signIn').mockRejectedValue(refusal);
+    await submitLogin();
+    await expectText(refusal.message);
+
+    await type('Email', 'other@example.com');
+
+    expect(screen.queryByText(refusal.message)).toBeNull();
+  });
+
   test('offers Retry after a server error', async () => {
     await openSignIn();
     platform.answer = 500;

@@ -48,7 +48,7 @@ test('bounces of one pattern get names of their own', async () => {
 
 test('a cancelled bounce leaves nothing', async () => {
   const { status, cancel } = app.mixdowns.bouncer;
-  status.subscribe(({ percent }) => percent === 50 && cancel());
+  status.subscribe(({ percent }) => percent > 0 && cancel());
 
   expect(await app.bounce()).toBeNull();
   await expectNothingLeft();
