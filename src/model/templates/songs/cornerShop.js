@@ -72,5 +72,5 @@ export const CORNER_SHOP = {
     ['Verse D', 'Intro'],
   ],
   synthLevel: 0.46,
-  masterEffect: { type: 'compressor', sensitivity: 0.2, attack: 0.001 },
+  masterEffect: { type: 'compressor', sensitivity: 0.2, attack: 0.0003 },
 };
