@@ -16,3 +16,10 @@ export const settlingShare = (seconds, sampleRate) => lagShare(seconds / Math.lo
 /** The same, for a lag that serves as a gentle low-pass filter. */
 export const lowpassShare = (cutoffHz, sampleRate) =>
   lagShare(1 / (2 * Math.PI * cutoffHz), sampleRate);
+
+// At half the sample rate and above, a filter's numbers would grow without end.
+const HIGHEST_SHARE_OF_RATE = 0.49;
+
+/** How fast a filter that steps by the trapezoidal rule must move to have exactly this cutoff. */
+export const filterSpeed = (cutoffHz, sampleRate) =>
+  Math.tan(Math.PI * Math.min(cutoffHz / sampleRate, HIGHEST_SHARE_OF_RATE));

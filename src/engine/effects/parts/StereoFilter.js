@@ -1,6 +1,5 @@
 import { BlockRamp } from '../../dsp/BlockRamp.js';
-
-const HIGHEST_SHARE_OF_RATE = 0.49;
+import { filterSpeed } from '../../dsp/conversions.js';
 
 /**
  * A two-pole state-variable filter in Andrew Simper's trapezoidal form, which stays stable however
@@ -21,7 +20,7 @@ export class StereoFilter {
 
   /** `q` is the sharpness of the resonance: 0.707 has none. */
   tune({ hz, q, low = 0, band = 0, high = 0 }) {
-    this.speed.moveTo(Math.tan(Math.PI * Math.min(hz / this.sampleRate, HIGHEST_SHARE_OF_RATE)));
+    this.speed.moveTo(filterSpeed(hz, this.sampleRate));
     this.damping.moveTo(1 / q);
     this.lowGain.moveTo(low);
     this.bandGain.moveTo(band / q);

@@ -1,3 +1,4 @@
+import { filterSpeed } from '../../dsp/conversions.js';
 import { DENORMAL_GUARD } from '../../dsp/denormals.js';
 import { Signal } from '../patching/Signal.js';
 
@@ -8,7 +9,7 @@ export class CutFilter {
   /** `keeps` is 'below' or 'above'. */
   constructor(panel, { signal }, { controlId, keeps }) {
     // The trapezoidal rule's share for half a frame, which stays true at high cutoffs.
-    const toShare = (hertz) => 1 / (1 + 1 / Math.tan((Math.PI * hertz) / panel.sampleRate));
+    const toShare = (hertz) => 1 / (1 + 1 / filterSpeed(hertz, panel.sampleRate));
     this.inputs = { signal, share: panel.smoothed(controlId, toShare) };
     this.keepsBelow = keeps === 'below';
     this.reset();

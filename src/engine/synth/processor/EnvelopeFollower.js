@@ -3,7 +3,7 @@ import { Signal } from '../patching/Signal.js';
 import { HIGH_VOLTS } from '../volts.js';
 
 // A signal that peaks at 2.5 V, as full-scale drums do, fills the envelope's 5 V.
-export const ENVELOPE_GAIN = 2;
+const ENVELOPE_GAIN = 2;
 const RISE_SECONDS = 0.0005;
 const FALL_SECONDS = 0.03;
 // The trigger lets go well below where it fires, so the ripple of a low note fires it only once.

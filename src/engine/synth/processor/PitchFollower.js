@@ -1,12 +1,13 @@
 import { lagShare, semitonesToRatio } from '../../dsp/conversions.js';
 import { Signal } from '../patching/Signal.js';
 import { HERTZ_PER_VOLT } from '../volts.js';
-import { ENVELOPE_GAIN } from './EnvelopeFollower.js';
 
-// A cycle counts only after the wave has dipped by this share of its peak, so that the ripples
-// that harmonics make around zero are not counted.
-const DIP_SHARE = 0.3;
-const QUIETEST_DIP_VOLTS = 0.002;
+// A cycle counts only after a dip that is this share of the deepest recent one, so that the ripples
+// that harmonics make around zero are not counted. Crests are no guide: the low cut leaves a bass
+// note with tall spikes and shallow dips.
+const DIP_SHARE = 0.6;
+const DIP_MEMORY_SECONDS = 0.05;
+const QUIETEST_DIP_VOLTS = 0.003;
 const LOWEST_HERTZ = 20;
 const SMOOTHING_SECONDS = 0.005;
 
@@ -15,10 +16,11 @@ export class PitchFollower {
   outputs = { pitch: new Signal() };
   trimRatio = 1;
 
-  constructor(panel, { signal, envelope }) {
-    this.inputs = { signal, envelope };
+  constructor(panel, { signal }) {
+    this.inputs = { signal };
     this.sampleRate = panel.sampleRate;
     this.share = lagShare(SMOOTHING_SECONDS, panel.sampleRate);
+    this.dipKept = 1 - lagShare(DIP_MEMORY_SECONDS, panel.sampleRate);
     panel.watch('processorPitchTrim', (semitones) => {
       this.trimRatio = semitonesToRatio(semitones);
     });
@@ -27,6 +29,7 @@ export class PitchFollower {
 
   reset() {
     this.lastInput = 0;
+    this.deepestDipVolts = 0;
     this.hasDipped = false;
     this.framesInCycle = Infinity;
     this.heardVolts = 0;
@@ -34,16 +37,18 @@ export class PitchFollower {
   }
 
   render(frames) {
-    this.follow(this.inputs.signal.read(), this.inputs.envelope.read(), frames);
+    this.follow(this.inputs.signal.read(), frames);
     this.outputs.pitch.finish(false);
   }
 
-  follow(input, envelope, frames) {
+  follow(input, frames) {
     const pitch = this.outputs.pitch.values;
     for (let frame = 0; frame < frames; frame++) {
-      const dipVolts = (DIP_SHARE / ENVELOPE_GAIN) * envelope[frame] + QUIETEST_DIP_VOLTS;
+      const dipVolts = -input[frame];
+      const rememberedVolts = this.dipKept * this.deepestDipVolts;
+      this.deepestDipVolts = Math.max(dipVolts, rememberedVolts, QUIETEST_DIP_VOLTS);
       this.framesInCycle++;
-      if (input[frame] < -dipVolts) this.hasDipped = true;
+      if (dipVolts > DIP_SHARE * this.deepestDipVolts) this.hasDipped = true;
       else if (this.hasDipped && input[frame] >= 0) this.endCycle(input, frame);
       this.lastInput = input[frame];
       this.volts += this.share * (this.trimRatio * this.heardVolts - this.volts);

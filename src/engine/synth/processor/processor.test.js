@@ -59,3 +59,13 @@ test.each(['saw', 'pulse', 'triangle'])('the pitch output follows a %s', (osc1Wa
   const patch = { set: { osc1Wave, osc1PulseWidth: 20 }, cables: [['osc1Out', 'processorIn']] };
   expect(playNote(patch, { note: 60, jack: 'processorPitchOut' }).at(-1)).toBeCloseTo(2, 2);
 });
+
+test('the pitch output follows a saw in the bass', () => {
+  const patch = { cables: [['osc1Out', 'processorIn']] };
+  expect(playNote(patch, { note: 36, jack: 'processorPitchOut' }).at(-1)).toBeCloseTo(0.5, 2);
+});
+
+test('the high cut stays stable at the 8 kHz rate of a telephone headset', () => {
+  const patch = { cables: [['whiteOut', 'processorIn']] };
+  expect(peak(playNote(patch, { rate: 8000, jack: 'processorBandOut' }))).toBeLessThan(5);
+});

@@ -17,7 +17,7 @@ export function wireProcessor({ rack, panel, bay }) {
   bay.addOutputs({
     processorAmpOut: boosted,
     processorBandOut: band,
-    processorPitchOut: rack.add(new PitchFollower(panel, { signal: band, envelope })).pitch,
+    processorPitchOut: rack.add(new PitchFollower(panel, { signal: band })).pitch,
     processorEnvelopeOut: envelope,
     processorTriggerOut: trigger,
   });
