@@ -18,6 +18,7 @@ test.each([
   ['triangle', -95, { osc1Wave: 'triangle' }],
   ['narrow pulse', -89, { osc1Level: 0, osc2Level: 1, osc2Wave: 'pulse' }],
   ['ring', -95, { osc1Level: 0, osc2Level: 1, osc2Wave: 'ring', osc1PulseWidth: 20 }],
+  ['pair of saws', -95, { osc2Level: 1 }],
   ['saw through the late filters', -95, { filterCircuit: 'late' }],
   ['saw into a resonant low-pass', -89, { lowpassCutoff: 1200, lowpassPeak: 0.7 }],
   ['saw into a bright resonant low-pass', -89, { lowpassCutoff: 5000, lowpassPeak: 0.7 }],

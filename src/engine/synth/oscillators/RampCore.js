@@ -19,8 +19,9 @@ export class RampCore {
   outputs = { phase: new Signal(), speed: new Signal() };
   speedPerVolt = 0;
 
-  constructor(panel, { key, modulation, detune, drift }, octaveId) {
+  constructor(panel, { key, modulation, detune, drift }, { octaveId, startPhase }) {
     this.inputs = { key, modulation, detune, drift };
+    this.startPhase = startPhase;
     panel.watch(octaveId, (feet) => {
       this.speedPerVolt = (HERTZ_PER_VOLT * (WRITTEN_PITCH_FEET / feet)) / panel.sampleRate;
     });
@@ -28,7 +29,7 @@ export class RampCore {
   }
 
   reset() {
-    this.phase = 0;
+    this.phase = this.startPhase;
   }
 
   render(frames) {

@@ -71,3 +71,8 @@ test('a level knob scales its oscillator', () => {
   const levelDb = (osc1Level) => rmsDb(playNote({ set: { osc1Level } }));
   expect(levelDb(0.05) - levelDb(0.1)).toBeCloseTo(-6, 1);
 });
+
+test('the ring sounds while both oscillators are at the same pitch', () => {
+  const set = { osc1Level: 0, osc2Level: 1, osc2Wave: 'ring' };
+  expect(rmsDb(playNote({ set }, { seconds: 0.5 }).slice(-4410))).toBeGreaterThan(-20);
+});

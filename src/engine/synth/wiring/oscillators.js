@@ -18,6 +18,11 @@ const SQUARE_WIDTH = Signal.constant(0.5);
 const NARROW_WIDTH = Signal.constant(0.0625);
 const NOISE_GAIN = Signal.constant(OSCILLATOR_VOLTS / WHITE_NOISE_VOLTS);
 
+// Real oscillators never run exactly in step. If these did, their ring would be silent in unison.
+// A fifth of a cycle apart, they cancel none of each other's harmonics.
+const CORE_1 = { octaveId: 'osc1Octave', startPhase: 0 };
+const CORE_2 = { octaveId: 'osc2Octave', startPhase: 4 / 5 };
+
 /** Returns each oscillator's chosen wave, at the audio path's rate. */
 export function wireOscillators(parts, envelope1) {
   const { rack, panel, bay } = parts;
@@ -55,12 +60,12 @@ function wireCores(parts, envelope1) {
     base: panel.smoothed('masterTune', (cents) => cents / 1200),
     envelope: bay.addInput('pitchModIn', envelope1.outputs.overSustain),
   });
-  const addCore = (key, detune, octaveId) => {
+  const addCore = (key, detune, core) => {
     const drift = rack.add(new Drift(panel, nextSeed())).octaves;
-    return rack.add(new RampCore(panel, { key, modulation, detune, drift }, octaveId));
+    return rack.add(new RampCore(panel, { key, modulation, detune, drift }, core));
   };
   const key1 = bay.addInput('bothPitchIn', bay.signals.keyPitchOut);
   const key2 = bay.addInput('osc2PitchIn', key1);
   const detune2 = panel.smoothed('osc2Pitch', (semitones) => semitones / 12);
-  return [addCore(key1, NO_VOLTS, 'osc1Octave'), addCore(key2, detune2, 'osc2Octave')];
+  return [addCore(key1, NO_VOLTS, CORE_1), addCore(key2, detune2, CORE_2)];
 }
