@@ -2,6 +2,7 @@
 // npm run render -- --list             prints the sounds and songs that a job can name
 import { closeSync, openSync, readFileSync, writeSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { parseEditedJson } from '../src/model/programFile/editedJson.js';
 import { BYTES_PER_FRAME, wavHeader } from '../src/utils/wav.js';
 import { JobError } from './renderJob/checks.js';
 import { parseJob, TEMPLATE_NAMES } from './renderJob/parseJob.js';
@@ -14,12 +15,11 @@ const CHUNK_FRAMES = 16384;
 const fromUsersFolder = (path) => resolve(process.env.INIT_CWD ?? '.', path);
 
 function readJson(path) {
-  // Unlike readFileSync's own decoding, TextDecoder drops a byte-order mark.
-  const text = new TextDecoder().decode(readFileSync(path));
+  const bytes = readFileSync(path);
   try {
-    return JSON.parse(text);
-  } catch (error) {
-    throw new JobError(`${path} is not JSON: ${error.message}`);
+    return parseEditedJson(bytes);
+  } catch ({ cause }) {
+    throw new JobError(`${path} is not JSON: ${bytes.length > 0 ? cause.message : 'it is empty'}`);
   }
 }
 

@@ -38,8 +38,12 @@ test('a song job is exactly its bars long, and has its drums', () => {
   expect(peakDb(samples)).toBeGreaterThan(-24);
 });
 
-test('a job may start with a byte-order mark', () => {
-  expect(renderJob('\uFEFF{ "sound": "Init", "seconds": 0.1 }').status).toBe(0);
+test.each([
+  ['a byte-order mark', '\uFEFF{ "sound": "Init", "seconds": 0.1 }'],
+  ['UTF-16 text', Buffer.from('\uFEFF{ "sound": "Init", "seconds": 0.1 }', 'utf16le')],
+  ['a comment and stray commas', '// Mine\n{ "sound": "Init", "seconds": 0,1, }'],
+])('a job may have %s', (_, text) => {
+  expect(renderJob(text).status).toBe(0);
 });
 
 test('--list prints the names as JSON', () => {

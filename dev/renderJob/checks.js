@@ -1,14 +1,16 @@
+import { numberIn, plainForm } from '../../src/model/programFile/typedValues.js';
+
 /** A mistake in a job. Its message is one line, for whoever wrote the job. */
 export class JobError extends Error {}
 
 const MOST_NAMES_LISTED = 16;
 
-const quoted = (value) => JSON.stringify(value);
-const tidied = (name) => String(name).trim().replace(/\s+/g, ' ').toLowerCase();
+// JSON would show NaN and Infinity as null.
+const quoted = (value) => (typeof value === 'number' ? String(value) : JSON.stringify(value));
 
 /** The one of `names` that `given` spells, whatever its letter case and spaces. */
 export function checkName(what, given, names) {
-  const name = names.find((candidate) => tidied(candidate) === tidied(given));
+  const name = names.find((one) => plainForm(one) === plainForm(given) || one === numberIn(given));
   if (name !== undefined) return name;
   const hint = names.length <= MOST_NAMES_LISTED ? `: use one of ${names.join(', ')}` : '';
   throw new JobError(`Unknown ${what} ${quoted(given)}${hint}`);
@@ -16,8 +18,7 @@ export function checkName(what, given, names) {
 
 /** A number in range. It may be in quotes, with a decimal point or comma. */
 export function checkNumber(what, given, { min, max, isWhole = false }) {
-  const isText = typeof given === 'string' && given.trim() !== '';
-  const value = isText ? Number(given.replace(',', '.')) : given;
+  const value = numberIn(given);
   const isNumber = isWhole ? Number.isInteger(value) : Number.isFinite(value);
   if (isNumber && value >= min && value <= max) return value;
   const kind = isWhole ? 'a whole number' : 'a number';
@@ -33,6 +34,11 @@ export function checkKeys(what, object, keyKind, names) {
   if (typeof object !== 'object' || object === null || Array.isArray(object)) {
     throw new JobError(`${what} must be an object, not ${quoted(object)}`);
   }
-  const entries = Object.entries(object);
-  return Object.fromEntries(entries.map(([key, value]) => [checkName(keyKind, key, names), value]));
+  const checked = {};
+  for (const [key, value] of Object.entries(object)) {
+    const name = checkName(keyKind, key, names);
+    if (name in checked) throw new JobError(`The ${keyKind} ${name} is given twice`);
+    checked[name] = value;
+  }
+  return checked;
 }

@@ -10,6 +10,7 @@
 //
 //   { "song": "Night drive", "tempo": 133, "swing": 0, "bars": 64 }
 import { produce } from 'immer';
+import mapKeys from 'lodash/mapKeys.js';
 import mapValues from 'lodash/mapValues.js';
 import times from 'lodash/times.js';
 import union from 'lodash/union.js';
@@ -22,14 +23,13 @@ import { MAX_TEMPO, MIN_TEMPO, SONG_BARS } from '../../src/constants/studio.js';
 import { plugCable } from '../../src/model/cables.js';
 import { createEffectSlot } from '../../src/model/effectSlot.js';
 import { programFromTemplate } from '../../src/model/program.js';
+import { plainForm } from '../../src/model/programFile/typedValues.js';
 import { projectFromTemplate, SONG_TEMPLATES } from '../../src/model/templates/songs.js';
 import { TEMPLATE_PROGRAMS, templateProgram } from '../../src/model/templates/sounds.js';
 import { checkBoolean, checkKeys, checkName, checkNumber, JobError } from './checks.js';
 
-const SOUND_FIELDS = [
-  ...['sound', 'set', 'cables', 'effect', 'modKey', 'lfoSync'],
-  ...['note', 'holdSeconds', 'seconds', 'tempo'],
-];
+const PROGRAM_FIELDS = ['sound', 'set', 'cables', 'effect', 'modKey', 'lfoSync'];
+const SOUND_FIELDS = [...PROGRAM_FIELDS, 'note', 'holdSeconds', 'seconds', 'tempo'];
 const SONG_FIELDS = ['song', 'tempo', 'swing', 'bars'];
 const SWING = { min: 0, max: 100, isWhole: true };
 const BARS = { min: 1, max: SONG_BARS, isWhole: true };
@@ -115,7 +115,8 @@ function checkCables(cables) {
 }
 
 function checkEffect(effect) {
-  const { type: typeName, ...values } = typeof effect === 'object' ? effect : { type: effect };
+  const fields = typeof effect === 'object' ? effect : { type: effect };
+  const { type: typeName, ...values } = mapKeys(fields, (_, key) => plainForm(key));
   const type = checkName('effect', typeName, EFFECT_TYPES);
   return createEffectSlot(type, checkValues('effect', values, `${type} knob`, EFFECTS[type].knobs));
 }

@@ -37,7 +37,7 @@ test('letter case, stray spaces and a decimal comma change nothing', () => {
     ' Sound': ' iNIT ',
     set: { 'OSC1WAVE ': ' Pulse', lowpasspeak: '0,5' },
     cables: [['LFOwaveout ', ' pulsewidthin']],
-    effect: 'DECIMATOR',
+    effect: { Type: 'DECIMATOR' },
   };
   const tidy = {
     sound: 'Init',
@@ -56,6 +56,8 @@ test.each([
   [{ set: { cutoff: 1 } }, 'Unknown control "cutoff"'],
   [{ set: { osc1Wave: 'sine' } }, 'Unknown osc1Wave "sine": use one of triangle, saw'],
   [{ set: { lowpassCutoff: 5 } }, 'lowpassCutoff must be a number from 12.5 to 20000, not 5'],
+  [{ set: { volume: NaN } }, 'volume must be a number from 0 to 1, not NaN'],
+  [{ set: { volume: 1, Volume: 0 } }, 'The control volume is given twice'],
   [{ set: { volume: null } }, 'volume must be a number from 0 to 1, not null'],
   [{ cables: ['pinkOut', 'audioIn'] }, 'cables must be a list of [output jack, input jack] pairs'],
   [{ cables: [['audioIn', 'pinkOut']] }, 'Unknown output jack "audioIn"'],
