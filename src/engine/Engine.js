@@ -123,6 +123,7 @@ export class Engine {
     const { keyboard, players } = this.ensemble;
     this.ensemble.sleep();
     this.transport.cue.skip();
+    keyboard.countIn(this.project.tempo);
     keyboard.runUnheard(keyboard.settleBlocks);
     players.keyboard.pressFor(note, Math.round(holdSeconds * this.sampleRate));
   }

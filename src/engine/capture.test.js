@@ -54,3 +54,9 @@ test('a singing filter is at full strength from the start', () => {
   const captured = capture({ set: { osc1Level: 0, lowpassCutoff: 55, lowpassPeak: 1 } });
   expect(peak(between(captured, 0, 0.02))).toBeGreaterThan(0.7 * peak(captured));
 });
+
+test('a synced LFO starts its cycle with the capture', () => {
+  const repeater = { lfoSync: '1/8', cables: [['lfoPulseOut', 'triggerIn']] };
+  const [first, second] = onsets(capture(repeater, { tempo: 100 }));
+  expect([first / RATE, second / RATE]).toEqual([expect.closeTo(0), expect.closeTo(0.3)]);
+});

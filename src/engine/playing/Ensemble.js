@@ -112,6 +112,7 @@ export class Ensemble {
 
   /** Takes the sequencer's knobs and where they go: `NO_ROUTING` when no pattern plays. */
   follow(routing, knobs) {
+    const wasResting = this.routing === NO_ROUTING;
     this.routing = routing;
     for (let index = 0; index < this.projectLayers.length; index++) {
       const layer = this.projectLayers[index];
@@ -120,6 +121,7 @@ export class Ensemble {
     }
     this.wasKeyboardSequenced ||= this.keyboard.settings.hasSequencerCable;
     this.chooseFreeLayer();
+    if (wasResting) this.sequenced.skipFadesIfQuiet();
   }
 
   setTransportRunning(isRunning) {
@@ -132,6 +134,8 @@ export class Ensemble {
     this.wasKeyboardSequenced = false;
     this.isTransportRunning = isRunning;
     this.chooseFreeLayer();
+    // Through a closing gate, cables would play the first step on this voice as well.
+    if (isRunning) keyboard.skipFadesIfQuiet();
   }
 
   setTrigger(channel, isFiring) {

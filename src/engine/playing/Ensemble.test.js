@@ -17,6 +17,7 @@ import { Mixer } from '../mixing/Mixer.js';
 import { Voice } from '../synth/Voice.js';
 
 const STRIPS = { keyboard: 0, sequencer: 4, pad: 5 };
+const STEP_TRIGGER = ['seq2TriggerOut', 'triggerIn'];
 const SINGING = { set: { osc1Level: 0, lowpassCutoff: 200, lowpassPeak: 1 } };
 
 function open(sound = {}, compose = () => {}, rate = undefined) {
@@ -58,9 +59,8 @@ describe('three voices', () => {
     const rig = press(open(), 60);
     rig.engine.noteOn('pad', 66);
     const { left } = rig.listen(0.5);
-    expect(Math.min(...[60, 66].map((note) => levelAtDb(left, noteToHertz(note))))).toBeGreaterThan(
-      -25
-    );
+    const levelsDb = [60, 66].map((note) => levelAtDb(left, noteToHertz(note)));
+    expect(Math.min(...levelsDb)).toBeGreaterThan(-25);
   });
 
   test.each(['keyboard', 'pad'])('the %s plays on its own strip', (player) => {
@@ -148,8 +148,30 @@ describe('sleep', () => {
   });
 });
 
+test('a gated voice follows a release that is lengthened while it dies away', () => {
+  const rig = open({ set: { env2Release: 0.1 } });
+  rig.engine.noteOn('pad', 60);
+  rig.listen(0.05);
+  rig.engine.noteOff('pad', 60);
+  rig.engine.setPadControls({ env2Release: 1 });
+  expect(isAudible(rig.listen(0.4))).toBe(true);
+});
+
+test('a first step that a cable plays attacks as sharply as the next', () => {
+  const highTone = { osc1Level: 0, osc2Level: 1, osc2Wave: 'square', osc2Octave: 2 };
+  const rig = open({ set: highTone, cables: [STEP_TRIGGER] }, soloing('sequencer'));
+  const { left } = rig.play(0.2);
+  const attackDb = (seconds) => rmsDb(between(left, seconds, seconds + 0.004));
+  expect(Math.abs(attackDb(0) - attackDb(0.125))).toBeLessThan(1);
+});
+
+test('a first step that a cable plays is not doubled by the keyboard voice', () => {
+  const rig = open({ cables: [STEP_TRIGGER] }, soloing('keyboard'));
+  expect(peak(rig.play(0.05).left)).toBe(0);
+});
+
 test('Stop does not uncover what the sequencer played on the gated keyboard voice', () => {
-  const sound = { set: { env2Release: 1 }, cables: [['seq2TriggerOut', 'triggerIn']] };
+  const sound = { set: { env2Release: 1 }, cables: [STEP_TRIGGER] };
   const rig = open(sound, (project) => {
     Object.assign(patternOf(project).channels[1], { mode: 'oneShot', stepCount: 6 });
   });

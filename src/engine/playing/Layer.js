@@ -1,4 +1,5 @@
 import { BLOCK_FRAMES, createBlock } from '../block.js';
+import { beatsToSeconds } from '../dsp/conversions.js';
 import { InsertEffect } from '../effects/InsertEffect.js';
 import { Voice } from '../synth/Voice.js';
 import { VoiceGate } from './VoiceGate.js';
@@ -22,12 +23,13 @@ export class Layer {
     this.stripIndex = stripIndex;
     this.voice = new Voice(sampleRate, stripIndex + 1);
     this.settings = new VoiceSettings(sampleRate, this.voice);
-    this.gate = new VoiceGate(sampleRate);
+    this.gate = new VoiceGate(sampleRate, this.settings.envelopeFrames);
     this.placement = new StereoGain(sampleRate);
     this.insert = new InsertEffect(sampleRate);
     this.left = createBlock();
     this.right = createBlock();
     this.settleBlocks = Math.ceil((SETTLE_SECONDS * sampleRate) / BLOCK_FRAMES);
+    this.settleSeconds = (this.settleBlocks * BLOCK_FRAMES) / sampleRate;
     this.awakeFramesLeft = 0;
     this.lastVoiceSample = 0;
   }
@@ -63,15 +65,15 @@ export class Layer {
 
   noteOn(note, velocity) {
     this.gate.hold();
-    if (Math.abs(this.lastVoiceSample) < INAUDIBLE_LEVEL) this.skipFades();
+    this.skipFadesIfQuiet();
     this.voice.noteOn(note, velocity);
   }
 
   noteOff() {
     if (!this.gate.isHeld) return;
-    const { env1Release, env2Hold, env2Release } = this.settings.frames;
+    const { env1Release, env2Hold, env2Release } = this.settings.envelopeFrames;
     this.voice.noteOff();
-    this.gate.release(env2Hold + env2Release);
+    this.gate.release();
     this.wake(Math.max(env1Release, env2Hold + env2Release));
   }
 
@@ -81,6 +83,10 @@ export class Layer {
     this.placement.jumpToTarget();
   }
 
+  skipFadesIfQuiet() {
+    if (Math.abs(this.lastVoiceSample) < INAUDIBLE_LEVEL) this.skipFades();
+  }
+
   /** Leaves the voice as new, and asleep. The insert effect rings on. */
   resetVoice() {
     this.voice.reset();
@@ -88,6 +94,11 @@ export class Layer {
     this.placement.jumpToTarget();
     this.lastVoiceSample = 0;
     this.sleep();
+  }
+
+  /** Sets a synced LFO back, so that it reaches the first beat just as the voice has settled. */
+  countIn(tempo) {
+    this.voice.setBeat(-this.settleSeconds / beatsToSeconds(1, tempo));
   }
 
   runUnheard(blocks) {

@@ -6,15 +6,18 @@ import { QUICK_FADE_SECONDS, scaleByRamp } from './StereoGain.js';
  * sound, so without their gates a drone would be heard three times.
  */
 export class VoiceGate {
-  constructor(sampleRate) {
+  /** `envelopeFrames` is kept up to date with the lengths of `env2Hold` and `env2Release`. */
+  constructor(sampleRate, envelopeFrames) {
+    this.envelopeFrames = envelopeFrames;
     this.gain = new Ramp(sampleRate, 0, QUICK_FADE_SECONDS);
     this.isFree = false;
     this.isHeld = false;
-    this.releaseFramesLeft = 0;
+    this.framesSinceNote = 0;
+    this.releaseShareLeft = 0;
   }
 
   get hasNote() {
-    return this.isHeld || this.releaseFramesLeft > 0;
+    return this.isHeld || this.releaseShareLeft > 0;
   }
 
   get isShut() {
@@ -31,14 +34,16 @@ export class VoiceGate {
     this.openOrShut();
   }
 
-  release(frames) {
+  release() {
     this.isHeld = false;
-    this.releaseFramesLeft = frames;
-    this.openOrShut();
+    this.framesSinceNote = 0;
+    this.releaseShareLeft = 1;
   }
 
   endRelease() {
-    this.release(0);
+    this.isHeld = false;
+    this.releaseShareLeft = 0;
+    this.openOrShut();
   }
 
   /** Drops any note and shuts with no fade. A free gate then opens again. */
@@ -51,9 +56,16 @@ export class VoiceGate {
 
   process(signal, frames) {
     scaleByRamp(signal, this.gain, frames);
-    if (this.isHeld || this.releaseFramesLeft === 0) return;
-    this.releaseFramesLeft -= frames;
-    if (this.releaseFramesLeft <= 0) this.endRelease();
+    if (!this.isHeld && this.releaseShareLeft > 0) this.countRelease(frames);
+  }
+
+  /** It keeps a share and not a time, because the knobs may be turned while the note dies away. */
+  countRelease(frames) {
+    const { env2Hold, env2Release } = this.envelopeFrames;
+    this.framesSinceNote += frames;
+    const framesPastHold = Math.max(0, this.framesSinceNote - env2Hold);
+    this.releaseShareLeft -= Math.min(frames, framesPastHold) / env2Release;
+    if (this.releaseShareLeft <= 0) this.endRelease();
   }
 
   openOrShut() {

@@ -19,7 +19,7 @@ export class VoiceSettings {
     this.hasSequencerCable = false;
     this.channelKnobs = new Float64Array(SEQUENCER_CHANNEL_COUNT);
     // The times that tell how long the voice goes on after a note.
-    this.frames = { env1Release: 0, env2Hold: 0, env2Release: 0 };
+    this.envelopeFrames = { env1Release: 0, env2Hold: 0, env2Release: 0 };
   }
 
   setProgram(program) {
@@ -63,8 +63,8 @@ export class VoiceSettings {
   applyControl(id) {
     const position = this.positionOf(id);
     this.voice.setControl(id, position);
-    if (id in this.frames) {
-      this.frames[id] = Math.ceil(CONTROLS[id].range.toValue(position) * this.sampleRate);
+    if (id in this.envelopeFrames) {
+      this.envelopeFrames[id] = Math.ceil(CONTROLS[id].range.toValue(position) * this.sampleRate);
     }
   }
 

@@ -5,11 +5,6 @@ import { PlayPosition } from './PlayPosition.js';
 import { Sequencer } from './Sequencer.js';
 import { StepClock, TICKS } from './StepClock.js';
 
-// How fast the cue is prepared, in blocks for each block heard. While Play waits, six finish it
-// within 85 ms at about the cost of a busy song.
-const CUE_BLOCKS_STOPPED = 1;
-const CUE_BLOCKS_STARTING = 6;
-
 const CUE_DEPENDS_ON = ['program', 'tempo', 'patterns', 'mode', 'currentPattern', 'arrangement'];
 
 /** Play and stop, and the steps that they send to the sequencer and the drums. */
@@ -53,8 +48,8 @@ export class Transport {
   /** Playback begins only at the start of a block, so its blocks are cut as a bounce's are. */
   startBlock() {
     if (this.state === 'running' || this.project === null) return;
-    const blocks = this.state === 'starting' ? CUE_BLOCKS_STARTING : CUE_BLOCKS_STOPPED;
-    this.cue.prepare(this.project, blocks);
+    if (this.state === 'starting') this.cue.hurry(this.project);
+    else this.cue.workInBackground(this.project);
     if (this.state === 'starting' && this.cue.isReady) this.run();
   }
 
