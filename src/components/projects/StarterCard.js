@@ -7,11 +7,11 @@ import PatternPicture from './PatternPicture.js';
 /** One way to start a project, from `listStarters`. */
 export default function StarterCard({ starter, isBusy, disabled, onPress }) {
   const { title, genre, tempo, bars, description, pattern } = starter;
-  const facts = bars > 0 ? `${tempo} BPM · ${bars} bars` : `${tempo} BPM`;
+  const length = bars > 0 ? `${bars} bars` : 'Empty';
   return (
     <Tappable
       name={title}
-      accessibilityHint={`${genre}, ${facts}. ${description}`}
+      accessibilityHint={`${genre}, ${tempo} BPM, ${length}. ${description}`}
       disabled={disabled}
       onPress={onPress}
       style={[styles.card, isBusy && styles.chosen]}
@@ -28,13 +28,16 @@ export default function StarterCard({ starter, isBusy, disabled, onPress }) {
         )}
       </View>
       <View style={styles.words}>
-        <View style={styles.facts}>
+        <View style={styles.line}>
           <AppText kind="heading">{genre}</AppText>
-          <AppText kind="value">{facts}</AppText>
+          <AppText kind="value">{tempo} BPM</AppText>
         </View>
-        <AppText kind="strong" style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.line}>
+          <AppText kind="strong" style={styles.title}>
+            {title}
+          </AppText>
+          <AppText kind="value">{length}</AppText>
+        </View>
         <AppText kind="muted">{description}</AppText>
       </View>
     </Tappable>
@@ -61,7 +64,7 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTE.scrim,
   },
   words: { padding: 10, gap: 2 },
-  facts: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
