@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { PALETTE, PART_COLORS, withOpacity } from '../../constants/palette.js';
-import { hangCable } from '../../model/panel/cableCurve.js';
+import { curveOf, hangCable } from '../../model/panel/cableCurve.js';
 import Cord from './Cord.js';
 import PanelLayer from './PanelLayer.js';
 import Plug from './Plug.js';
@@ -13,11 +13,13 @@ export default function LooseLead({ layout, lead, point, targetJack }) {
   const look = { color: PART_COLORS[lead.color], socketRadius: layout.socketRadius };
   const from = layout.jacks[lead.fixedJack];
   const to = targetJack ? layout.jacks[targetJack] : point;
+  const plugged = { fromJack: lead.fixedJack, toJack: targetJack, color: lead.color };
+  const curve = targetJack ? curveOf(layout, plugged) : hangCable(layout, from, to);
   return (
     <>
       {targetJack && <View style={[styles.halo, { left: to.x, top: to.y }]} />}
       <PanelLayer size={layout}>
-        <Cord curve={hangCable(layout, from, to, lead.color)} {...look} />
+        <Cord curve={curve} {...look} />
         <Plug at={from} {...look} />
         <Plug at={to} {...look} />
       </PanelLayer>

@@ -1,9 +1,11 @@
 import range from 'lodash/range.js';
-import { hangCable, pointAlong } from './cableCurve.js';
+import { WIDE_JACK_ROWS } from '../../constants/panels.js';
+import { curveOf, hangCable, pointAlong } from './cableCurve.js';
+import { layOutJacks, socketAt } from './jackLayout.js';
 
 const PANEL = { width: 500, height: 400 };
 
-const middleOf = (from, to, color) => pointAlong(hangCable(PANEL, from, to, color), 0.5);
+const middleOf = (from, to) => pointAlong(hangCable(PANEL, from, to), 0.5);
 
 test('a cable sags below its ends', () => {
   expect(middleOf({ x: 100, y: 50 }, { x: 150, y: 50 }).y).toBeGreaterThan(70);
@@ -15,13 +17,14 @@ test('a longer cable sags further', () => {
   expect(middleOf(from, { x: 400, y: 50 }).y).toBeGreaterThan(middleOf(from, { x: 150, y: 50 }).y);
 });
 
-test('cables of two colours between like points hang apart', () => {
-  const ends = [
-    { x: 100, y: 50 },
-    { x: 300, y: 50 },
-  ];
+test('the middle of a plugged cable hangs clear of the socket that it would cover', () => {
+  const layout = layOutJacks(WIDE_JACK_ROWS, { width: 836, height: 240 });
+  const unadjusted = hangCable(layout, layout.jacks.wheelOut, layout.jacks.gainIn);
 
-  expect(middleOf(...ends, 3).y - middleOf(...ends, 0).y).toBeGreaterThan(4);
+  const plugged = curveOf(layout, { fromJack: 'wheelOut', toJack: 'gainIn' });
+
+  expect(socketAt(layout, pointAlong(unadjusted, 0.5))).not.toBeNull();
+  expect(socketAt(layout, pointAlong(plugged, 0.5))).toBeNull();
 });
 
 test('a cable straight down bows toward the middle of the panel', () => {

@@ -9,6 +9,7 @@ export const JACK_LABEL_HEIGHT = 14;
 const HEADING_HEIGHT = 18;
 const SOCKET_SHARE_OF_PLACE = 0.66;
 const LEAST_SOCKET_MARGIN = 3;
+const SOCKET_RIM = 5;
 
 export const distanceBetween = (one, other) => Math.hypot(one.x - other.x, one.y - other.y);
 
@@ -62,3 +63,7 @@ export function nearestJack(layout, jackIds, point, reach) {
   const nearest = minBy(jackIds, distanceTo);
   return distanceTo(nearest) <= reach ? nearest : null;
 }
+
+/** The jack whose socket is under a point, or null. */
+export const socketAt = (layout, point) =>
+  nearestJack(layout, Object.keys(layout.jacks), point, layout.socketRadius + SOCKET_RIM);

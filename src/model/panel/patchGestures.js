@@ -11,9 +11,8 @@ import {
   removeCable,
 } from '../cables.js';
 import { curveOf, distanceToCurve } from './cableCurve.js';
-import { nearestJack } from './jackLayout.js';
+import { nearestJack, socketAt } from './jackLayout.js';
 
-const SOCKET_RIM = 5;
 const CABLE_REACH = 14;
 const JACK_REACH = 34;
 
@@ -25,11 +24,9 @@ function nearestCable(layout, cables, point) {
 
 /** A socket comes first, even under a cable; then a cable; then a jack that was nearly hit. */
 export function heldAt(layout, cables, point) {
-  const jackWithin = (reach) => nearestJack(layout, Object.keys(layout.jacks), point, reach);
-  const isOnSocket = jackWithin(layout.socketRadius + SOCKET_RIM) !== null;
-  const cable = isOnSocket ? null : nearestCable(layout, cables, point);
+  const cable = socketAt(layout, point) ? null : nearestCable(layout, cables, point);
   if (cable) return { cable };
-  const jackId = jackWithin(JACK_REACH);
+  const jackId = nearestJack(layout, Object.keys(layout.jacks), point, JACK_REACH);
   return jackId && { jackId };
 }
 
