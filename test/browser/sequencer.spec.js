@@ -1,4 +1,4 @@
-import { patternOf, setSound, writeNotes } from '../audio/compose.js';
+import { patternOf, writeNotes } from '../audio/compose.js';
 import { noteHeard } from '../audio/hear.js';
 import { onsets } from '../audio/measure.js';
 import { button, control, expect, openProject, openTab, test } from './app.js';
@@ -20,7 +20,7 @@ function followPlayhead(playhead, count) {
 
 test('acceptance 2: a tempo of 350 shows as 300 and plays at 300 BPM', async ({ page }) => {
   await openProject(page, (project) => {
-    setSound(project, { set: { env2Release: 0.005 } });
+    project.program.params.env2Release = 0;
     writeNotes(patternOf(project), 'x...x...x...x...', Array(16).fill(72));
   });
   const tempo = control(page, 'textbox', 'Tempo');
