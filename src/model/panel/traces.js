@@ -3,7 +3,7 @@ import sum from 'lodash/sum.js';
 
 const HEADROOM = 1.15;
 const LONGEST_AUDIO_SECONDS = 0.15;
-const LEAST_AUDIO_VOLTS = 0.5;
+const LEAST_AUDIO_VOLTS = 0.2;
 const LEAST_CONTROL_VOLTS = 5;
 
 /** A path through `[x, y]` corners. */

@@ -21,7 +21,7 @@ test('the scope keeps one scale for slow voltages, so that 2 V stands above 1 V'
 });
 
 test('the synth’s own output fills the scope', () => {
-  const [crest] = heightsOf(scopeTrace({ points: [0.5, -0.5], seconds: 0.02 }, SIZE));
+  const [crest] = heightsOf(scopeTrace({ points: [0.2, -0.2], seconds: 0.02 }, SIZE));
 
   expect(crest).toBeGreaterThan(90);
 });

@@ -37,10 +37,10 @@ export default function SynthHint() {
   return <Hint id={hint.id} text={hint.text} style={place} />;
 }
 
-const floating = { position: 'absolute', right: 0, width: 360 };
+const floating = { position: 'absolute', right: 0, width: 400 };
 
 const styles = StyleSheet.create({
   overPlates: { ...floating, top: TOUCH_SIZE + GAP.xs },
-  overKeys: { ...floating, bottom: 56 },
+  overKeys: { ...floating, bottom: TOUCH_SIZE },
   overHelpLine: { position: 'absolute', bottom: 0, width: '100%' },
 });
