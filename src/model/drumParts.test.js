@@ -53,6 +53,15 @@ describe('a capture', () => {
   });
 });
 
+test('a pattern opened for the first time takes the kit, with no steps on', () => {
+  const { patterns } = blankProject((project) => {
+    placeSample(project, { row: 0, sampleUri: 'kick', recipe: KICK });
+    project.patterns[0].parts[0].steps.fill(true);
+    selectPattern(project, 2, 'second');
+  });
+  expect(patterns[1].parts[0]).toMatchObject({ sampleUri: 'kick', steps: Array(16).fill(false) });
+});
+
 test('a part’s recipe is the one that it last captured', () => {
   expect(recipeOfPart(afterCapture([null]), 0)).toBe(SNARE);
 });

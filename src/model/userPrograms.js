@@ -1,4 +1,6 @@
+import compact from 'lodash/compact.js';
 import isEqual from 'lodash/isEqual.js';
+import { EFFECTS } from '../constants/effects.js';
 import { unusedName } from './names.js';
 import { TEMPLATE_PROGRAMS } from './templates/sounds.js';
 
@@ -30,4 +32,11 @@ export function hasUnsavedChanges(program, userPrograms) {
   const entries = program.isTemplate ? TEMPLATE_PROGRAMS : userPrograms;
   const source = entries.find(({ id }) => id === program.id);
   return SOUND_FIELDS.some((field) => !isEqual(program[field], source?.[field]));
+}
+
+/** A program at a glance, such as "Bass · 2 cables · Reverb 1". A template's shelf is its category. */
+export function factsOf({ isTemplate, category, cables, insertEffect }) {
+  const cableCount = cables.length === 1 ? '1 cable' : `${cables.length || 'No'} cables`;
+  const effectName = !insertEffect.bypass && EFFECTS[insertEffect.type].name;
+  return compact([!isTemplate && category, cableCount, effectName]).join(' · ');
 }

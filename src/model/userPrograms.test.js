@@ -1,5 +1,5 @@
 import { INIT_PROGRAM } from './program.js';
-import { hasUnsavedChanges, userCopyOf } from './userPrograms.js';
+import { factsOf, hasUnsavedChanges, userCopyOf } from './userPrograms.js';
 
 const copyNamed = (name, library = []) =>
   userCopyOf(INIT_PROGRAM, { id: 'mine', name, category: 'Bass' }, library);
@@ -28,4 +28,8 @@ test('a turned knob is an unsaved change', () => {
 
 test('a program whose entry was deleted is unsaved', () => {
   expect(hasUnsavedChanges(copyNamed('Mine'), [])).toBe(true);
+});
+
+test('a program’s facts leave out an effect that is bypassed', () => {
+  expect(factsOf(copyNamed('Mine'))).toBe('Bass · No cables');
 });

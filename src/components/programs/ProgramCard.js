@@ -7,16 +7,16 @@ import Tappable from '../shared/Tappable.js';
 
 const MOST_PLUGS_SHOWN = 6;
 
-/** A program in the browser, with a plug in the colour of each of its cables. */
+/** A program in the browser, with a plug for each cable. A card that `isTight` has no `facts`. */
 export default function ProgramCard(props) {
-  const { title, line, plugColors = [], isUnreadable, isOn, style, ...buttonProps } = props;
-  const { fill } = BUTTON_TONES[isOn ? 'selected' : 'plain'];
+  const { title, line, facts, plugColors = [], isUnreadable, isTight, ...buttonProps } = props;
+  const { fill } = BUTTON_TONES[props.isOn ? 'selected' : 'plain'];
+  const ink = props.isOn ? PALETTE.text : undefined;
   return (
     <Tappable
       {...buttonProps}
-      isOn={isOn}
       accessibilityHint={line}
-      style={[styles.card, fill, style]}
+      style={[styles.card, fill, isTight && styles.tightCard]}
     >
       <View style={styles.heading}>
         <AppText kind="strong" numberOfLines={1} style={styles.title}>
@@ -29,21 +29,28 @@ export default function ProgramCard(props) {
       </View>
       <AppText
         kind="muted"
-        color={isOn ? PALETTE.text : undefined}
-        numberOfLines={5}
+        color={ink}
+        numberOfLines={isTight ? 4 : 3}
         maxFontSizeMultiplier={1.1}
-        style={styles.line}
+        style={[styles.line, isTight && styles.tightLine]}
       >
         {line}
       </AppText>
+      {!isTight && (
+        <AppText kind="value" color={ink} numberOfLines={1}>
+          {facts}
+        </AppText>
+      )}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: GAP.xs, borderRadius: CORNER.card, overflow: 'hidden' },
+  card: { flex: 1, gap: 3, paddingHorizontal: 12, paddingVertical: 10, borderRadius: CORNER.card },
+  tightCard: { paddingHorizontal: GAP.sm, paddingVertical: GAP.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   title: { flex: 1 },
   plug: { width: 8, height: 8, borderRadius: 4, borderWidth: 2, backgroundColor: PALETTE.well },
-  line: { fontSize: 12, lineHeight: 15 },
+  line: { flex: 1, lineHeight: 16 },
+  tightLine: { fontSize: 12, lineHeight: 15 },
 });

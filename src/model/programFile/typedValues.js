@@ -4,7 +4,7 @@ import isPlainObject from 'lodash/isPlainObject.js';
 import truncate from 'lodash/truncate.js';
 
 const NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/;
-const DECIMAL_OR_THOUSANDS = /^[+-]?[1-9]\d{0,2},\d{3}$/;
+export const DECIMAL_OR_THOUSANDS = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 const MOST_CHOICES_LISTED = 8;
 
 /** Text without what does not change its meaning: letter case, spaces and typographic forms. */

@@ -1,13 +1,15 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsUpright } from '../../components/shared/useIsUpright.js';
 import { GAP } from '../../constants/palette.js';
 import SampleEditor from './editor/SampleEditor.js';
 import PartRows from './PartRows.js';
 import PartSettings from './PartSettings.js';
 
 export default function DrumsScreen() {
-  const isCompact = useIsCompact();
+  const isUpright = useIsUpright();
+  const isCompact = useIsCompact() && !isUpright;
   const [row, setRow] = useState(0);
   const [isSampling, setIsSampling] = useState(false);
 
@@ -27,6 +29,5 @@ export default function DrumsScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, gap: GAP.sm },
-  // The limit keeps the steps in shape on a tablet that is held upright.
-  compactScreen: { flex: 1, maxHeight: 560, gap: 2 },
+  compactScreen: { flex: 1, gap: 2 },
 });

@@ -49,5 +49,5 @@ export default function EmptyPartOffer() {
 }
 
 const styles = StyleSheet.create({
-  hint: { flex: 1 },
+  hint: { flex: 1, alignSelf: 'stretch' },
 });

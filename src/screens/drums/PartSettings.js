@@ -69,32 +69,37 @@ export default function PartSettings({ row, isCompact, onSample }) {
 
   return (
     <View style={styles.plates}>
-      <Faceplate title={`${partName(row)} sound`} style={styles.soundPlate}>
+      <Faceplate title={`${partName(row)} sound`} style={[styles.plate, styles.soundPlate]}>
         <View style={styles.controls}>
           {sampleButton}
           {isEmpty ? <EmptyPartOffer /> : <SampleDisplay row={row} />}
         </View>
       </Faceplate>
-      <Faceplate title="Playback">
-        <View style={styles.controls}>
-          <PartKnobs row={row} size={62} style={styles.knob} />
-        </View>
-      </Faceplate>
-      <Faceplate title="Steps">
-        <View style={styles.order}>
-          <PartStepOrder row={row} />
-        </View>
-      </Faceplate>
+      <View style={styles.pair}>
+        <Faceplate title="Playback" style={styles.plate}>
+          <View style={styles.controls}>
+            <PartKnobs row={row} size={62} style={styles.knob} />
+          </View>
+        </Faceplate>
+        <Faceplate title="Steps" style={styles.plate}>
+          <View style={styles.order}>
+            <PartStepOrder row={row} />
+          </View>
+        </Faceplate>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plates: { height: 132, flexDirection: 'row', gap: GAP.sm },
-  soundPlate: { flex: 1 },
+  plates: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.sm },
+  pair: { flexGrow: 1, flexDirection: 'row', gap: GAP.sm },
+  plate: { height: 132, flexGrow: 1 },
+  // It takes nearly all the spare width, or a line of its own on an upright tablet.
+  soundPlate: { flexGrow: 100, flexBasis: 540 },
   controls: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAP.sm, padding: GAP.sm },
-  knob: { width: 72 },
-  order: { width: 164, gap: GAP.xs, padding: GAP.sm },
+  knob: { width: 72, flexGrow: 1 },
+  order: { minWidth: 164, gap: GAP.xs, padding: GAP.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: GAP.xs },
   compactSample: { flexGrow: 1, flexBasis: 66, maxWidth: 98, paddingHorizontal: 0 },
   compactKnob: { flexGrow: 1, flexShrink: 1, flexBasis: 86 },

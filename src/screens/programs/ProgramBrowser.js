@@ -45,7 +45,7 @@ export default function ProgramBrowser({ onLoad, onClose }) {
     <View key={`${shelf} ${hasRail} ${columns}`} style={styles.fill}>
       {shelf === OWN_SHELF && <OwnShelfNotice isEmpty={entries.length === 0} />}
       {entries.length > 0 && (
-        <ProgramShelf entries={entries} columns={hasRail ? columns : null} onLoad={onLoad} />
+        <ProgramShelf entries={entries} columns={hasRail ? columns : undefined} onLoad={onLoad} />
       )}
     </View>
   );

@@ -1,37 +1,33 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import ProgramCard from '../../components/programs/ProgramCard.js';
 import { GAP } from '../../constants/palette.js';
-import { useProgramValue } from '../../contexts/ProgramContext.js';
+import { useProgramReader, useProgramValue } from '../../contexts/ProgramContext.js';
 import { colorOf } from '../../model/cables.js';
+import { factsOf } from '../../model/userPrograms.js';
 import DeleteProgramSheet from './DeleteProgramSheet.js';
 
-const STRIP_CARD_WIDTH = 172;
+const STRIP_PLACE_WIDTH = 184;
+const GRID_PLACE_HEIGHT = 114;
 
-const stripCardLayout = (_, index) => ({
-  index,
-  length: STRIP_CARD_WIDTH,
-  offset: index * STRIP_CARD_WIDTH,
-});
-
-function LoadableCard({ entry, onLoad, style }) {
-  const { id, name, category, description, isTemplate, cables } = entry;
-  const isLoaded = useProgramValue((program) => program.id === id);
+function LoadableCard({ entry, isTight, onLoad }) {
+  const isLoaded = useProgramValue(({ id }) => id === entry.id);
   return (
     <ProgramCard
-      name={`Load ${name}`}
-      title={name}
-      line={isTemplate ? description : `${category}. ${description}`}
-      plugColors={cables.map(colorOf)}
+      name={`Load ${entry.name}`}
+      title={entry.name}
+      line={entry.description}
+      facts={factsOf(entry)}
+      plugColors={entry.cables.map(colorOf)}
+      isTight={isTight}
       isOn={isLoaded}
       onPress={() => onLoad(entry)}
-      style={style}
     />
   );
 }
 
-function UnreadableCard({ entry, style }) {
+function UnreadableCard({ entry, isTight }) {
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <>
@@ -40,8 +36,8 @@ function UnreadableCard({ entry, style }) {
         name={`Delete ${entry.name}`}
         title={entry.name}
         line={`${entry.problem} Tap to delete it.`}
+        isTight={isTight}
         onPress={() => setIsDeleting(true)}
-        style={style}
       />
       {isDeleting && <DeleteProgramSheet entry={entry} onClose={() => setIsDeleting(false)} />}
     </>
@@ -50,34 +46,41 @@ function UnreadableCard({ entry, style }) {
 
 /** One shelf's programs: a grid of `columns`, or without them one strip that scrolls sideways. */
 export default function ProgramShelf({ entries, columns, onLoad }) {
-  const loadedIndex = useProgramValue((program) =>
-    entries.findIndex(({ id }) => id === program.id)
-  );
-  const layout = columns
-    ? { numColumns: columns }
-    : {
-        horizontal: true,
-        getItemLayout: stripCardLayout,
-        initialScrollIndex: Math.max(0, loadedIndex - 1),
-      };
+  const read = useProgramReader();
+  const listRef = useRef(null);
+  const isStrip = columns === undefined;
+  const length = isStrip ? STRIP_PLACE_WIDTH : GRID_PLACE_HEIGHT;
+  const place = isStrip ? styles.stripPlace : [styles.gridPlace, { width: `${100 / columns}%` }];
+
+  function scrollToLoaded() {
+    const index = read((program) => entries.findIndex(({ id }) => id === program.id));
+    const placesBefore = Math.max(0, Math.floor(index / (columns ?? 1)) - 1);
+    listRef.current.scrollToOffset({ offset: placesBefore * length, animated: false });
+  }
 
   function renderEntry({ item }) {
     const Card = item.problem ? UnreadableCard : LoadableCard;
     return (
-      <View
-        style={columns ? [styles.gridPlace, { width: `${100 / columns}%` }] : styles.stripPlace}
-      >
-        <Card entry={item} onLoad={onLoad} style={columns ? styles.gridCard : styles.stripCard} />
+      <View style={place}>
+        <Card entry={item} isTight={isStrip} onLoad={onLoad} />
       </View>
     );
   }
 
-  return <FlatList {...layout} data={entries} renderItem={renderEntry} />;
+  return (
+    <FlatList
+      ref={listRef}
+      horizontal={isStrip}
+      numColumns={columns}
+      data={entries}
+      renderItem={renderEntry}
+      getItemLayout={(_, index) => ({ index, length, offset: index * length })}
+      onContentSizeChange={scrollToLoaded}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  gridPlace: { paddingLeft: GAP.sm, paddingBottom: GAP.sm },
-  gridCard: { flexGrow: 1, minHeight: 76, paddingHorizontal: 12, paddingVertical: 10 },
-  stripPlace: { width: STRIP_CARD_WIDTH, paddingLeft: GAP.xs },
-  stripCard: { flex: 1, padding: GAP.sm },
+  gridPlace: { height: GRID_PLACE_HEIGHT, paddingLeft: GAP.sm, paddingBottom: GAP.sm },
+  stripPlace: { width: STRIP_PLACE_WIDTH, paddingLeft: GAP.xs },
 });

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import DiscardQuestion from '../../../components/drums/DiscardQuestion.js';
 import AppText from '../../../components/shared/AppText.js';
-import ConfirmSheet from '../../../components/shared/ConfirmSheet.js';
 import Overlay from '../../../components/shared/Overlay.js';
+import PillButton from '../../../components/shared/PillButton.js';
 import RoundButton from '../../../components/shared/RoundButton.js';
 import SlidingWhenNarrow from '../../../components/shared/SlidingWhenNarrow.js';
 import { useIsCompact } from '../../../components/shared/useIsCompact.js';
@@ -11,11 +12,10 @@ import { GAP, PALETTE, PART_COLORS } from '../../../constants/palette.js';
 import { createEditStore } from '../../../contexts/editStore.js';
 import { useProjectValue } from '../../../contexts/OpenProjectContext.js';
 import { partName, recipeOfPart } from '../../../model/drumParts.js';
-import { useTask } from '../../useTask.js';
 import TransportButtons from '../../workspace/TransportButtons.js';
 import UndoButtons from '../../workspace/UndoButtons.js';
-import CaptureControls from './CaptureControls.js';
 import RecipeSynth from './RecipeSynth.js';
+import { useCapture } from './useCapture.js';
 
 /** Where a part's sound is made. It has its own undo, and changes the project only by a capture. */
 export default function SampleEditor({ row, onClose }) {
@@ -24,45 +24,55 @@ export default function SampleEditor({ row, onClose }) {
   const partRecipe = useProjectValue((project) => recipeOfPart(project, row));
   const [recipeStore] = useState(() => createEditStore(partRecipe));
   const [isConfirming, setIsConfirming] = useState(false);
-  const capturing = useTask();
+  const [forAllPatterns, setForAllPatterns] = useState(false);
+  const { isCapturing, capture } = useCapture(row, onClose);
 
   function handleClose() {
-    if (capturing.isBusy) return;
+    if (isCapturing) return;
     if (recipeStore.getState().present === partRecipe) onClose();
     else setIsConfirming(true);
   }
 
+  const header = (
+    <>
+      <RoundButton name="Close editor" icon="close" onPress={handleClose} />
+      <View style={[styles.stripe, { backgroundColor: PART_COLORS[row] }]} />
+      <AppText kind="title" role="heading" numberOfLines={1} style={styles.title}>
+        {partName(row)} sound
+      </AppText>
+      <TransportButtons />
+      <UndoButtons store={recipeStore} />
+      <PillButton
+        role="switch"
+        label="All patterns"
+        icon={forAllPatterns ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        accessibilityHint="Replaces this part’s sound in every pattern"
+        isOn={forAllPatterns}
+        onPress={() => setForAllPatterns(!forAllPatterns)}
+      />
+      <PillButton
+        label="Capture"
+        icon="record-circle-outline"
+        tone="main"
+        isBusy={isCapturing}
+        onPress={() => capture(recipeStore.getState().present, { forAllPatterns })}
+      />
+    </>
+  );
   return (
     <Overlay onClose={handleClose}>
       <SlidingWhenNarrow>
         <View style={[styles.page, safePadding, { gap }]}>
           <View style={[styles.header, { gap, paddingBottom: gap }]}>
-            <RoundButton name="Close editor" icon="close" onPress={handleClose} />
-            <View style={[styles.stripe, { backgroundColor: PART_COLORS[row] }]} />
-            <AppText kind="title" role="heading" numberOfLines={1} style={styles.title}>
-              {partName(row)} sound
-            </AppText>
-            <TransportButtons />
-            <UndoButtons store={recipeStore} />
-            <CaptureControls
-              row={row}
-              recipeStore={recipeStore}
-              task={capturing}
-              onCaptured={onClose}
-            />
+            {isConfirming ? (
+              <DiscardQuestion onKeep={() => setIsConfirming(false)} onDiscard={onClose} />
+            ) : (
+              header
+            )}
           </View>
           <RecipeSynth recipeStore={recipeStore} />
         </View>
       </SlidingWhenNarrow>
-      {isConfirming && (
-        <ConfirmSheet
-          title="Discard this sound?"
-          message="It has not been captured, so the part will stay as it was."
-          confirmLabel="Discard"
-          onConfirm={onClose}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </Overlay>
   );
 }

@@ -2,7 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { touch, turn } from '../../../../test/app/fingers.js';
 import { openProject, PHONE, press } from '../../../../test/app/renderApp.js';
 import { selectPattern } from '../../../model/pattern.js';
+import { loadProgram } from '../../../model/program.js';
 import { STARTING_RECIPES } from '../../../model/templates/drumRecipes.js';
+import { writeProgram } from '../../../services/programs/programRows.js';
 
 const [KICK] = STARTING_RECIPES;
 
@@ -71,9 +73,19 @@ test('a stray close keeps the edits', async () => {
   await turnKnob('Osc 2 level', 200);
 
   await press('Close editor');
-  await press('Cancel');
+  await press('Keep editing');
 
   expect(fake.audition.params.osc2Level).toBe(1);
+});
+
+test('Discard closes the editor and captures nothing', async () => {
+  const { fake } = await openEditor();
+  await turnKnob('Osc 2 level', 200);
+
+  await press('Close editor');
+  await press('Discard');
+
+  expect(fake).toMatchObject({ audition: null, captures: [] });
 });
 
 test('any program can be loaded', async () => {
@@ -87,6 +99,21 @@ test('the Synth tab’s sound can be loaded', async () => {
   const { fake } = await openEditor();
   await press('From Synth');
   expect(fake.audition).toBe(fake.project.program);
+});
+
+test('deleting the source program leaves the sample', async () => {
+  const mine = { ...KICK.program, id: 'mine', name: 'Mine', isTemplate: false };
+  await writeProgram(mine);
+  const { fake, parts } = await openEditor((project) => loadProgram(project, mine));
+  await press('From Synth');
+  await capture();
+
+  await press('Synth');
+  await press('Program: Mine');
+  await press('Delete program');
+  await press('Delete');
+
+  expect(await parts.files.exists(firstSample(fake))).toBe(true);
 });
 
 describe('Capture', () => {

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { toast } from 'sonner-native';
-import PillButton from '../../../components/shared/PillButton.js';
 import { useProjectStore } from '../../../contexts/OpenProjectContext.js';
 import { useServices } from '../../../contexts/ServicesContext.js';
 import { placeSample } from '../../../model/drumParts.js';
+import { useTask } from '../../useTask.js';
 import { useHitWhileStopped } from '../usePart.js';
 
 function refuseSilence() {
@@ -12,15 +11,14 @@ function refuseSilence() {
   });
 }
 
-/** The "All patterns" switch, and Capture, which runs as `task`. */
-export default function CaptureControls({ row, recipeStore, task, onCaptured }) {
+/** `capture(recipe, { forAllPatterns })` gives the part a new sample, as one undo step. */
+export function useCapture(row, onCaptured) {
   const { samples, kit } = useServices();
   const projectStore = useProjectStore();
   const hitWhileStopped = useHitWhileStopped(row);
-  const [forAllPatterns, setForAllPatterns] = useState(false);
+  const { isBusy, run } = useTask();
 
-  async function capture() {
-    const recipe = recipeStore.getState().present;
+  async function renderAndPlace(recipe, forAllPatterns) {
     const { present, edit } = projectStore.getState();
     const sampleUri = await samples.capture(present, recipe);
     if (sampleUri === null) {
@@ -36,27 +34,9 @@ export default function CaptureControls({ row, recipeStore, task, onCaptured }) 
     hitWhileStopped();
   }
 
-  function handleCapture() {
-    task.run('Could not capture', capture);
+  function capture(recipe, { forAllPatterns }) {
+    run('Could not capture', () => renderAndPlace(recipe, forAllPatterns));
   }
 
-  return (
-    <>
-      <PillButton
-        role="switch"
-        label="All patterns"
-        icon={forAllPatterns ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        accessibilityHint="Replaces this part’s sound in every pattern"
-        isOn={forAllPatterns}
-        onPress={() => setForAllPatterns(!forAllPatterns)}
-      />
-      <PillButton
-        label="Capture"
-        icon="record-circle-outline"
-        tone="main"
-        isBusy={task.isBusy}
-        onPress={handleCapture}
-      />
-    </>
-  );
+  return { isCapturing: isBusy, capture };
 }
