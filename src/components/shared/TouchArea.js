@@ -4,7 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { createFingerTracker } from './fingerTracker.js';
 
 const AT_ONCE = { minDistance: 0 };
-const ONCE_SIDEWAYS = { activeOffsetX: [-8, 8], failOffsetY: [-8, 8] };
+const ONCE_SIDEWAYS = { activeOffsetX: [-8, 8], failOffsetY: [-8, 8], touchAction: 'pan-y' };
 
 /**
  * A view that reports each finger on it, from landing to lifting, wherever the finger goes. All
@@ -26,7 +26,7 @@ export default function TouchArea({
   useEffect(() => tracker.cancelAll, [tracker]);
 
   return (
-    <GestureDetector gesture={gesture} touchAction={isInList ? 'pan-y' : 'none'}>
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} {...viewProps} />
     </GestureDetector>
   );
