@@ -1,5 +1,6 @@
 // Touches as gesture-handler's native side reports them to a TouchArea.
 import { act, fireEvent } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 
 const EVENT_TYPES = { down: 1, move: 2, up: 3, cancel: 4 };
 
@@ -42,3 +43,15 @@ export async function turn(knob, points) {
 /** Nothing is laid out in Jest, so a view that measures itself is told its size. */
 export const layOut = (view, width, height) =>
   fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+
+/** Taps a Tappable, with the changes of state that gesture-handler's native side reports. */
+export function tap(button) {
+  const { handlerTags, onGestureHandlerStateChange } = button.parent.props;
+  const states = [State.UNDETERMINED, State.BEGAN, State.ACTIVE, State.END];
+  return act(() => {
+    states.slice(1).forEach((state, index) => {
+      const change = { handlerTag: handlerTags[0], oldState: states[index], state };
+      onGestureHandlerStateChange({ nativeEvent: { ...change, handlerData: {} } });
+    });
+  });
+}

@@ -1,9 +1,10 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import App from '../../App.js';
 import { createServices } from '../../src/services/createServices.js';
 import { writeProject } from '../../src/services/projects/projectRows.js';
 import { blankProject } from '../blankProject.js';
+import { tap } from './fingers.js';
 import { createTestParts } from './testParts.js';
 
 export const TABLET = { width: 1180, height: 820 };
@@ -18,7 +19,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 /** Presses the control that a screen reader calls `name`, once it is there. */
-export const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
+export const press = async (name) => tap(await screen.findByLabelText(name));
 
 /** Starts the app on whatever is in storage. `fake` is what the sound service has been told. */
 export async function startApp({ size = TABLET, parts = createTestParts() } = {}) {

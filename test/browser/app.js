@@ -5,6 +5,7 @@ import { createFingers } from './fingers.js';
 import { tapAudio } from './listen.js';
 
 const PAST_AUTOSAVE_MS = 2500;
+const TAPPED_ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox'];
 
 export { expect };
 
@@ -23,7 +24,9 @@ export const test = playwrightTest.extend({
 
 export const control = (page, role, name) => page.getByRole(role, { name, exact: true });
 
-export const button = (page, name) => control(page, 'button', name);
+/** Anything that is tapped, whatever its role. */
+export const button = (page, name) =>
+  TAPPED_ROLES.map((role) => control(page, role, name)).reduce((one, other) => one.or(other));
 
 export const openTab = (page, name) => button(page.getByRole('tablist'), name).tap();
 

@@ -1,25 +1,50 @@
-import { Touchable } from 'react-native-gesture-handler';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { spokenButton } from './spokenButton.js';
+
+const LONGEST_PRESS_MS = 60000;
+const SLOP_POINTS = 24;
+
+const tapConfig = (enabled, onTap, setIsPressed) => ({
+  // Without Reanimated the callbacks are plain functions on a device too, never worklets.
+  disableReanimated: true,
+  enabled,
+  maxDuration: LONGEST_PRESS_MS,
+  maxDistance: SLOP_POINTS,
+  onBegin: () => setIsPressed(true),
+  onActivate: onTap,
+  onFinalize: () => setIsPressed(false),
+});
 
 /**
- * The base of every button. It is gesture-handler's, because React Native's own buttons share one
- * responder and so ignore a finger while another holds a key or a knob.
+ * The base of every button. It is a tap gesture, because React Native's buttons and
+ * gesture-handler's both ignore a finger while another holds a key or a knob.
  */
-export default function Tappable({ name, role = 'button', isOn, disabled = false, ...props }) {
-  const stateName = role === 'tab' || role === 'button' ? 'selected' : 'checked';
+export default function Tappable(props) {
+  const { name, role = 'button', isOn, disabled = false, onPress, style, ...viewProps } = props;
+  const [isPressed, setIsPressed] = useState(false);
+
+  function handlePress() {
+    if (!disabled) onPress();
+  }
+
+  const gesture = useTapGesture(tapConfig(!disabled, handlePress, setIsPressed));
+  const stateName = role === 'tab' || role === 'button' ? 'aria-selected' : 'aria-checked';
   return (
-    <Touchable
-      accessible
-      // Not `role`: a browser would take that too, and there Touchable presses only as a button.
-      accessibilityRole={role}
-      accessibilityLabel={name}
-      // A native button reads only accessibilityState, and a browser only the aria props.
-      accessibilityState={{ disabled, [stateName]: isOn }}
-      aria-disabled={disabled}
-      aria-pressed={isOn}
-      disabled={disabled}
-      activeOpacity={0.6}
-      defaultOpacity={disabled ? 0.4 : 1}
-      {...props}
-    />
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View
+        collapsable={false}
+        {...spokenButton(name, handlePress)}
+        {...{ role, 'aria-disabled': disabled, [stateName]: isOn }}
+        style={[style, isPressed && styles.pressed, disabled && styles.disabled]}
+        {...viewProps}
+      />
+    </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { layOut, touch, turn } from '../../../test/app/fingers.js';
+import { layOut, touch, turn, tap } from '../../../test/app/fingers.js';
 import { openProject, PHONE, press, TABLET } from '../../../test/app/renderApp.js';
 import { pickedFile } from '../../../test/pickedFile.js';
 import { INIT_PROGRAM, loadProgram } from '../../model/program.js';
@@ -26,7 +26,7 @@ async function openOnOwnProgram() {
 describe('browsing', () => {
   test('a category lists its templates with their descriptions', async () => {
     await openBrowser({ size: TABLET });
-    await fireEvent.press(screen.getByRole('radio', { name: 'Drums' }));
+    await tap(screen.getByRole('radio', { name: 'Drums' }));
     expect(screen.getByText(templateProgram('Punch kick').description)).toBeOnTheScreen();
   });
 

@@ -26,7 +26,7 @@ async function failToCreate() {
 test('a blank project is offered first, and then every template', async () => {
   await openSheet();
 
-  const offered = screen.getAllByHintText(/BPM/).map(({ props }) => props.accessibilityLabel);
+  const offered = screen.getAllByHintText(/BPM/).map(({ props }) => props['aria-label']);
 
   expect(offered).toEqual(['Blank project', ...SONG_TEMPLATES.map(({ name }) => name)]);
 });

@@ -5,7 +5,7 @@ import { storeProject, storeProjectWithSample } from '../../../test/app/storedPr
 import { formatDateTime } from '../../utils/dates.js';
 
 const listedNames = async () =>
-  (await screen.findAllByLabelText(/^Open /)).map(({ props }) => props.accessibilityLabel);
+  (await screen.findAllByLabelText(/^Open /)).map(({ props }) => props['aria-label']);
 
 async function typeName(name) {
   await press('Rename Test');

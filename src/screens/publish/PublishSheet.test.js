@@ -1,4 +1,5 @@
 import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { tap } from '../../../test/app/fingers.js';
 import { openBrowserAsync } from 'expo-web-browser';
 import { LOGIN, platformPerTest, setConnected } from '../../../test/app/platformPerTest.js';
 import { openProject, PHONE, press } from '../../../test/app/renderApp.js';
@@ -169,7 +170,7 @@ describe('uploading', () => {
     await openPublish();
     await type('Description', 'Two filters');
 
-    await fireEvent.press(screen.getAllByLabelText('Close').at(-1));
+    await tap(screen.getAllByLabelText('Close').at(-1));
     await press('Publish');
 
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Two filters');
