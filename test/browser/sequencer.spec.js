@@ -49,6 +49,24 @@ test('acceptance 3: with 5 steps forward, the playhead cycles steps 1–5 only',
   expect(Math.max(...steps)).toBe(5);
 });
 
+test(
+  'a swipe that starts on a destination scrolls the list and chooses nothing',
+  { tag: '@tablet' },
+  async ({ page, fingers }) => {
+    // Only a phone is too low for the whole list.
+    await page.setViewportSize({ width: 844, height: 390 });
+    await openProject(page);
+    await openTab(page, 'Sequencer');
+    await button(page, 'Channel 1 destination: Note').tap();
+    const from = await pointOn(button(page, 'Glide'));
+
+    await fingers.drag(from, { x: from.x, y: from.y - 180 });
+
+    await expect(button(page, 'Note')).not.toBeInViewport();
+    await expect(button(page, 'Note')).toBeChecked();
+  }
+);
+
 test('a note knob sounds the note that it shows', async ({ page, fingers }) => {
   await openProject(page);
   await openTab(page, 'Sequencer');

@@ -12,6 +12,7 @@ const tapConfig = (enabled, onTap, setIsPressed) => ({
   enabled,
   maxDuration: LONGEST_PRESS_MS,
   maxDistance: SLOP_POINTS,
+  touchAction: 'manipulation',
   onBegin: () => setIsPressed(true),
   onActivate: onTap,
   onFinalize: () => setIsPressed(false),
@@ -32,7 +33,7 @@ export default function Tappable(props) {
   const gesture = useTapGesture(tapConfig(!disabled, handlePress, setIsPressed));
   const stateName = role === 'tab' || role === 'button' ? 'aria-selected' : 'aria-checked';
   return (
-    <GestureDetector gesture={gesture} touchAction="manipulation">
+    <GestureDetector gesture={gesture}>
       <View
         collapsable={false}
         {...spokenButton(name, handlePress)}
