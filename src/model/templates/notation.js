@@ -4,10 +4,10 @@
 //   drums  'x...|x..x'       x is a hit
 //   notes  'A2 - . ~C3'      a note, held on, a rest, and a note slid to with no new attack
 //   knobs  '300 - 900 -'     values in the destination's real units; - repeats the one before
-import { CONTROLS } from '../../constants/controls.js';
 import { STEPS_PER_BAR } from '../../constants/studio.js';
 import { noteName } from '../../utils/notes.js';
-import { parseDestination, STEP_RANGES } from '../destinations.js';
+import { STEP_RANGES } from '../destinations.js';
+import { stepControl } from '../sequencerChannel.js';
 
 const REST = '.';
 const HOLD = '-';
@@ -45,13 +45,12 @@ export function readDrumRow(row) {
 
 /** The fields of a sequencer channel that a row sets. */
 export function readChannelRow(destination, row) {
-  const { kind, target } = parseDestination(destination);
   const words = wordsOf(row);
   const channel = { destination, stepCount: words.length };
-  if (kind === 'note') {
+  if (destination === 'note') {
     const switches = fillBar(words.map(switchOf));
     return { ...channel, steps: knobPositions(words, notePosition), switches };
   }
-  const range = kind === 'param' ? CONTROLS[target].range : STEP_RANGES[kind];
+  const { range } = stepControl(destination);
   return { ...channel, steps: knobPositions(words, (word) => range.toPosition(Number(word))) };
 }
