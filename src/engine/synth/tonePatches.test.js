@@ -154,9 +154,8 @@ test('bass boost lifts the fundamental by 6 dB and leaves harmonic 8', () => {
 test('a ring bell has the sum and difference tones, 20 dB over the two that make them', () => {
   const sound = playNote({ set: { osc1Level: 0, osc2Level: 1, osc2Wave: 'ring', osc2Pitch: 6 } });
   const levelsAt = (...tones) => tones.map((hz) => levelAtDb(sound, hz));
-  expect(Math.min(...levelsAt(91.1, 531.1)) - Math.max(...levelsAt(220, 311.1))).toBeGreaterThan(
-    20
-  );
+  const marginDb = Math.min(...levelsAt(91.1, 531.1)) - Math.max(...levelsAt(220, 311.1));
+  expect(marginDb).toBeGreaterThan(20);
 });
 
 describe('filter tracking', () => {

@@ -57,7 +57,11 @@ test('the pulse keeps its mean width when noise shakes it', () => {
 
 test('the ring is high where oscillator 1’s pulse and the square differ, whatever wave 1 plays', () => {
   const volts = osc2({ osc2Wave: 'ring', osc1Wave: 'triangle', osc1PulseWidth: 20 });
-  expect(highShare(volts)).toBeCloseTo(0.3, 2);
+  const pulse = osc1({ osc1Wave: 'pulse', osc1PulseWidth: 20 });
+  const square = osc2({ osc2Wave: 'square' });
+  const differAt = (frame) => pulse[frame] * square[frame] < 0;
+  const agreeing = volts.filter((value, frame) => (differAt(frame) ? value > 0 : value < 0));
+  expect(agreeing.length / volts.length).toBeGreaterThan(0.99);
 });
 
 test('the noise wave is bright, and as high as the saw', () => {
