@@ -4,14 +4,14 @@
 // "Hard Sync Without Aliasing", 2001; Esqueda and others, "Rounding Corners with BLAMP", 2016).
 
 /** An edge starts to show this long before it happens, so a wave is played this much late. */
-export const EDGE_LEAD_FRAMES = 16;
+export const EDGE_LEAD_FRAMES = 24;
 
 /** A row has two taps a frame. Row n is for an edge n / ROWS_PER_FRAME into its frame. */
 export const ROW_TAPS = 4 * EDGE_LEAD_FRAMES + 2;
 export const ROWS_PER_FRAME = 128;
 
-// 18 kHz at 44.1 kHz. The filters' diodes would fold anything much higher back into hearing.
-const CUTOFF_CYCLES_PER_FRAME = 0.408;
+// 17 kHz at 44.1 kHz. The filters' diodes would fold anything much higher back into hearing.
+const CUTOFF_CYCLES_PER_FRAME = 0.386;
 const NUTTALL_WINDOW = [0.355768, 0.487396, 0.144232, 0.012604];
 const CENTRE = EDGE_LEAD_FRAMES * ROWS_PER_FRAME;
 
