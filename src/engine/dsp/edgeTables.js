@@ -10,8 +10,8 @@ export const EDGE_LEAD_FRAMES = 24;
 export const ROW_TAPS = 4 * EDGE_LEAD_FRAMES + 2;
 export const ROWS_PER_FRAME = 128;
 
-// 17 kHz at 44.1 kHz. The filters' diodes would fold anything much higher back into hearing.
-const CUTOFF_CYCLES_PER_FRAME = 0.386;
+// 16.8 kHz at 44.1 kHz. The filters' diodes would fold anything much higher back into hearing.
+const CUTOFF_CYCLES_PER_FRAME = 0.381;
 const NUTTALL_WINDOW = [0.355768, 0.487396, 0.144232, 0.012604];
 const CENTRE = EDGE_LEAD_FRAMES * ROWS_PER_FRAME;
 

@@ -4,7 +4,7 @@ import { worstAlias } from '../../../test/audio/spectrum.js';
 import { noteToHertz } from '../../utils/notes.js';
 
 // From C3 to C8, closest together at the top, where false tones are worst.
-const NOTES = [48, 72, 91, 100, 106, 108];
+const NOTES = [48, 72, 91, 100, 106, 107, 108];
 
 function worstAliasDb(set, rate = RATE) {
   const aliasDb = (note) =>

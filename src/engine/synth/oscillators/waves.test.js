@@ -1,18 +1,18 @@
 import mean from 'lodash/mean.js';
-import {
-  between,
-  centroidHz,
-  decibels,
-  levelAtDb,
-  rms,
-  rmsDb,
-} from '../../../../test/audio/measure.js';
+import { between, centroidHz, decibels, RATE, rms, rmsDb } from '../../../../test/audio/measure.js';
 import { playNote } from '../../../../test/audio/playVoice.js';
 import { spread, valueAt } from '../../../../test/audio/voltages.js';
 
 const osc1 = (set, cables) => playNote({ set, cables }, { jack: 'osc1Out' });
 const osc2 = (set) => playNote({ set }, { jack: 'osc2Out' });
 const highShare = (volts) => mean(volts.map((value) => (value > 0 ? 1 : 0)));
+
+/** Exact over whole cycles, where the nearest bin of a spectrum can read a quarter of a dB low. */
+function partialVolts(volts, hz) {
+  const matchWith = (wave) =>
+    mean(volts.map((value, frame) => value * wave((2 * Math.PI * hz * frame) / RATE)));
+  return 2 * Math.hypot(matchWith(Math.sin), matchWith(Math.cos));
+}
 
 const pulseHarmonic = (width) => (n) =>
   (3.2 * Math.abs(Math.sin(Math.PI * n * width))) / (Math.PI * n);
@@ -27,7 +27,7 @@ test.each([
 ])('the %s has the ideal wave’s harmonics up to 15 kHz', (_, play, idealVolts) => {
   const volts = play();
   for (const harmonic of [1, 3, 21, 69]) {
-    const db = levelAtDb(volts.slice(0, 16384), 220 * harmonic);
+    const db = decibels(partialVolts(between(volts, 0.5, 1), 220 * harmonic));
     expect(db).toBeCloseTo(decibels(idealVolts(harmonic)), 0);
   }
 });
