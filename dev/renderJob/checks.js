@@ -1,4 +1,8 @@
-import { numberIn, plainForm } from '../../src/model/programFile/typedValues.js';
+import {
+  DECIMAL_OR_THOUSANDS,
+  numberIn,
+  plainForm,
+} from '../../src/model/programFile/typedValues.js';
 
 /** A mistake in a job. Its message is one line, for whoever wrote the job. */
 export class JobError extends Error {}
@@ -19,6 +23,11 @@ export function checkName(what, given, names) {
 /** A number in range. It may be in quotes, with a decimal point or comma. */
 export function checkNumber(what, given, { min, max, isWhole = false }) {
   const value = numberIn(given);
+  if (DECIMAL_OR_THOUSANDS.test(plainForm(given))) {
+    throw new JobError(
+      `${what} is unclear: write ${plainForm(given).replace(',', '')} or ${value}`
+    );
+  }
   const isNumber = isWhole ? Number.isInteger(value) : Number.isFinite(value);
   if (isNumber && value >= min && value <= max) return value;
   const kind = isWhole ? 'a whole number' : 'a number';

@@ -56,6 +56,7 @@ test.each([
   [{ set: { cutoff: 1 } }, 'Unknown control "cutoff"'],
   [{ set: { osc1Wave: 'sine' } }, 'Unknown osc1Wave "sine": use one of triangle, saw'],
   [{ set: { lowpassCutoff: 5 } }, 'lowpassCutoff must be a number from 12.5 to 20000, not 5'],
+  [{ set: { lowpassCutoff: '15,000' } }, 'lowpassCutoff is unclear: write 15000 or 15'],
   [{ set: { volume: NaN } }, 'volume must be a number from 0 to 1, not NaN'],
   [{ set: { volume: 1, Volume: 0 } }, 'The control volume is given twice'],
   [{ set: { volume: null } }, 'volume must be a number from 0 to 1, not null'],
