@@ -1,3 +1,4 @@
+import { MAX_TAIL_SECONDS } from '../constants/mixdownLimits.js';
 import { FILE_SAMPLE_RATE, STEPS_PER_BAR } from '../constants/studio.js';
 import { songLength } from '../model/songLength.js';
 import { writePcm } from '../utils/wav.js';
@@ -6,7 +7,7 @@ import { Engine } from './Engine.js';
 import { fadeBeforeCut } from './offline.js';
 import { framesPerStep } from './sequencing/StepClock.js';
 
-const MAX_TAIL_FRAMES = 10 * FILE_SAMPLE_RATE;
+const MAX_TAIL_FRAMES = MAX_TAIL_SECONDS * FILE_SAMPLE_RATE;
 
 /** Renders the song, or one bar of the current pattern, a piece at a time. */
 export class Bounce {
