@@ -90,7 +90,9 @@ const project = z
     arrangement: z.array(bar).length(studio.SONG_BARS),
     pads,
   })
-  .refine(({ patterns, currentPattern }) => patterns[currentPattern - 1] !== null);
+  .refine(({ patterns, currentPattern }) => patterns[currentPattern - 1] !== null, {
+    path: ['currentPattern'],
+  });
 
 export const projectFormat = defineFormat({ version: 1, schema: project });
 

@@ -16,7 +16,12 @@ export class UnreadableError extends Error {
 /** A JSON format: a record with its `formatVersion` beside its own fields. */
 export function defineFormat({ version, schema }) {
   return {
-    write: (record) => JSON.stringify({ formatVersion: version, ...record }),
+    /** Refuses a record that `read` would refuse, which must never replace a good one. */
+    write(record) {
+      const { error } = schema.safeParse(record);
+      if (error) throw new Error(`Cannot store the value of ${error.issues[0].path.join('.')}`);
+      return JSON.stringify({ formatVersion: version, ...record });
+    },
 
     read(text) {
       const stored = attempt(JSON.parse, text);

@@ -11,6 +11,10 @@ test('a record reads back as it was written', () => {
   expect(format.read(format.write({ tempo: 120 }))).toEqual({ tempo: 120 });
 });
 
+test('a record that could not be read back is not written', () => {
+  expect(() => format.write({ tempo: NaN })).toThrow('Cannot store the value of tempo');
+});
+
 test('a record from a later version is called newer, whatever it holds', () => {
   expect(() => format.read('{"formatVersion":2}')).toThrow('It comes from a newer Jackfield.');
 });

@@ -12,6 +12,9 @@ import * as rows from './projectRows.js';
 
 const now = () => new Date().toISOString();
 
+// They only take up room, and the next opening tries again.
+const warnOfUnusedFiles = (error) => console.warn('Could not delete unused samples', error);
+
 /** The stored projects, and their files. */
 export function createProjectService({ files, samples, mixdowns, createId }) {
   const list = createStore(() => ({ summariesById: null, error: null }));
@@ -90,7 +93,8 @@ export function createProjectService({ files, samples, mixdowns, createId }) {
 
     async open(id) {
       const project = produce(await read(id), dropUnusedRecipes);
-      await samples.sweep(project);
+      // While an edit is unsaved, the stored project may still play a sample that it replaced.
+      if (!autosave.unsavedCopy(id)) await samples.sweep(project).catch(warnOfUnusedFiles);
       return project;
     },
 
@@ -106,12 +110,13 @@ export function createProjectService({ files, samples, mixdowns, createId }) {
       return add(copy, () => samples.copyAll(id, copy.id));
     },
 
+    /** The row goes last, so that a deletion that was cut short can be made again from the list. */
     async remove(id) {
       await autosave.discard(id);
-      await rows.removeProject(id);
-      list.setState({ summariesById: omit(summariesById(), id) });
       await mixdowns.forgetProject(id);
       await files.removeFolder(projectFolder(id));
+      await rows.removeProject(id);
+      list.setState({ summariesById: omit(summariesById(), id) });
     },
   };
 }
