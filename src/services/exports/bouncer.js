@@ -2,6 +2,7 @@ import throttle from 'lodash/throttle.js';
 import { createStore } from 'zustand/vanilla';
 import { MAX_TAIL_SECONDS } from '../../constants/mixdownLimits.js';
 import { bounceLength } from '../../model/audioExport.js';
+import { usedSampleUris } from '../../model/samples.js';
 import { whileAwake } from '../whileAwake.js';
 
 const IDLE = { isBouncing: false, percent: 0 };
@@ -46,12 +47,14 @@ export function createBouncer({ sound, kit, exportFiles, whenLoaded }) {
       if (job) throw new Error('Another bounce is still running');
       const controller = new AbortController();
       status.setState({ isBouncing: true });
+      kit.setBounceSamples(usedSampleUris(request.project));
       const outcome = whileAwake(() => render(request, controller.signal));
       job = { projectId: request.project.id, controller, outcome };
       try {
         return await outcome;
       } finally {
         job = null;
+        kit.setBounceSamples([]);
         status.setState(IDLE);
       }
     },

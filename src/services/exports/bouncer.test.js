@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { settle, startServices } from '../../../test/app/mixdowns.js';
+import { storeProjectWithSample } from '../../../test/app/storedProjects.js';
 import { blankProject } from '../../../test/blankProject.js';
 import { wavHeader } from '../../utils/wav.js';
 
@@ -44,6 +45,28 @@ test('bounces of one pattern get names of their own', async () => {
   const names = [(await app.bounce()).name, (await app.bounce()).name];
 
   expect(names).toEqual(['Test - pattern 1 loop', 'Test - pattern 1 loop 2']);
+});
+
+test('a bounce keeps its drums when the project is closed before the engine starts on it', async () => {
+  const { parts, project, sampleUri } = await storeProjectWithSample();
+  app = await startServices(parts);
+  app.kit.setSamples([sampleUri]);
+  parts.sound.bounce = () => new Promise(() => {});
+  app.bounce({ project });
+
+  app.kit.setSamples([]);
+  await settle();
+
+  expect([...app.fake.samples.keys()]).toEqual([sampleUri]);
+});
+
+test("a closed project's drums leave the engine when its bounce ends", async () => {
+  const { parts, project } = await storeProjectWithSample();
+  app = await startServices(parts);
+
+  await app.bounce({ project }).then(settle);
+
+  expect(app.fake.samples.size).toBe(0);
 });
 
 test('a cancelled bounce leaves nothing', async () => {

@@ -16,6 +16,11 @@ function byteLengthOf(base64) {
   return (base64.length / 4) * 3 - padding;
 }
 
+function failWithTakeKept(cause) {
+  const message = `The take is kept, and is repaired at the next launch. (${cause.message})`;
+  throw new Error(message, { cause });
+}
+
 /** Records the studio's output to a file. */
 export function createRecorder({ sound, exportFiles, whenLoaded }) {
   const status = createStore(() => IDLE);
@@ -68,7 +73,7 @@ export function createRecorder({ sound, exportFiles, whenLoaded }) {
     const cause = await ending;
     await sound.stopRecording();
     await queue.whenWritten();
-    return { ...cause, audioExport: await exportFiles.finish(record) };
+    return { ...cause, audioExport: await exportFiles.finish(record).catch(failWithTakeKept) };
   }
 
   sound.onInterrupted(() => endTake?.('interruption'));

@@ -91,6 +91,25 @@ test('a take that cannot start leaves no file', async () => {
   expect(await app.exportedFiles()).toEqual([]);
 });
 
+test('deleting a project while its take is being finished leaves nothing', async () => {
+  const { outcome } = await startTake();
+  app.mixdowns.recorder.stop();
+
+  await Promise.all([app.projects.remove(PROJECT.id), outcome]);
+
+  const { mixdowns, exportedFiles } = await app.relaunch();
+  expect([mixdowns.records.all(), await exportedFiles()]).toEqual([[], []]);
+});
+
+test('a take that cannot be finished says that its audio is kept', async () => {
+  const { outcome } = await startTake();
+  jest.spyOn(app.parts.files, 'overwriteStart').mockRejectedValueOnce(new Error('Disk error'));
+
+  app.mixdowns.recorder.stop();
+
+  await expect(outcome).rejects.toThrow(/take is kept.*Disk error/);
+});
+
 test('a take cut off by a kill is repaired and listed at the next launch', async () => {
   await startTake();
 

@@ -1,10 +1,13 @@
+import difference from 'lodash/difference.js';
+import union from 'lodash/union.js';
 import { createStore } from 'zustand/vanilla';
 import { WAV_HEADER_BYTES } from '../../utils/wav.js';
 
 /** Keeps the engine's samples in step with the open project, and knows which are missing. */
 export function createKitService({ files, sound }) {
   const status = createStore(() => ({ missingUris: [] }));
-  let wantedUris = new Set();
+  const wantedBy = { project: [], bounce: [] };
+  let loadedUris = [];
   let lastChange = Promise.resolve();
 
   function setMissing(sampleUri, isMissing) {
@@ -24,21 +27,28 @@ export function createKitService({ files, sound }) {
     setMissing(sampleUri, wavBase64 === null);
   }
 
+  function want(user, sampleUris) {
+    wantedBy[user] = [...sampleUris];
+    const wantedUris = union(wantedBy.project, wantedBy.bounce);
+    const added = difference(wantedUris, loadedUris);
+    const dropped = difference(loadedUris, wantedUris);
+    if (added.length === 0 && dropped.length === 0) return;
+    loadedUris = wantedUris;
+    lastChange = lastChange.then(() => {
+      for (const sampleUri of dropped) sound.setSample(sampleUri, null);
+      return Promise.all(added.map(load));
+    });
+  }
+
   return {
     status,
 
     /** Resolves when the engine has been sent every sample that exists. */
     whenLoaded: () => lastChange,
 
-    setSamples(sampleUris) {
-      const added = [...sampleUris].filter((sampleUri) => !wantedUris.has(sampleUri));
-      const dropped = [...wantedUris].filter((sampleUri) => !sampleUris.has(sampleUri));
-      if (added.length === 0 && dropped.length === 0) return;
-      wantedUris = sampleUris;
-      lastChange = lastChange.then(() => {
-        for (const sampleUri of dropped) sound.setSample(sampleUri, null);
-        return Promise.all(added.map(load));
-      });
-    },
+    setSamples: (sampleUris) => want('project', sampleUris),
+
+    /** These stay in the engine even if their project is closed before its bounce starts. */
+    setBounceSamples: (sampleUris) => want('bounce', sampleUris),
   };
 }
