@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { waitFor } from '@testing-library/react-native';
 import { startStandInPlatform } from '../platform/standInPlatform.js';
 import { createTestParts } from './testParts.js';
 
@@ -16,3 +17,6 @@ export function platformPerTest(begin) {
 
 export const setConnected = (isConnected) =>
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
+
+export const expectCall = (platform, route) =>
+  waitFor(() => expect(platform.calls.at(-1).route).toBe(route), { timeout: 5000 });

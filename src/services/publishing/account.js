@@ -30,6 +30,15 @@ export function createAccount({ client, secureStore }) {
     await secureStore.deleteItemAsync(SESSION_KEY);
   }
 
+  async function endOnPlatform(accessToken) {
+    try {
+      await client.signOut(accessToken);
+    } catch (error) {
+      const wasAlreadyOver = error.status === 401;
+      if (!wasAlreadyOver) throw error;
+    }
+  }
+
   async function endIfExpired() {
     await restored;
     if (session() && Date.parse(session().expiresAt) <= Date.now()) await end(EXPIRED);
@@ -56,16 +65,9 @@ export function createAccount({ client, secureStore }) {
       }
     },
 
-    /** The token leaves the device first, so it is gone even if this then rejects. */
+    /** Ends the session on the device and on the platform, each even if the other fails. */
     async signOut() {
-      const { accessToken } = session();
-      await end();
-      try {
-        await client.signOut(accessToken);
-      } catch (error) {
-        const wasAlreadyOver = error.status === 401;
-        if (!wasAlreadyOver) throw error;
-      }
+      await Promise.all([endOnPlatform(session().accessToken), end()]);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { settle, startServices } from '../../../test/app/mixdowns.js';
-import { LOGIN, platformPerTest } from '../../../test/app/platformPerTest.js';
+import { expectCall, LOGIN, platformPerTest } from '../../../test/app/platformPerTest.js';
 
 let platform, app, account;
 platformPerTest(async (started, parts) => {
@@ -52,6 +52,15 @@ test('signing out clears the token even if the call fails', async () => {
   await expect(account.signOut()).rejects.toThrow('out of order');
 
   expect(await storedSession()).toBeNull();
+});
+
+test('signing out tells the platform even if the token cannot be cleared', async () => {
+  await account.signIn(LOGIN);
+  jest.spyOn(app.parts.secureStore, 'deleteItemAsync').mockRejectedValue(new Error('Locked'));
+
+  await expect(account.signOut()).rejects.toThrow('Locked');
+
+  await expectCall(platform, 'POST /auth/logout');
 });
 
 test('an expired token is cleared and never sent', async () => {

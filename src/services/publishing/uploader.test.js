@@ -1,6 +1,5 @@
-import { waitFor } from '@testing-library/react-native';
 import { startServices } from '../../../test/app/mixdowns.js';
-import { LOGIN, platformPerTest } from '../../../test/app/platformPerTest.js';
+import { expectCall, LOGIN, platformPerTest } from '../../../test/app/platformPerTest.js';
 
 const DETAILS = { title: 'Drone', description: 'Two filters', visibility: 'public' };
 
@@ -18,7 +17,7 @@ const record = () => app.mixdowns.records.get(id);
 async function startStalledUpload() {
   platform.answer = 'stall';
   const ended = upload();
-  await waitFor(() => expect(platform.calls.at(-1).route).toBe('POST /songs'), { timeout: 5000 });
+  await expectCall(platform, 'POST /songs');
   return { ended };
 }
 
