@@ -2,6 +2,7 @@ import { between, centroidHz, onsets, peakDb } from '../audio/measure.js';
 import { button, expect, openProject, openTab, restart, test } from './app.js';
 import { pointOn } from './fingers.js';
 import { listen, startListening } from './listen.js';
+import { holdKey, showSection, socketOf } from './synth.js';
 
 const STEP_SECONDS = 60 / 120 / 4;
 
@@ -24,6 +25,12 @@ async function hear(page, seconds, action) {
 async function hearOneBar(page) {
   const heard = await hear(page, 2.5, () => button(page, 'Play').tap());
   await button(page, 'Stop').tap();
+  return heard;
+}
+
+async function hearKey(page, fingers) {
+  const heard = await hear(page, 0.8, () => holdKey(page, fingers, 'C4'));
+  await fingers.cancelAll();
   return heard;
 }
 
@@ -89,28 +96,20 @@ test('a sound shaped on the synth becomes a beat that survives a restart', async
   page,
   fingers,
 }) => {
-  const isPhone = test.info().project.name === 'phone';
-  async function hearKey() {
-    let finger;
-    const heard = await hear(page, 0.8, async () => {
-      finger = await fingers.press(await pointOn(labelled(page, 'Key C4'), 0.5, 0.9));
-    });
-    await finger.lift();
-    return heard;
-  }
+  test.slow();
   await page.goto('/');
   await button(page, 'New project').tap();
   await button(page, 'Blank project').tap();
-  const plainHz = brightnessHz(await hearKey());
+  const plainHz = brightnessHz(await hearKey(page, fingers));
 
-  if (isPhone) await button(page, 'Patch').tap();
+  await showSection(page, 'Patch');
   await fingers.drag(
-    await pointOn(page.getByLabel(/^White output/)),
-    await pointOn(page.getByLabel(/^Filter audio input/))
+    await socketOf(page, 'White output'),
+    await socketOf(page, 'Filter audio input')
   );
-  if (isPhone) await button(page, 'Filters').tap();
+  await showSection(page, 'Filters');
   await fingers.turn(labelled(page, 'High-pass cutoff'), 130);
-  const shapedHz = brightnessHz(await hearKey());
+  const shapedHz = brightnessHz(await hearKey(page, fingers));
   expect(shapedHz).toBeGreaterThan(1.5 * plainHz);
 
   await openTab(page, 'Drums');

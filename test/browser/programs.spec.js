@@ -7,7 +7,7 @@ import { pitchHz } from '../audio/hear.js';
 import { peak } from '../audio/measure.js';
 import { button, expect, openProject, restart, test } from './app.js';
 import { pointOn } from './fingers.js';
-import { listen } from './listen.js';
+import { heard, holdKey } from './synth.js';
 
 async function saveProgram(page, name) {
   await button(page, 'Save').tap();
@@ -57,9 +57,8 @@ test('an exported program, edited and zipped again, imports and plays as edited'
   await importZip(page, new JSZip().file('Fog horn/program.json', anOctaveUp));
 
   await expect(button(page, 'Load Fog horn 2')).toBeVisible();
-  await fingers.press(await pointOn(button(page, 'Key A3'), 0.5, 0.9));
-  const hearPitch = () => listen(page, 0.5).then(({ left, rate }) => pitchHz(left, rate));
-  await expect.poll(hearPitch).toBeCloseTo(440, 0);
+  await holdKey(page, fingers, 'A3');
+  await expect.poll(heard(page, pitchHz)).toBeCloseTo(440, 0);
 });
 
 test('a saved program is in the library after a restart', { tag: '@tablet' }, async ({ page }) => {
