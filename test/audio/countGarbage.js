@@ -1,6 +1,6 @@
 // Bounces a busy song with all three voices sounding and the scope on, and prints the bytes that
-// a block allocates once the JIT has settled. Jest's sandbox changes what is allocated, so tests
-// start this in a process of its own.
+// a block and a change of cables allocate once the JIT has settled. Jest's sandbox changes what is
+// allocated, so tests start this in a process of its own.
 import { Session } from 'node:inspector/promises';
 import { produce } from 'immer';
 import sumBy from 'lodash/sumBy.js';
@@ -12,6 +12,7 @@ import { SAMPLES } from './compose.js';
 
 const WARM_UP_BLOCKS = 5000;
 const COUNTED_BLOCKS = 2000;
+const CABLE_CHANGES = 5000;
 
 const project = produce(BUSY_SONG, (draft) => {
   draft.arrangement.forEach((bar, index) => (bar.patternIndex = 1 + (index % 2)));
@@ -27,11 +28,30 @@ function renderBlocks(count) {
   for (let block = 0; block < count; block++) bounce.render(pcm);
 }
 
+const SEQUENCER_CABLES = [[{ fromJack: 'seq2Out', toJack: 'audioIn' }], []];
+function changeCables(count) {
+  const { voice } = bounce.engine.ensemble.pad;
+  for (let change = 0; change < count; change++) {
+    voice.setCables(project.program.cables, SEQUENCER_CABLES[change % 2]);
+  }
+}
+
 const bytesOf = ({ selfSize, children }) => selfSize + sumBy(children, bytesOf);
-const renderingBytes = (call) =>
-  call.callFrame.functionName === renderBlocks.name
-    ? bytesOf(call)
-    : sumBy(call.children, renderingBytes);
+
+async function bytesEach(work, count) {
+  const bytesInWork = (call) =>
+    call.callFrame.functionName === work.name ? bytesOf(call) : sumBy(call.children, bytesInWork);
+  const session = new Session();
+  session.connect();
+  await session.post('HeapProfiler.startSampling', {
+    samplingInterval: 16,
+    includeObjectsCollectedByMinorGC: true,
+    includeObjectsCollectedByMajorGC: true,
+  });
+  work(count);
+  const { profile } = await session.post('HeapProfiler.stopSampling');
+  return bytesInWork(profile.head) / count;
+}
 
 renderBlocks(WARM_UP_BLOCKS);
 // Code that runs once a step is too cold for the JIT, and the interpreter boxes its numbers. At the
@@ -39,13 +59,7 @@ renderBlocks(WARM_UP_BLOCKS);
 bounce.engine.setProject({ ...project, tempo: MIN_TEMPO });
 renderBlocks(WARM_UP_BLOCKS);
 
-const session = new Session();
-session.connect();
-await session.post('HeapProfiler.startSampling', {
-  samplingInterval: 16,
-  includeObjectsCollectedByMinorGC: true,
-  includeObjectsCollectedByMajorGC: true,
-});
-renderBlocks(COUNTED_BLOCKS);
-const { profile } = await session.post('HeapProfiler.stopSampling');
-console.log(JSON.stringify({ bytesPerBlock: renderingBytes(profile.head) / COUNTED_BLOCKS }));
+const bytesPerBlock = await bytesEach(renderBlocks, COUNTED_BLOCKS);
+changeCables(CABLE_CHANGES);
+const bytesPerCableChange = await bytesEach(changeCables, CABLE_CHANGES);
+console.log(JSON.stringify({ bytesPerBlock, bytesPerCableChange }));

@@ -44,7 +44,8 @@ export class InputJack {
   setDelayed(isDelayed) {
     if (isDelayed === this.isDelayed) return;
     this.isDelayed = isDelayed;
-    this.delayLine.fill(this.splice.lastValue);
+    // `fill` would box the number.
+    for (let at = 0; at < LOOP_FRAMES; at++) this.delayLine[at] = this.splice.lastValue;
     if (!this.isLogic) this.splice.start();
   }
 
