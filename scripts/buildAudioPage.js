@@ -3,16 +3,14 @@
 import { writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
+import { PAGE_BUILD_OPTIONS } from './pageBuildOptions.js';
 
 const inPageFolder = (name) => fileURLToPath(new URL(`../src/audioPage/${name}`, import.meta.url));
 
 async function bundle(entry, define = {}) {
   const { outputFiles } = await build({
+    ...PAGE_BUILD_OPTIONS,
     entryPoints: [inPageFolder(entry)],
-    bundle: true,
-    minify: true,
-    target: 'es2022',
-    write: false,
     define,
   });
   return outputFiles[0].text;
