@@ -64,6 +64,6 @@ export const SOUR_CIRCUIT = {
     ['Peak', 'Peak', 'Peak', 'Scream', 'Peak', 'Scream', 'Peak', 'Scream'],
     ['Line', 'Answer', 'Intro', 'Alone'],
   ],
-  synthLevel: 0.62,
+  synthLevel: 0.57,
   masterEffect: { type: 'reverb2', time: 0.9, level: 0.16 },
 };
