@@ -12,16 +12,20 @@ import {
 
 const atMost = (length, what) => z.maxLength(length, `${what} can have up to ${length} characters`);
 
+// Text copied from a contact or a web page often brings along marks that take no space.
+const withoutInvisibleMarks = (text) => text.replace(/\p{Cf}/gu, '');
+
 // PostgreSQL cannot store a NUL, and no other control character has a place in a name.
 const oneLine = (missing) =>
   z
     .string(missing)
     .overwrite((text) => text.replace(/\p{Cc}+/gu, ' '))
     .trim()
-    .min(1, missing);
+    .refine((text) => withoutInvisibleMarks(text).trim() !== '', missing);
 
 const email = z
   .string('Enter your email address')
+  .overwrite(withoutInvisibleMarks)
   .trim()
   .toLowerCase()
   .normalize()
@@ -39,17 +43,21 @@ const password = z
   .min(1, 'Enter your password')
   .check(atMost(MAX_PASSWORD_LENGTH, 'A password'));
 
-export const credentialsInput = z.object({ email, password }, 'Send a JSON object');
+const newPassword = password.min(
+  MIN_PASSWORD_LENGTH,
+  `A password needs at least ${MIN_PASSWORD_LENGTH} characters`
+);
 
-export const registrationInput = credentialsInput.extend({
-  password: password.min(
-    MIN_PASSWORD_LENGTH,
-    `A password needs at least ${MIN_PASSWORD_LENGTH} characters`
-  ),
-  displayName: oneLine('Enter an artist name').check(
-    atMost(MAX_DISPLAY_NAME_LENGTH, 'An artist name')
-  ),
-});
+const displayName = oneLine('Enter an artist name').check(
+  atMost(MAX_DISPLAY_NAME_LENGTH, 'An artist name')
+);
+
+const jsonBody = (fields) => z.object(fields, 'Send a JSON object');
+
+export const credentialsInput = jsonBody({ email, password });
+
+// Only the first field at fault is named, so they are listed as the app's form shows them.
+export const registrationInput = jsonBody({ displayName, email, password: newPassword });
 
 export const songInput = z.object({
   title: oneLine('Enter a title').check(atMost(MAX_TITLE_LENGTH, 'A title')),

@@ -72,6 +72,7 @@ export async function startServer(settings) {
     connectionTimeout: SILENT_CONNECTION_MS,
     requestTimeout: LONGEST_REQUEST_MS,
     forceCloseConnections: true,
+    routerOptions: { ignoreTrailingSlash: true },
     trustProxy: settings.trustedProxies,
   });
   app.decorate('publicUrl', () => publicUrl ?? `http://localhost:${app.server.address().port}`);

@@ -25,6 +25,14 @@ test('signing in ignores the case of the email and spaces around it', async () =
   assert.deepEqual(Object.keys(body), ['accessToken', 'userDisplay', 'expiresAt']);
 });
 
+test('signing in ignores the invisible marks around a pasted email', async () => {
+  await server.register();
+
+  const { status } = await server.signIn({ ...ARTIST, email: '\u202aone@example.com\u202c' });
+
+  assert.equal(status, 200);
+});
+
 test('a password matches however the keyboard composed its accents', async () => {
   await server.register({ ...ARTIST, password: 'caf\u00e9 au lait' });
 
@@ -56,6 +64,12 @@ for (const [what, field, value, message] of [
     assert.deepEqual([status, body], [400, { message, field }]);
   });
 }
+
+test('a blank registration names the first field of the form', async () => {
+  const { body } = await server.register({ displayName: '', email: '', password: '' });
+
+  assert.equal(body.field, 'displayName');
+});
 
 test('a wrong password and an unknown email get the same refusal', async () => {
   await server.register();

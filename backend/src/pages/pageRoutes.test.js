@@ -22,6 +22,12 @@ test("a song's page shows its title, artist, description and a player", async ()
   assert.match(body, />Drone<.*>One<.*<audio controls.*>Both filters singing</s);
 });
 
+test("a song's link still works with a slash at its end", async () => {
+  const { status } = await visit(`${await publish()}/`);
+
+  assert.equal(status, 200);
+});
+
 test('markup in a title, name or description stays text', async () => {
   const markup = '"><b>bold</b>';
   const artist = { ...ARTIST, displayName: markup };

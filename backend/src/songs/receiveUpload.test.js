@@ -63,6 +63,7 @@ for (const [what, file] of [
 
 for (const [what, parts, status, message] of [
   ['a blank title', { title: ' ' }, 400, /Enter a title/],
+  ['an invisible title', { title: '\u200b' }, 400, /Enter a title/],
   ['a long title', { title: 'x'.repeat(101) }, 400, /up to 100 characters/],
   ['a huge description', { description: 'x'.repeat(99_000) }, 400, /up to 2000 characters/],
   ['an unknown visibility', { visibility: 'friends' }, 400, /public or private/],
