@@ -37,8 +37,8 @@ test('the latest project is listed first', async () => {
 
 test('storage that cannot be read offers Retry', async () => {
   await storeProject();
-  AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('The database is locked'));
-  await startApp();
+  const refuse = () => Promise.reject(new Error('The database is locked'));
+  await AsyncStorage.getAllKeys.withImplementation(refuse, startApp);
 
   await press('Retry');
 
