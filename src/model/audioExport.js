@@ -43,3 +43,12 @@ export function sizeRefusal({ sizeBytes }) {
   const limit = formatSize(MAX_SONG_BYTES);
   return `A song can be up to ${limit}, and this one is larger. You can still save it to Files.`;
 }
+
+export const whereToFind = ({ name }) => `Find “${name}” under Export.`;
+
+/** Someone who meant to make a song private must learn that it is still public. */
+export function uploadFailure({ errorMessage, publishedDetails }) {
+  if (!publishedDetails) return errorMessage;
+  const { title, visibility } = publishedDetails;
+  return `“${title.trim()}” is still online and ${visibility}. ${errorMessage}`;
+}

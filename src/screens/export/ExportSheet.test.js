@@ -55,6 +55,20 @@ test('Cancel beside the progress bar ends a bounce', async () => {
   expect(screen.getByText('No exports yet')).toBeOnTheScreen();
 });
 
+test('a bounce that ends after the sheet was closed says where it is', async () => {
+  const { parts } = await openExport();
+  const { bounce } = parts.sound;
+  let finish;
+  const mayFinish = new Promise((resolve) => (finish = resolve));
+  parts.sound.bounce = (job) => mayFinish.then(() => bounce(job));
+  await press('Bounce pattern');
+  await press('Close');
+
+  await act(finish);
+
+  expect(await screen.findByText(`Find “${LOOP}” under Export.`)).toBeOnTheScreen();
+});
+
 test('a full device says "Not enough storage"', async () => {
   const { parts } = await openExport();
   parts.files.freeBytes = async () => 49_000_000;

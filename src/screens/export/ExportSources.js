@@ -6,10 +6,11 @@ import { MAX_RECORDING_MINUTES } from '../../constants/mixdownLimits.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { bounceLength } from '../../model/audioExport.js';
+import { bounceLength, whereToFind } from '../../model/audioExport.js';
 import { formatDuration } from '../../utils/fileFacts.js';
 import { useTask } from '../useTask.js';
 import { useRecording } from './useRecording.js';
+import { useToastOnceClosed } from './useToastOnceClosed.js';
 
 /** The three ways to make an export, or the progress of the bounce that is running. */
 export default function ExportSources({ includeTail, onRecordingStarted }) {
@@ -18,6 +19,7 @@ export default function ExportSources({ includeTail, onRecordingStarted }) {
   const { isBouncing, percent } = useStore(bouncer.status);
   const { isRecording, toggleRecording } = useRecording();
   const { run } = useTask();
+  const tell = useToastOnceClosed();
 
   if (isBouncing) {
     return (
@@ -28,7 +30,10 @@ export default function ExportSources({ includeTail, onRecordingStarted }) {
   }
 
   function handleBounce(kind) {
-    run('Could not bounce', () => bouncer.bounce({ project, kind, includeTail }));
+    run('Could not bounce', async () => {
+      const audioExport = await bouncer.bounce({ project, kind, includeTail });
+      if (audioExport) tell('Bounce finished', whereToFind(audioExport));
+    });
   }
 
   const lengthOf = (kind) =>

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { MAX_RECORDING_MINUTES } from '../../constants/mixdownLimits.js';
 import { useProjectStore } from '../../contexts/OpenProjectContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
+import { whereToFind } from '../../model/audioExport.js';
 
 const ENDINGS = {
   user: 'Recording saved',
@@ -14,7 +15,7 @@ const ENDINGS = {
 
 function announce({ audioExport, endedBy, detail }) {
   const title = audioExport ? ENDINGS[endedBy] : 'Nothing was recorded';
-  const whereabouts = audioExport && `Find “${audioExport.name}” under Export.`;
+  const whereabouts = audioExport && whereToFind(audioExport);
   toast(title, { description: [whereabouts, detail].filter(Boolean).join(' ') });
 }
 

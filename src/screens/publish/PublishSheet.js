@@ -3,29 +3,29 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import Notice from '../../components/export/Notice.js';
-import ProgressBar from '../../components/export/ProgressBar.js';
 import SongDetailsForm from '../../components/export/SongDetailsForm.js';
 import PillButton from '../../components/shared/PillButton.js';
 import Sheet from '../../components/shared/Sheet.js';
 import { PALETTE } from '../../constants/palette.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { sizeRefusal } from '../../model/audioExport.js';
+import { sizeRefusal, uploadFailure } from '../../model/audioExport.js';
+import { useToastOnceClosed } from '../export/useToastOnceClosed.js';
 import { useTask } from '../useTask.js';
 import PublishedSong from './PublishedSong.js';
 import SignInGate from './SignInGate.js';
+import UploadProgress from './UploadProgress.js';
 
 export default function PublishSheet({ exportId, onClose }) {
   const { mixdowns, publishing } = useServices();
-  const { uploader } = publishing;
   const audioExport = useStore(mixdowns.records.store, ({ byId }) => byId[exportId]);
-  const percent = useStore(uploader.percentById, (percents) => percents[exportId]);
   const { isOffline } = useStore(publishing.connection);
   const { session } = useStore(publishing.account.status);
   const [details, setDetails] = useState(audioExport.songDetails);
   const [isRevising, setIsRevising] = useState(false);
   const { run } = useTask();
+  const tell = useToastOnceClosed();
 
-  const { publishState, errorMessage } = audioExport;
+  const { publishState } = audioExport;
   const hasTyped = !isEqual(details, audioExport.songDetails);
   const titleError = details.title.trim() ? null : 'Enter a title';
   const refusal = sizeRefusal(audioExport);
@@ -40,7 +40,11 @@ export default function PublishSheet({ exportId, onClose }) {
   function handleUpload() {
     Keyboard.dismiss();
     setIsRevising(false);
-    run('Could not publish', () => uploader.upload(exportId, details));
+    run('Could not publish', async () => {
+      await publishing.uploader.upload(exportId, details);
+      const outcome = mixdowns.records.get(exportId);
+      if (outcome?.publishState === 'failed') tell('Upload failed', uploadFailure(outcome));
+    });
   }
 
   if (refusal) {
@@ -53,11 +57,7 @@ export default function PublishSheet({ exportId, onClose }) {
   if (publishState === 'uploading') {
     return (
       <Sheet {...sheet}>
-        <ProgressBar
-          label="Uploading"
-          percent={percent}
-          onCancel={() => uploader.cancel(exportId)}
-        />
+        <UploadProgress exportId={exportId} />
       </Sheet>
     );
   }
@@ -92,7 +92,9 @@ export default function PublishSheet({ exportId, onClose }) {
           message="Connect to a network to upload."
         />
       )}
-      {publishState === 'failed' && <Notice title="Upload failed" message={errorMessage} />}
+      {publishState === 'failed' && (
+        <Notice title="Upload failed" message={uploadFailure(audioExport)} />
+      )}
       <SignInGate>
         <SongDetailsForm details={details} titleError={titleError} onChange={setDetails} />
       </SignInGate>
