@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   stripe: { width: 5, alignSelf: 'stretch', backgroundColor: PALETTE.borderStrong },
   words: { flex: 1, paddingLeft: 6 },
   roomyWords: { paddingLeft: 12, gap: GAP.xs },
-  compactName: { fontSize: 12, lineHeight: 13 },
+  compactName: { fontSize: 12, lineHeight: 14 },
 });
