@@ -3,10 +3,16 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+// Not by `code`: Expo derives that from a class name, which Android's release build shortens.
+const isCancellation = ({ message }) => message.includes('picker was cancelled');
+const isNameTaken = ({ message }) => message.includes('Destination already exists');
+
 /** Both platforms name a file as it is named on disk, so it is first copied under that name. */
 async function copyUnderName(path, name) {
   const folder = new Directory(Paths.cache, 'handover');
-  folder.create({ overwrite: true });
+  // Creating it with `overwrite` would leave the last copy in it.
+  if (folder.exists) folder.delete();
+  folder.create({ intermediates: true });
   const copy = new File(folder, name);
   await new File(Paths.document, path).copy(copy);
   return copy;
@@ -18,24 +24,27 @@ async function saveThroughShareSheet({ path, name, mimeType }) {
   return 'offered';
 }
 
-function unusedFileName(name, folder) {
-  const taken = new Set(folder.list().map((entry) => entry.name.toLowerCase()));
-  let candidate = name;
-  for (let number = 2; taken.has(candidate.toLowerCase()); number++) {
-    candidate = name.replace(/\.\w+$/, ` (${number})$&`);
+// A folder may list its files by number and not by name, so only trying tells which names are free.
+async function moveUnderFreeName(file, folder) {
+  const { name } = file;
+  for (let number = 2; ; number++) {
+    try {
+      return await file.move(folder);
+    } catch (error) {
+      if (!isNameTaken(error)) throw error;
+      file.rename(name.replace(/\.\w+$/, ` (${number})$&`));
+    }
   }
-  return candidate;
 }
 
 // Android's share sheet only lists other apps, so there the user picks a folder.
 async function saveToPickedFolder({ path, name }) {
   try {
     const folder = await Directory.pickDirectoryAsync();
-    const copy = await copyUnderName(path, unusedFileName(name, folder));
-    await copy.move(folder);
+    await moveUnderFreeName(await copyUnderName(path, name), folder);
     return 'saved';
   } catch (error) {
-    if (error.code === 'ERR_PICKER_CANCELLED') return 'cancelled';
+    if (isCancellation(error)) return 'cancelled';
     throw error;
   }
 }
@@ -44,7 +53,10 @@ export const fileHandover = {
   /** Gives 'saved', 'cancelled', or 'offered' where the system does not say what the user did. */
   saveToFiles: Platform.OS === 'android' ? saveToPickedFolder : saveThroughShareSheet,
 
-  /** Gives `{ name, size, readBytes }`, or null if the user picked nothing. */
+  /**
+   * Gives `{ name, size, readBytes }`, or null if the user picked nothing. On Android the name may
+   * be only a number, with no extension.
+   */
   async pickFile() {
     const { result: file, canceled } = await File.pickFileAsync({ multipleFiles: false });
     return canceled ? null : { name: file.name, size: file.size, readBytes: () => file.bytes() };
