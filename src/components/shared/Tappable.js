@@ -1,22 +1,7 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { spokenButton } from './spokenButton.js';
-
-const LONGEST_PRESS_MS = 60000;
-const SLOP_POINTS = 24;
-
-const tapConfig = (enabled, onTap, setIsPressed) => ({
-  // Without Reanimated the callbacks are plain functions on a device too, never worklets.
-  disableReanimated: true,
-  enabled,
-  maxDuration: LONGEST_PRESS_MS,
-  maxDistance: SLOP_POINTS,
-  touchAction: 'manipulation',
-  onBegin: () => setIsPressed(true),
-  onActivate: onTap,
-  onFinalize: () => setIsPressed(false),
-});
+import { useTap } from './useTap.js';
 
 /**
  * The base of every button. It is a tap gesture, because React Native's buttons and
@@ -24,13 +9,15 @@ const tapConfig = (enabled, onTap, setIsPressed) => ({
  */
 export default function Tappable(props) {
   const { name, role = 'button', isOn, disabled = false, onPress, style, ...viewProps } = props;
-  const [isPressed, setIsPressed] = useState(false);
 
   function handlePress() {
-    if (!disabled) onPress();
+    if (disabled) return;
+    // On a device, a field keeps the focus and its keyboard until it is told otherwise.
+    Keyboard.dismiss();
+    onPress();
   }
 
-  const gesture = useTapGesture(tapConfig(!disabled, handlePress, setIsPressed));
+  const [gesture, isPressed] = useTap(handlePress, !disabled);
   const stateName = role === 'tab' || role === 'button' ? 'aria-selected' : 'aria-checked';
   return (
     <GestureDetector gesture={gesture}>

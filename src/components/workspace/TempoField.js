@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { toast } from 'sonner-native';
 import { CORNER, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
 import { parseTempo } from '../../model/tempo.js';
@@ -8,13 +8,21 @@ import AppText, { MONOSPACE } from '../shared/AppText.js';
 export default function TempoField({ name, tempo, onChange }) {
   const [typed, setTyped] = useState(null);
 
-  function handleBlur() {
+  function commit() {
     if (typed === null) return;
     const parsed = parseTempo(typed);
     if (parsed.problem) toast(parsed.problem);
     else onChange(parsed.tempo);
     setTyped(null);
   }
+
+  // No blur comes when Android's Back button hides the keyboard, or when the project is closed.
+  const commitWithoutBlur = useEffectEvent(commit);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => commitWithoutBlur());
+    return () => subscription.remove();
+  }, []);
+  useLayoutEffect(() => () => commitWithoutBlur(), []);
 
   return (
     <View>
@@ -28,7 +36,7 @@ export default function TempoField({ name, tempo, onChange }) {
         selectTextOnFocus
         maxFontSizeMultiplier={1}
         onChangeText={setTyped}
-        onBlur={handleBlur}
+        onBlur={commit}
         style={styles.input}
       />
       <View style={styles.unit}>

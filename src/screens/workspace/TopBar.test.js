@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { turn } from '../../../test/app/fingers.js';
 import { openProject, press } from '../../../test/app/renderApp.js';
 
@@ -23,6 +24,24 @@ test('text with no number leaves the tempo as it was, and says why', async () =>
 
   expect(screen.getByLabelText('Tempo')).toHaveDisplayValue('120');
   expect(await screen.findByText(/Type the tempo as one number/)).toBeOnTheScreen();
+});
+
+test('a typed tempo applies when the keyboard is put away', async () => {
+  const { fake } = await openProject();
+  await fireEvent.changeText(screen.getByLabelText('Tempo'), '90');
+
+  await act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+
+  expect(fake.project.tempo).toBe(90);
+});
+
+test('a typed tempo is kept when the project is closed', async () => {
+  await openProject();
+  await fireEvent.changeText(screen.getByLabelText('Tempo'), '90');
+
+  await press(/back to projects/);
+
+  expect(await screen.findByText(/^90 BPM/)).toBeOnTheScreen();
 });
 
 test('the swing knob sets a whole percentage', async () => {
