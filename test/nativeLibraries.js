@@ -15,4 +15,9 @@ jest.mock('expo-audio', () => jest.requireActual('./sound/expoAudioDouble.js'));
 // Jest has no XMLHttpRequest, so calls to the stand-in platform go out through Node.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
 
+// A real modal reports that it has appeared, and React Native's double does not.
+jest.requireActual('react-native').Modal.prototype.componentDidMount = function () {
+  this.props.onShow?.();
+};
+
 beforeEach(() => jest.requireMock('@react-native-async-storage/async-storage').clear());

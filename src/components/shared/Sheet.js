@@ -1,9 +1,10 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { ScrollView, Touchable } from 'react-native-gesture-handler';
+import { ScrollView } from 'react-native-gesture-handler';
 import { CORNER, GAP, PALETTE } from '../../constants/palette.js';
 import AppText from './AppText.js';
 import Overlay from './Overlay.js';
 import RoundButton from './RoundButton.js';
+import TouchArea from './TouchArea.js';
 import { useSafePadding } from './useSafePadding.js';
 
 /**
@@ -12,15 +13,14 @@ import { useSafePadding } from './useSafePadding.js';
  */
 export default function Sheet({ title, action, width = 560, holdsTyping, onClose, children }) {
   const safePadding = useSafePadding(GAP.sm);
+
+  function handleTapOutside({ wasCancelled }) {
+    if (!wasCancelled && !holdsTyping) onClose();
+  }
+
   return (
     <Overlay onClose={onClose}>
-      <Touchable
-        accessible={false}
-        focusable={false}
-        disabled={holdsTyping}
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-      />
+      <TouchArea onFingerUp={handleTapOutside} style={[StyleSheet.absoluteFill, styles.scrim]} />
       <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
         <View style={[styles.centred, safePadding]}>
           <View style={[styles.card, { maxWidth: width }]}>
