@@ -1,9 +1,12 @@
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { LogBox, Platform } from 'react-native';
 import App from '../App.js';
 import { createServices } from '../src/services/createServices.js';
 import { createDeviceParts } from '../src/services/device/deviceParts.js';
 import { createBrowserParts } from './standIns/browserParts.js';
+
+// sonner-native causes this harmless warning, which would cover the tab bar at the first toast.
+LogBox.ignoreLogs(['[Reanimated] Dependencies should only be used on the web']);
 
 const services = createServices(Platform.OS === 'web' ? createBrowserParts() : createDeviceParts());
 

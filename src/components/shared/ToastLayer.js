@@ -1,5 +1,6 @@
 import { useEffect, useId } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { Toaster } from 'sonner-native';
 import { create } from 'zustand';
 import { CORNER, PALETTE } from '../../constants/palette.js';
@@ -20,9 +21,25 @@ export default function ToastLayer() {
 
   if (!isNewest) return null;
   return (
-    <Toaster theme="dark" offset={BELOW_TOP_BAR} visibleToasts={2} toastOptions={toastStyles} />
+    // A toast that was fading out would keep its closed sheet over the screen.
+    <LayoutAnimationConfig skipExiting>
+      <View collapsable={false} style={[StyleSheet.absoluteFill, styles.layer]}>
+        <Toaster
+          theme="dark"
+          offset={BELOW_TOP_BAR}
+          visibleToasts={2}
+          toastOptions={toastStyles}
+          // That overlay hides the whole app from VoiceOver for as long as a toast shows.
+          fullWindowOverlay={false}
+        />
+      </View>
+    </LayoutAnimationConfig>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
+});
 
 const toastStyles = StyleSheet.create({
   toastContainerStyle: { maxWidth: 460, alignSelf: 'center' },
