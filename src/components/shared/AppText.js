@@ -12,7 +12,7 @@ export default function AppText({ kind = 'body', color, style, ...textProps }) {
   return (
     <Text
       maxFontSizeMultiplier={LARGEST_SCALE[kind] ?? LARGEST_PANEL_SCALE}
-      style={[styles[kind], color && { color }, style]}
+      style={[styles.unpadded, styles[kind], color && { color }, style]}
       {...textProps}
     />
   );
@@ -21,6 +21,8 @@ export default function AppText({ kind = 'body', color, style, ...textProps }) {
 const capitals = { fontWeight: '700', textTransform: 'uppercase' };
 
 const styles = StyleSheet.create({
+  // Android's padding makes each line taller, and a phone's panels have no room for that.
+  unpadded: { includeFontPadding: false },
   title: { color: PALETTE.gold, fontSize: 20, fontWeight: '700' },
   heading: { ...capitals, color: PALETTE.gold, fontSize: 11, letterSpacing: 1 },
   strong: { color: PALETTE.text, fontSize: 14, fontWeight: '700' },
