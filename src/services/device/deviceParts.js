@@ -6,14 +6,17 @@ import AudioPageView from '../sound/AudioPageView.js';
 import { createSoundService } from '../sound/SoundService.js';
 import { documentFiles } from './documentFiles.js';
 import { fileHandover } from './fileHandover.js';
+import { stayAwakeWhilePlaying } from './stayAwakeWhilePlaying.js';
 
 /** What only a phone or tablet has. `createServices` builds the rest on top of it. */
 export function createDeviceParts() {
+  const sound = createSoundService({
+    PageView: AudioPageView,
+    audioFocus: createAudioFocus({ files: documentFiles }),
+  });
+  stayAwakeWhilePlaying(sound);
   return {
-    sound: createSoundService({
-      PageView: AudioPageView,
-      audioFocus: createAudioFocus({ files: documentFiles }),
-    }),
+    sound,
     files: documentFiles,
     handover: fileHandover,
     secureStore,
