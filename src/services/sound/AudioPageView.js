@@ -16,6 +16,7 @@ export default function AudioPageView({ ref, html, onMessage, onGone }) {
         onShouldStartLoadWithRequest={isOwnPage}
         mediaPlaybackRequiresUserAction={false}
         allowsInlineMediaPlayback
+        autoManageStatusBarEnabled={false}
         webviewDebuggingEnabled={__DEV__}
         onMessage={(event) => onMessage(event.nativeEvent.data)}
         onError={onGone}
