@@ -29,6 +29,47 @@ const layerZones = [
   { target: './backend', from: ['./src', './dev', './test'] },
 ];
 
+// Node and browsers have these, so they pass every test and then throw on a device.
+const message = 'Hermes, which runs the app on a device, does not have this.';
+const members = (object, properties) =>
+  properties.map((property) => ({ object, property, message }));
+const HERMES_LACKS = {
+  globals: [
+    'Atomics',
+    'Buffer',
+    'crypto',
+    'document',
+    'Float16Array',
+    'localStorage',
+    'SharedArrayBuffer',
+    'Temporal',
+    'WebAssembly',
+    'Worker',
+  ].map((name) => ({ name, message })),
+  properties: [
+    ...members(undefined, [
+      'toSorted',
+      'toBase64',
+      'toHex',
+      'transfer',
+      'getOrInsert',
+      'formatRange',
+    ]),
+    ...members('Array', ['fromAsync']),
+    ...members('Intl', [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+    ]),
+    ...members('Math', ['f16round', 'sumPrecise']),
+    ...members('Uint8Array', ['fromBase64', 'fromHex']),
+  ],
+};
+
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '**/*.generated.js', 'test-results/']),
   expoConfig,
@@ -46,16 +87,31 @@ export default defineConfig([
     rules: { 'import/no-restricted-paths': ['error', { zones: layerZones }] },
   },
   {
+    files: ['src/**', 'App.js', 'index.js'],
+    ignores: ['**/*.test.js', 'src/audioPage/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...HERMES_LACKS.globals],
+      'no-restricted-properties': ['error', ...HERMES_LACKS.properties],
+    },
+  },
+  {
     // The same code must give the same samples live, in a bounce and in a test.
     files: [...COMMON, 'engine'].map((folder) => `src/${folder}/**`),
     ignores: ['**/*.test.js'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', '@expo/*'] }],
-      'no-restricted-globals': ['error', 'window', 'document', 'performance', 'setTimeout'],
+      'no-restricted-globals': [
+        'error',
+        'window',
+        'performance',
+        'setTimeout',
+        ...HERMES_LACKS.globals,
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'Math', property: 'random' },
         { object: 'Date', property: 'now' },
+        ...HERMES_LACKS.properties,
       ],
     },
   },
