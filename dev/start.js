@@ -11,9 +11,8 @@ async function startPublishing() {
   if (process.env.DATABASE_URL?.trim()) {
     const options = { port: { type: 'string', short: 'p', default: EXPO_PORT } };
     const firstPort = Number(parseArgs({ options, strict: false }).values.port);
-    const ports = range(firstPort, firstPort + PORTS_TO_ALLOW);
-    const appOrigins = ports.map((port) => `http://localhost:${port}`);
-    return { EXPO_PUBLIC_PLATFORM_URL: await startBackend({ appOrigins }) };
+    const appPorts = range(firstPort, firstPort + PORTS_TO_ALLOW);
+    return { EXPO_PUBLIC_PLATFORM_URL: await startBackend({ appPorts }) };
   }
   if (!process.env.EXPO_PUBLIC_PLATFORM_URL) {
     console.log('Publishing is off. Set DATABASE_URL to a PostgreSQL database to turn it on.');

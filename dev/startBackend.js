@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { startServer } from '../backend/src/server.js';
 import { readSettings } from '../backend/src/settings.js';
+import { withDevAddresses } from './startSettings.js';
 
 const TEST_LOGIN = { email: 'dev@example.com', password: 'patch-cables', displayName: 'Dev' };
 
@@ -19,13 +20,10 @@ function lanAddress() {
  * Starts the backend in this process with the test login, and gives the address at which a device
  * on the same network reaches it. A failure's message is one line that names the setting.
  */
-export async function startBackend({ appOrigins }) {
-  const settings = readSettings(process.env);
-  const publicUrl = settings.publicUrl ?? `http://${lanAddress()}:${settings.port}`;
-  const corsOrigins = ['localhost', '127.0.0.1', lanAddress()].flatMap((host) =>
-    appOrigins.map((origin) => origin.replace('localhost', host))
-  );
-  const server = await startServer({ ...settings, publicUrl, corsOrigins });
+export async function startBackend({ appPorts }) {
+  const settings = withDevAddresses(readSettings(process.env), { lanHost: lanAddress(), appPorts });
+  const { publicUrl } = settings;
+  const server = await startServer(settings);
 
   // On later runs the account exists, and the server's refusal changes nothing.
   await server.inject({ method: 'POST', url: '/auth/register', body: TEST_LOGIN });
