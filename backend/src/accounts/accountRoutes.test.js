@@ -8,13 +8,20 @@ const server = serverPerTest();
 const statusWith = async (token) => (await server.call('GET', '/songs', { token })).status;
 const repeat = (count, send) => Promise.all(Array.from({ length: count }, () => send()));
 
-test('registering starts a session that lasts 30 days', async () => {
+test('registering answers 201 with the artist name', async () => {
   const { status, body } = await server.register();
 
-  assert.equal(status, 201);
-  assert.equal(body.userDisplay, 'One');
+  assert.deepEqual([status, body.userDisplay], [201, 'One']);
+});
+
+test('registering signs you in', async () => {
+  assert.equal(await statusWith(await server.newToken()), 200);
+});
+
+test('a session lasts 30 days', async () => {
+  const { body } = await server.register();
+
   assert.equal(Math.round((Date.parse(body.expiresAt) - Date.now()) / 86_400_000), 30);
-  assert.equal(await statusWith(body.accessToken), 200);
 });
 
 test('signing in ignores the case of the email and spaces around it', async () => {
