@@ -2,7 +2,9 @@
 // app is updated.
 import compact from 'lodash/compact.js';
 
-export const projectFolder = (projectId) => `projects/${projectId}`;
+export const PROJECTS_FOLDER = 'projects';
+
+export const projectFolder = (projectId) => `${PROJECTS_FOLDER}/${projectId}`;
 
 export const sampleFolder = (projectId) => `${projectFolder(projectId)}/samples`;
 

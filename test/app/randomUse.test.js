@@ -34,6 +34,7 @@ beforeEach(async () => {
   );
   AppState.addEventListener.mockClear();
   app = await startServices();
+  await app.projects.loadList();
 });
 afterEach(() => jest.useRealTimers());
 

@@ -12,7 +12,7 @@ import * as rows from './projectRows.js';
 
 const now = () => new Date().toISOString();
 
-// They only take up room, and the next opening tries again.
+// They only take up room, and the next sweep tries again.
 const warnOfUnusedFiles = (error) => console.warn('Could not delete unused samples', error);
 
 /** The stored projects, and their files. */
@@ -79,7 +79,10 @@ export function createProjectService({ files, samples, mixdowns, createId }) {
 
     async loadList() {
       try {
-        list.setState({ summariesById: keyBy(await rows.readSummaries(), 'id'), error: null });
+        const summaries = await rows.readSummaries();
+        // No project can be half made at this point, since making one starts from the list.
+        await samples.sweepAllBut(summaries.map(({ id }) => id)).catch(warnOfUnusedFiles);
+        list.setState({ summariesById: keyBy(summaries, 'id'), error: null });
       } catch (error) {
         list.setState({ error });
       }

@@ -3,6 +3,7 @@ import { startServices } from '../../../test/app/mixdowns.js';
 import { storeProjectWithSample } from '../../../test/app/storedProjects.js';
 import { blankProject } from '../../../test/blankProject.js';
 import FORMAT_1_ROW from '../../../test/fixtures/project-format-1.json';
+import { newSampleUri } from '../../model/samples.js';
 import { readProject, readSummaries } from './projectRows.js';
 
 let files, projects, project, sampleUri;
@@ -38,6 +39,15 @@ test('a project opens even if its unused samples cannot be deleted', async () =>
   jest.spyOn(files, 'list').mockRejectedValue(new Error('Disk error'));
 
   expect(await projects.open(project.id)).toEqual(project);
+});
+
+test('samples that belong to no project are deleted when the list loads', async () => {
+  const ownerlessUri = newSampleUri('half-made', 'kick');
+  await files.copy(sampleUri, ownerlessUri);
+
+  await projects.loadList();
+
+  expect([await files.exists(ownerlessUri), await files.exists(sampleUri)]).toEqual([false, true]);
 });
 
 test('a value that could not be opened again does not replace the last good copy', async () => {

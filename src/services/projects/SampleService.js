@@ -1,6 +1,12 @@
 import { decode } from 'base64-arraybuffer';
+import difference from 'lodash/difference.js';
 import { outlineOf } from '../../model/sampleOutline.js';
-import { newSampleUri, sampleFolder, usedSampleUris } from '../../model/samples.js';
+import {
+  newSampleUri,
+  PROJECTS_FOLDER,
+  sampleFolder,
+  usedSampleUris,
+} from '../../model/samples.js';
 import { decodeWav } from '../../utils/wav.js';
 
 /** The drum samples' files. */
@@ -46,6 +52,13 @@ export function createSampleService({ files, sound, createId }) {
       const used = usedSampleUris(project);
       for (const name of await files.list(folder)) {
         if (!used.has(`${folder}/${name}`)) await files.remove(`${folder}/${name}`);
+      }
+    },
+
+    /** A kill while a project is made, or a capture that outlives one, leaves ownerless samples. */
+    async sweepAllBut(projectIds) {
+      for (const id of difference(await files.list(PROJECTS_FOLDER), projectIds)) {
+        await files.removeFolder(sampleFolder(id));
       }
     },
   };
