@@ -81,7 +81,11 @@ describe('with the real server alone', () => {
   connectTo(startRealPlatform);
 
   test('a refused field is named', async () => {
-    const refusal = client.register({ email: 'artist@example.com', password: 'short' });
+    const refusal = client.register({
+      displayName: 'One',
+      email: 'a@example.com',
+      password: 'short',
+    });
 
     await expect(refusal).rejects.toMatchObject({ status: 400, field: 'password' });
   });
