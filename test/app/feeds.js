@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { waitMs } from './clock.js';
 
 const PAST_ANY_FADE_MS = 300;
 
@@ -15,7 +16,7 @@ const FIRST_STEP = {
 /** Sends a reading as the engine would, and lets its animations finish. */
 export async function report(fake, feed, reading) {
   await act(() => fake.emit(feed, reading));
-  await act(() => jest.advanceTimersByTimeAsync(PAST_ANY_FADE_MS));
+  await waitMs(PAST_ANY_FADE_MS);
 }
 
 export const reportPosition = (fake, position) =>

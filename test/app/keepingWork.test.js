@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import * as RotaryDial from '../../src/components/shared/RotaryDial.js';
 import { projectFormat } from '../../src/model/formats/projectFormat.js';
 import { readProject } from '../../src/services/projects/projectRows.js';
 import { blankProject } from '../blankProject.js';
+import { setAppState } from './appState.js';
+import { waitMs } from './clock.js';
 import { touch, turn } from './fingers.js';
 import { openProject, press, startApp } from './renderApp.js';
 import { storeProject } from './storedProjects.js';
@@ -14,7 +15,6 @@ const POINTS_PER_PERCENT = 2;
 const addSwing = async (percent) =>
   turn(await screen.findByLabelText('Swing'), percent * POINTS_PER_PERCENT);
 const storedSwing = async (id = blankProject().id) => (await readProject(id)).swing;
-const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const leaveProject = () => press(/back to projects$/);
 const refuseNextWrite = () =>
   AsyncStorage.multiSet.mockRejectedValueOnce(new Error('Disk is full'));
@@ -23,8 +23,9 @@ describe('autosave', () => {
   test('waits for a pause in the editing', async () => {
     await openProject();
     await addSwing(10);
-
-    await wait(500);
+    await waitMs(1999);
+    await addSwing(10);
+    await waitMs(1999);
 
     expect(await storedSwing()).toBe(0);
   });
@@ -33,17 +34,16 @@ describe('autosave', () => {
     await openProject();
     await addSwing(10);
 
-    await wait(2000);
+    await waitMs(2000);
 
     expect(await storedSwing()).toBe(10);
   });
 
   test('runs at once when the app goes to the background', async () => {
-    AppState.addEventListener.mockClear();
     await openProject();
     await addSwing(10);
 
-    await act(() => AppState.addEventListener.mock.calls.forEach(([, tell]) => tell('background')));
+    await setAppState('background');
 
     expect(await storedSwing()).toBe(10);
   });
@@ -105,7 +105,7 @@ describe('when storage refuses a write', () => {
   test('the save is tried again by itself', async () => {
     await editAndFailToSave();
 
-    await wait(2000);
+    await waitMs(2000);
 
     expect(await storedSwing()).toBe(10);
     expect(screen.queryByRole('alert')).toBeNull();
@@ -147,7 +147,7 @@ describe.each([
     await press('Open Odd one');
     await screen.findByText('“Odd one” could not be opened');
 
-    await wait(10000);
+    await waitMs(10000);
 
     expect(await AsyncStorage.getItem('project:odd')).toBe(text);
   });

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderHook } from '@testing-library/react-native';
 import { produce } from 'immer';
-import { AppState } from 'react-native';
 import { DRUM_PART_COUNT } from '../../src/constants/studio.js';
 import { OpenProjectProvider, useProjectStore } from '../../src/contexts/OpenProjectContext.js';
 import { ServicesProvider } from '../../src/contexts/ServicesContext.js';
@@ -13,6 +12,8 @@ import { listStarters } from '../../src/model/templates/starters.js';
 import { AUTOSAVE_DELAY_MS } from '../../src/services/projects/autosave.js';
 import { listRandomEdits } from '../randomEdits.js';
 import { createChance } from '../seededChance.js';
+import { forgetAppStateListeners, setAppState } from './appState.js';
+import { stopClock, waitMs } from './clock.js';
 import { startServices } from './mixdowns.js';
 
 const SEEDS = [1, 2, 3, 4, 5];
@@ -20,19 +21,17 @@ const SITTINGS = 30;
 const MOST_ACTIONS_PER_SITTING = 30;
 
 const storeRows = AsyncStorage.multiSet.getMockImplementation();
-const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 
 let app, workspace, chance, isStorageFull;
 // The project as it was when the app last had both a reason and the means to save it.
 let owed;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  stopClock();
   isStorageFull = false;
   AsyncStorage.multiSet.mockImplementation((rows) =>
     isStorageFull ? Promise.reject(new Error('Disk is full')) : storeRows(rows)
   );
-  AppState.addEventListener.mockClear();
   app = await startServices();
   await app.projects.loadList();
 });
@@ -55,7 +54,7 @@ async function open(id) {
 /** Does something after which the project must be in storage, unless storage is full. */
 async function causeSave(action) {
   await action();
-  await wait(0);
+  await waitMs(0);
   if (!isStorageFull) owed = editing().present;
 }
 
@@ -70,10 +69,6 @@ async function captureDrum() {
   editing().edit((project) => placeSample(project, { ...target, sampleUri, recipe }));
 }
 
-function goToBackground() {
-  AppState.addEventListener.mock.calls.forEach(([, tell]) => tell('background'));
-}
-
 const ACTIONS = [
   ...Array(10).fill(changeSomething),
   captureDrum,
@@ -82,8 +77,8 @@ const ACTIONS = [
   () => editing().undo(),
   () => editing().undo(),
   () => editing().redo(),
-  () => causeSave(() => wait(AUTOSAVE_DELAY_MS)),
-  () => causeSave(goToBackground),
+  () => causeSave(() => waitMs(AUTOSAVE_DELAY_MS)),
+  () => causeSave(() => setAppState('background')),
   () => (isStorageFull = !isStorageFull),
 ];
 
@@ -99,7 +94,7 @@ async function killAndRelaunch() {
   isStorageFull = true;
   await leave();
   jest.clearAllTimers();
-  AppState.addEventListener.mockClear();
+  forgetAppStateListeners();
   isStorageFull = false;
   app = await app.relaunch();
   return owed;

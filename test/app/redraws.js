@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { waitMs } from './clock.js';
 
 // The navigator renders once more, shortly after a change of tab.
 const PAST_TAB_CHANGE_MS = 100;
@@ -16,7 +17,7 @@ function controlName(view) {
 
 /** The names of the controls that React draws again during `action`. A render makes new props. */
 export async function redrawnBy(action) {
-  await act(() => jest.advanceTimersByTime(PAST_TAB_CHANGE_MS));
+  await waitMs(PAST_TAB_CHANGE_MS);
   const propsBefore = new Set(allViews().map(({ props }) => props));
   await action();
   const redrawn = allViews().filter(({ props }) => !propsBefore.has(props));

@@ -1,20 +1,21 @@
 import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { toast } from 'sonner-native';
 import App from '../../App.js';
 import { createServices } from '../../src/services/createServices.js';
 import { writeProject } from '../../src/services/projects/projectRows.js';
 import { blankProject } from '../blankProject.js';
+import { stopClock } from './clock.js';
 import { tap } from './fingers.js';
 import { createTestParts } from './testParts.js';
 
 export const TABLET = { width: 1180, height: 820 };
 export const PHONE = { width: 844, height: 390 };
 
-// The clock runs by itself and can be moved on, and no test inherits another's pending autosave.
-// JSZip needs the three real ones.
 beforeEach(() => {
-  const doNotFake = ['nextTick', 'queueMicrotask', 'setImmediate'];
-  jest.useFakeTimers({ advanceTimers: true, doNotFake });
+  stopClock();
+  // Toasts are kept outside React, so the last test's would show again.
+  toast.dismiss();
 });
 afterEach(() => jest.useRealTimers());
 

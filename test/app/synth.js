@@ -1,6 +1,5 @@
 // Playing and patching the synth in a test of the screens.
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { SQUARE_JACK_ROWS, WIDE_JACK_ROWS } from '../../src/constants/panels.js';
 import { layOutJacks } from '../../src/model/panel/jackLayout.js';
 import { layOutKeys } from '../../src/model/panel/keyLayout.js';
@@ -53,12 +52,4 @@ export async function dragOnPanel(from, to) {
   const finger = await touchPanel(from);
   await finger.moveTo(to.x, to.y);
   return finger;
-}
-
-export const waitMs = (ms) => act(() => jest.advanceTimersByTime(ms));
-
-/** A screen reader's double tap, as each platform reports it. */
-export function activate(name) {
-  const event = Platform.OS === 'ios' ? 'accessibilityTap' : 'accessibilityAction';
-  return fireEvent(screen.getByLabelText(name), event, { nativeEvent: { actionName: 'activate' } });
 }

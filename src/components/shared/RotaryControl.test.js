@@ -1,7 +1,9 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { stopClock, waitMs } from '../../../test/app/clock.js';
 import { touch, turn } from '../../../test/app/fingers.js';
+import { increment } from '../../../test/app/screenReader.js';
 import { CONTROLS } from '../../constants/controls.js';
 import ValueRotary from './ValueRotary.js';
 
@@ -18,6 +20,8 @@ async function renderKnob(control, value) {
 }
 
 const tap = async (knob) => (await touch(knob)).lift();
+
+beforeEach(stopClock);
 
 test('it shows its value in real units', async () => {
   const knob = await renderKnob(CONTROLS.lowpassCutoff, 1200);
@@ -60,14 +64,22 @@ test('one tap changes nothing', async () => {
 });
 
 test('a double tap resets it', async () => {
-  jest.useFakeTimers();
   const knob = await renderKnob(CONTROLS.volume, 0.2);
 
   await tap(knob);
   await tap(knob);
 
   expect(knob).toHaveAccessibilityValue({ text: '80%' });
-  jest.useRealTimers();
+});
+
+test('two taps a second apart change nothing', async () => {
+  const knob = await renderKnob(CONTROLS.volume, 0.2);
+
+  await tap(knob);
+  await waitMs(1000);
+  await tap(knob);
+
+  expect(knob).toHaveAccessibilityValue({ text: '20%' });
 });
 
 test('a second finger does not take it from the first', async () => {
@@ -82,7 +94,7 @@ test('a second finger does not take it from the first', async () => {
 test('a screen reader can turn it', async () => {
   const knob = await renderKnob(CONTROLS.volume, 0.2);
 
-  await fireEvent(knob, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  await increment(CONTROLS.volume.name);
 
   expect(knob).toHaveAccessibilityValue({ text: '22%' });
 });

@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { waitMs } from '../../../test/app/clock.js';
 import { layOut, touch, turn } from '../../../test/app/fingers.js';
 import { redrawnBy } from '../../../test/app/redraws.js';
 import { openProject, PHONE, press } from '../../../test/app/renderApp.js';
+import { increment } from '../../../test/app/screenReader.js';
 
 // A new project's C minor pentatonic has 11 lanes, so each is 10 points wide.
 const WIDTH = 110;
@@ -155,8 +157,8 @@ test.each([notePad, parameterPad])('a trail on %p is drawn without a render', as
 test('a screen reader plays the next lane for a moment', async () => {
   const { fake } = await openPads();
 
-  await fireEvent(notePad(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
-  await act(() => jest.advanceTimersByTime(1000));
+  await increment('Performance pad');
+  await waitMs(1000);
 
   expect(fake.playedNotes).toMatchObject([{ note: 51 }]);
   expect(fake.notes.pad).toEqual([]);

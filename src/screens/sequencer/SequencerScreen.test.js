@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { markedCell, reportPosition } from '../../../test/app/feeds.js';
 import { touch, turn } from '../../../test/app/fingers.js';
 import { redrawnBy } from '../../../test/app/redraws.js';
 import { openProject, PHONE, press, TABLET } from '../../../test/app/renderApp.js';
+import { increment } from '../../../test/app/screenReader.js';
 
 const POINTS_PER_SEMITONE = 5;
 
@@ -62,7 +63,7 @@ test('a note knob is silent while the transport plays', async () => {
 test('a screen reader raises a note a semitone, and leaves none sounding', async () => {
   const { fake } = await openSequencer();
 
-  await fireEvent(firstKnob(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  await increment('Channel 1 step 1');
 
   expect(firstKnob()).toHaveAccessibilityValue({ text: 'C#3' });
   expect(fake.notes.keyboard).toEqual([]);

@@ -3,6 +3,7 @@ import { markedCell, reportPosition } from '../../../test/app/feeds.js';
 import { layOut, touch } from '../../../test/app/fingers.js';
 import { redrawnBy } from '../../../test/app/redraws.js';
 import { openProject, PHONE, press } from '../../../test/app/renderApp.js';
+import { activate } from '../../../test/app/screenReader.js';
 import { arrange, patternOf, writeNotes } from '../../../test/audio/compose.js';
 
 const BAR_WIDTH = 50;
@@ -121,7 +122,7 @@ test('a drag that the list takes over leaves the song as it was', async () => {
 test('a screen reader places a pattern', async () => {
   await openSong();
 
-  await fireEvent(screen.getByLabelText('Bar 2: empty'), 'accessibilityAction');
+  await activate('Bar 2: empty');
 
   expect(screen.getByLabelText('Bar 2: pattern 1')).toBeOnTheScreen();
 });
@@ -164,13 +165,20 @@ test('song mode with no bars asks for one', async () => {
   expect(screen.getByText('Arrange at least one bar')).toBeOnTheScreen();
 });
 
-test('the playing bar and pattern are marked, and the edited pattern stays put', async () => {
+test('the playing bar and pattern are marked', async () => {
   const { fake } = await openSong();
 
   await reportPosition(fake, { bar: 11, patternIndex: 6 });
 
   expect(markedCell('Playhead from bar 9')).toEqual({ column: 2, row: 0 });
   expect(markedCell('Playing pattern')).toEqual({ column: 1, row: 1 });
+});
+
+test('the edited pattern stays put while the song plays another', async () => {
+  const { fake } = await openSong();
+
+  await reportPosition(fake, { bar: 11, patternIndex: 6 });
+
   expect(screen.getByLabelText('Pattern 1, empty')).toBeChecked();
 });
 

@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { waitMs } from '../../../test/app/clock.js';
 import { touch, turn } from '../../../test/app/fingers.js';
 import { PHONE, press } from '../../../test/app/renderApp.js';
-import { activate, openSynth, placeOfKey, touchKey, waitMs } from '../../../test/app/synth.js';
+import { activate, increment } from '../../../test/app/screenReader.js';
+import { openSynth, placeOfKey, touchKey } from '../../../test/app/synth.js';
 
 const [C3, D3, E3] = [48, 50, 52];
 
@@ -145,7 +147,7 @@ describe('the wheel', () => {
   test('leaves its detent in one step of a screen reader', async () => {
     await openSynth();
 
-    await fireEvent(wheel(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    await increment('Wheel');
 
     expect(wheel()).toHaveAccessibilityValue({ text: '0.2 V' });
   });

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { waitMs } from '../../../../test/app/clock.js';
 import { PHONE, press } from '../../../../test/app/renderApp.js';
+import { activate } from '../../../../test/app/screenReader.js';
 import {
-  activate,
   dragOnPanel,
   openSynth,
   PHONE_JACKS,
   showPhonePatchPanel,
   TABLET_JACKS,
   touchPanel,
-  waitMs,
 } from '../../../../test/app/synth.js';
 import { cablePairs } from '../../../../test/patchedProgram.js';
 import { INPUT_JACK_IDS } from '../../../constants/jacks.js';
@@ -88,7 +88,6 @@ describe('a cable', () => {
 
   test('stays after a tap', async () => {
     const { fake } = await openSynth({ cables: [CLOCK] });
-    jest.setTimerTickMode({ mode: 'manual' });
 
     const finger = await touchPanel(middleOf(CLOCK));
     await finger.lift();
