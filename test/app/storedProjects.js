@@ -12,8 +12,7 @@ export async function storeProject(fields) {
 }
 
 /** Stores a project whose first drum part has a sample, and gives the parts that hold its file. */
-export async function storeProjectWithSample() {
-  const parts = createTestParts();
+export async function storeProjectWithSample(parts = createTestParts()) {
   const recipe = { program: INIT_PROGRAM, note: 36, gateSeconds: 0.1 };
   const sampleUri = newSampleUri(blankProject().id, 'kick');
   const project = blankProject((draft) => {
