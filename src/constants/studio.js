@@ -1,6 +1,7 @@
 // The fixed sizes and choices of a project.
 
 export const STEPS_PER_BAR = 16;
+export const STEPS_PER_BEAT = 4;
 export const PATTERN_COUNT = 16;
 export const SONG_BARS = 256;
 export const SEQUENCER_CHANNEL_COUNT = 3;

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 import { useServices } from './ServicesContext.js';
 
 /**
@@ -9,4 +10,12 @@ import { useServices } from './ServicesContext.js';
 export function useSoundFeed(feed, listener) {
   const { sound } = useServices();
   useFocusEffect(useCallback(() => sound.watch(feed, listener), [sound, feed, listener]));
+}
+
+/** A shared value that follows `select(report)` with no render. `select` must stay the same too. */
+export function useFeedValue(feed, select, initial = null) {
+  const value = useSharedValue(initial);
+  const handleReport = useCallback((report) => value.set(select(report)), [value, select]);
+  useSoundFeed(feed, handleReport);
+  return value;
 }

@@ -1,8 +1,7 @@
 // A place on a pad is `{ x, y }`, each from 0 to 1, counted from its lower left corner.
 import { SCALES } from '../constants/scales.js';
+import { C3 } from '../utils/notes.js';
 import { linearRange } from '../utils/ranges.js';
-
-const C3 = 48;
 
 /** The performance pad's lanes: two octaves of the scale, from the key note to the key note. */
 export function padNotes(key, scale) {

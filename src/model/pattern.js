@@ -1,8 +1,7 @@
 import range from 'lodash/range.js';
 import { DRUM_PART_COUNT, DRUM_ROOT_NOTE, STEPS_PER_BAR } from '../constants/studio.js';
+import { C3 } from '../utils/notes.js';
 import { STEP_RANGES } from './destinations.js';
-
-const C3 = 48;
 
 const everyStep = (value) => Array(STEPS_PER_BAR).fill(value);
 

@@ -1,17 +1,21 @@
 import { JACKS } from '../constants/jacks.js';
 import { STEP_SWITCHES } from '../constants/studio.js';
-import { noteName } from '../utils/notes.js';
+import { C3, noteName } from '../utils/notes.js';
 import { formatPan, formatShare, formatVolts } from '../utils/units.js';
 import { parseDestination, STEP_RANGES } from './destinations.js';
 import { editedPattern } from './pattern.js';
 import { synthControl } from './synthControl.js';
 
 const STEP_CONTROLS = {
-  note: { name: 'Note', range: STEP_RANGES.note, format: noteName, init: 48 },
+  note: { name: 'Note', range: STEP_RANGES.note, format: noteName, init: C3 },
   volume: { name: 'Volume', range: STEP_RANGES.volume, format: formatShare, init: 1 },
   pan: { name: 'Pan', range: STEP_RANGES.pan, format: formatPan, init: 0 },
   cv: { range: STEP_RANGES.cv, format: formatVolts, init: 0 },
 };
+
+export const channelName = (row) => `Channel ${row + 1}`;
+
+export const stepName = (row, step) => `${channelName(row)} step ${step + 1}`;
 
 export const editedChannel = (project, row) => editedPattern(project).channels[row];
 

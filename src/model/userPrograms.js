@@ -1,6 +1,7 @@
 import compact from 'lodash/compact.js';
 import isEqual from 'lodash/isEqual.js';
 import { EFFECTS } from '../constants/effects.js';
+import { formatCount } from '../utils/units.js';
 import { unusedName } from './names.js';
 import { TEMPLATE_PROGRAMS } from './templates/sounds.js';
 
@@ -36,7 +37,7 @@ export function hasUnsavedChanges(program, userPrograms) {
 
 /** A program at a glance, such as "Bass · 2 cables · Reverb 1". A template's shelf is its category. */
 export function factsOf({ isTemplate, category, cables, insertEffect }) {
-  const cableCount = cables.length === 1 ? '1 cable' : `${cables.length || 'No'} cables`;
+  const cableCount = cables.length === 0 ? 'No cables' : formatCount(cables.length, 'cable');
   const effectName = !insertEffect.bypass && EFFECTS[insertEffect.type].name;
   return compact([!isTemplate && category, cableCount, effectName]).join(' · ');
 }

@@ -21,7 +21,7 @@ function createNoteHolder(sound, player) {
 
 /**
  * One note at a time on the 'keyboard' or 'pad' voice. `hold(note, velocity)` attacks each note
- * that differs from the last, and `release()` or unmounting ends it.
+ * that differs from the last, where the keys would play legato. `release()` or unmounting ends it.
  */
 export function useHeldNote(player) {
   const { sound } = useServices();

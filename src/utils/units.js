@@ -11,6 +11,8 @@ export const formatDecibels = (decibels) => `${signed(rounded(decibels, 1))} dB`
 export const formatVolts = (volts) => `${rounded(volts, 1)} V`;
 export const formatFeet = (feet) => `${feet}'`;
 
+export const formatCount = (count, noun) => (count === 1 ? `1 ${noun}` : `${count} ${noun}s`);
+
 export function formatHertz(hertz) {
   if (hertz >= 999.5) return `${rounded(hertz / 1000, 1)} kHz`;
   return `${rounded(toDigits(hertz, 3), 2)} Hz`;

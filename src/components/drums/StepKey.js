@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { PALETTE, withOpacity } from '../../constants/palette.js';
-
-const STEPS_PER_BEAT = 4;
+import { STEPS_PER_BEAT } from '../../constants/studio.js';
 
 function capStyle(color, step, isOn) {
   if (isOn) return { backgroundColor: color, boxShadow: `0 0 8px ${withOpacity(color, 0.55)}` };

@@ -25,7 +25,7 @@ const RED_BAND = arc(0, 3, SCALE_RADIUS + 1.75);
 
 /** The lamp-lit card behind the needles, from −20 to +3 VU. */
 export default function VuFace({ isSmall }) {
-  const lamp = useId().replace(/\W/g, '');
+  const lamp = useId();
   const { numbers, fontSize } = isSmall ? SMALL_PRINT : LARGE_PRINT;
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${FACE.width} ${FACE.height}`}>

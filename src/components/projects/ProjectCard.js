@@ -1,7 +1,10 @@
+import compact from 'lodash/compact.js';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP, PALETTE } from '../../constants/palette.js';
 import { formatDateTime } from '../../utils/dates.js';
+import { formatCount } from '../../utils/units.js';
 import AppText from '../shared/AppText.js';
+import { housing } from '../shared/housing.js';
 import Icon from '../shared/Icon.js';
 import RoundButton from '../shared/RoundButton.js';
 import Tappable from '../shared/Tappable.js';
@@ -12,8 +15,7 @@ const PROBLEMS = {
 };
 
 function describeMusic({ tempo, bars, soundName }) {
-  const length = bars === 1 ? '1 bar' : `${bars} bars`;
-  return [`${tempo} BPM`, ...(bars > 0 ? [length] : []), soundName].join(' · ');
+  return compact([`${tempo} BPM`, bars > 0 && formatCount(bars, 'bar'), soundName]).join(' · ');
 }
 
 export default function ProjectCard({ summary, onOpen, onRename, onDuplicate, onDelete }) {
@@ -60,14 +62,11 @@ export default function ProjectCard({ summary, onOpen, onRename, onDuplicate, on
 
 const styles = StyleSheet.create({
   card: {
+    ...housing(PALETTE.card),
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP.sm,
     paddingRight: 12,
-    backgroundColor: PALETTE.card,
-    borderRadius: CORNER.card,
-    borderWidth: 1,
-    borderColor: PALETTE.border,
   },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
   badge: {

@@ -1,18 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
+import mark from '../../../assets/mark.png';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
-import AppMark from './AppMark.js';
 
 /** The launch screen's title. `children` are its buttons. */
-export default function ProjectsHeader({ subtitle, children }) {
+export default function ProjectsHeader({ children }) {
   return (
     <View style={styles.header}>
-      <AppMark size={52} />
+      <Image source={mark} aria-hidden style={styles.mark} />
       <View style={styles.words}>
         <AppText kind="title" role="heading" numberOfLines={1} style={styles.title}>
           Jackfield
         </AppText>
-        <AppText kind="muted">{subtitle}</AppText>
+        <AppText kind="muted">Your projects</AppText>
       </View>
       {children}
     </View>
@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: PALETTE.goldRule,
   },
+  mark: { width: 52, height: 52 },
   words: { flex: 1, marginLeft: GAP.xs },
   title: { fontSize: 28 },
 });

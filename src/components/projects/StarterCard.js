@@ -1,13 +1,15 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { CORNER, GAP, PALETTE } from '../../constants/palette.js';
+import { GAP, PALETTE } from '../../constants/palette.js';
+import { formatCount } from '../../utils/units.js';
 import AppText from '../shared/AppText.js';
+import { housing } from '../shared/housing.js';
 import Tappable from '../shared/Tappable.js';
 import PatternPicture from './PatternPicture.js';
 
 /** One way to start a project, from `listStarters`. */
 export default function StarterCard({ starter, isBusy, disabled, onPress }) {
   const { title, genre, tempo, bars, description, pattern } = starter;
-  const length = bars > 0 ? `${bars} bars` : 'Empty';
+  const length = bars > 0 ? formatCount(bars, 'bar') : 'Empty';
   return (
     <Tappable
       name={title}
@@ -46,14 +48,11 @@ export default function StarterCard({ starter, isBusy, disabled, onPress }) {
 
 const styles = StyleSheet.create({
   card: {
+    ...housing(PALETTE.card, PALETTE.borderStrong),
     flexGrow: 1,
     flexBasis: '30%',
     minWidth: 190,
     overflow: 'hidden',
-    backgroundColor: PALETTE.card,
-    borderRadius: CORNER.card,
-    borderWidth: 1,
-    borderColor: PALETTE.borderStrong,
   },
   chosen: { borderColor: PALETTE.purpleText },
   progress: {

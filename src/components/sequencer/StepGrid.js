@@ -2,10 +2,9 @@ import chunk from 'lodash/chunk.js';
 import range from 'lodash/range.js';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, PALETTE, withOpacity } from '../../constants/palette.js';
-import { STEPS_PER_BAR } from '../../constants/studio.js';
+import { STEPS_PER_BAR, STEPS_PER_BEAT } from '../../constants/studio.js';
 import StepMarker from '../shared/StepMarker.js';
 
-const STEPS_PER_BEAT = 4;
 const BEATS = chunk(range(STEPS_PER_BAR), STEPS_PER_BEAT);
 
 /** A bar's steps in one or two `rows`, shaded by beat, with a frame on the `playingStep`. */

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { CORNER, GAP, PALETTE } from '../../constants/palette.js';
+import { GAP, PALETTE } from '../../constants/palette.js';
 import AppText from './AppText.js';
+import { housing } from './housing.js';
 import Icon from './Icon.js';
 import RoundButton from './RoundButton.js';
 
@@ -18,14 +19,11 @@ export default function HintCard({ text, onDismiss, style }) {
 
 const styles = StyleSheet.create({
   card: {
+    ...housing(PALETTE.card, PALETTE.gold),
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP.sm,
     paddingLeft: 12,
-    backgroundColor: PALETTE.card,
-    borderRadius: CORNER.card,
-    borderWidth: 1,
-    borderColor: PALETTE.gold,
     boxShadow: `0 4px 16px ${PALETTE.scrim}`,
   },
   text: { flexGrow: 1, flexShrink: 1 },

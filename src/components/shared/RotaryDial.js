@@ -42,7 +42,7 @@ function ringOf({ choices, isCentred, toPosition }, position) {
 
 /** The picture of a knob. `children` are SVG, drawn on its cap within 18 units of the origin. */
 export default function RotaryDial({ position, range, size, color, children }) {
-  const capFade = useId().replace(/\W/g, '');
+  const capFade = useId();
   const { track, lit } = ringOf(range, position);
   const pointer = `M ${pointAt(position, children ? 27 : 14)} L ${pointAt(position, 30)}`;
   return (

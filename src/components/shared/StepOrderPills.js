@@ -1,10 +1,11 @@
 import range from 'lodash/range.js';
 import { SEQUENCE_MODES, STEPS_PER_BAR } from '../../constants/studio.js';
+import { formatCount } from '../../utils/units.js';
 import ChoicePill from './ChoicePill.js';
 
 const COUNT_OPTIONS = range(1, STEPS_PER_BAR + 1).map((value) => ({
   value,
-  label: value === 1 ? '1 step' : `${value} steps`,
+  label: formatCount(value, 'step'),
 }));
 const MODE_OPTIONS = Object.entries(SEQUENCE_MODES).map(([value, label]) => ({ value, label }));
 

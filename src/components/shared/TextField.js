@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput, View } from 'react-native';
-import { CORNER, GAP, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
+import { GAP, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
 import AppText from './AppText.js';
+import { housing } from './housing.js';
 
 /** A labelled field. Its error stands above it, where the on-screen keyboard cannot cover it. */
 export default function TextField({ label, error, style, ...inputProps }) {
@@ -32,15 +33,12 @@ const styles = StyleSheet.create({
   caption: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
   error: { flexShrink: 1 },
   input: {
+    ...housing(PALETTE.well, PALETTE.borderStrong),
     minHeight: TOUCH_SIZE,
     paddingHorizontal: 12,
     paddingVertical: GAP.sm,
     color: PALETTE.text,
     fontSize: 16,
-    backgroundColor: PALETTE.well,
-    borderRadius: CORNER.card,
-    borderWidth: 1,
-    borderColor: PALETTE.borderStrong,
   },
   refused: { borderColor: PALETTE.danger },
 });

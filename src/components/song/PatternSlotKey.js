@@ -1,19 +1,32 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { CORNER, PALETTE, withOpacity } from '../../constants/palette.js';
 import { STEPS_PER_BAR } from '../../constants/studio.js';
 import { holdsSomething, soundingSteps } from '../../model/patternSlots.js';
 import AppText from '../shared/AppText.js';
 import { BUTTON_TONES } from '../shared/buttonTones.js';
 import Tappable from '../shared/Tappable.js';
+import DashGrid from './DashGrid.js';
 import { patternColor } from './patternColor.js';
 
-const dotsOf = (steps, row) => steps.map((isOn, step) => (isOn ? `M ${step} ${row} h 0.7` : ''));
+function Thumbnail({ pattern, color }) {
+  const rows = soundingSteps(pattern);
+  const cells = rows.flatMap((steps, row) =>
+    steps.flatMap((isOn, column) => (isOn ? [{ column, row, color }] : []))
+  );
+  return (
+    <DashGrid
+      columns={STEPS_PER_BAR}
+      rows={rows.length}
+      cells={cells}
+      length={0.7}
+      thickness={0.7}
+    />
+  );
+}
 
 /** One of the 16 slots, with a thumbnail of its steps. `pattern` is null if it was never opened. */
 export default function PatternSlotKey({ index, pattern, isEdited, onPress }) {
   const isFilled = holdsSomething(pattern);
-  const rows = isFilled ? soundingSteps(pattern) : [];
   const color = patternColor(index);
   const ground = isFilled ? BUTTON_TONES.plain.fill : styles.empty;
   return (
@@ -29,20 +42,7 @@ export default function PatternSlotKey({ index, pattern, isEdited, onPress }) {
           {index}
         </AppText>
         <View style={styles.thumbnail}>
-          {isFilled && (
-            <Svg
-              width="100%"
-              height="100%"
-              viewBox={`0 -0.5 ${STEPS_PER_BAR} ${rows.length}`}
-              preserveAspectRatio="none"
-            >
-              <Path
-                d={rows.flatMap(dotsOf).join('')}
-                stroke={isEdited ? PALETTE.text : color}
-                strokeWidth={0.7}
-              />
-            </Svg>
-          )}
+          {isFilled && <Thumbnail pattern={pattern} color={isEdited ? PALETTE.text : color} />}
         </View>
         <View style={[styles.band, { backgroundColor: withOpacity(color, isFilled ? 1 : 0.2) }]} />
       </View>

@@ -1,7 +1,8 @@
 import isNil from 'lodash/isNil.js';
 import { StyleSheet, View } from 'react-native';
-import { CORNER, GAP, PALETTE } from '../../constants/palette.js';
+import { GAP, PALETTE } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
+import { housing } from '../shared/housing.js';
 
 /** One measured figure under its label, or a dash while there is no value. */
 export default function Readout({ label, value, format, isAlarming }) {
@@ -18,15 +19,12 @@ export default function Readout({ label, value, format, isAlarming }) {
 
 const styles = StyleSheet.create({
   window: {
+    ...housing(PALETTE.well),
     flexGrow: 1,
     flexBasis: 110,
     alignItems: 'center',
     gap: GAP.xs,
     paddingVertical: 12,
-    backgroundColor: PALETTE.well,
-    borderRadius: CORNER.card,
-    borderWidth: 1,
-    borderColor: PALETTE.border,
   },
   figure: { fontSize: 19 },
 });

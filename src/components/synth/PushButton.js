@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
+import { housing } from '../shared/housing.js';
 import TouchArea from '../shared/TouchArea.js';
 import { spokenButton } from '../shared/spokenButton.js';
-import { housing } from './housing.js';
 
 /** The synth's momentary button, which is down for as long as a finger is on it. */
 export default function PushButton({ isDown, onPress, onRelease, onStrike }) {

@@ -13,7 +13,7 @@ const fade = (id, [top, bottom]) => (
 
 /** Every socket of a layout: round steel inputs and square teal outputs. */
 export default memo(function Sockets({ layout }) {
-  const prefix = useId().replace(/\W/g, '');
+  const prefix = useId();
   const radius = layout.socketRadius;
   const hole = (
     <Circle r={0.42 * radius} fill={PALETTE.shadow} stroke={PALETTE.textMuted} strokeWidth={1.5} />

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { FADES, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
+import { housing } from '../shared/housing.js';
 import TouchArea from '../shared/TouchArea.js';
 import { useVerticalDrag } from '../shared/useVerticalDrag.js';
-import { housing } from './housing.js';
 
 const TRAVEL_POINTS = 120;
 const SWEEP_RADIANS = 2;

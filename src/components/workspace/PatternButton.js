@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { CORNER, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
+import { PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
+import { housing } from '../shared/housing.js';
 import Tappable from '../shared/Tappable.js';
 
 export default function PatternButton({ index, onPress }) {
@@ -16,15 +17,12 @@ export default function PatternButton({ index, onPress }) {
 
 const styles = StyleSheet.create({
   readout: {
+    ...housing(PALETTE.well),
     width: 62,
     height: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    backgroundColor: PALETTE.well,
-    borderRadius: CORNER.card,
-    borderWidth: 1,
-    borderColor: PALETTE.border,
   },
   number: { fontSize: 17 },
 });

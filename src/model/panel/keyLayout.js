@@ -1,10 +1,10 @@
 // The keyboard's geometry, in shares of its width and height.
 import clamp from 'lodash/clamp.js';
 import range from 'lodash/range.js';
-import { noteName } from '../../utils/notes.js';
+import { C3, noteName } from '../../utils/notes.js';
 
-/** C3: the keyboard's first C before any octave shift. */
-export const HOME_NOTE = 48;
+/** The keyboard's first C before any octave shift. */
+export const HOME_NOTE = C3;
 export const BLACK_KEY_LENGTH = 0.6;
 
 const BLACK_KEY_WIDTH = 0.62;

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { markedCell, reportPosition } from '../../../test/app/feeds.js';
 import { layOut, touch, turn } from '../../../test/app/fingers.js';
 import { redrawnBy } from '../../../test/app/redraws.js';
 import { openProject, PHONE, press, startApp, TABLET } from '../../../test/app/renderApp.js';
+import { activate } from '../../../test/app/screenReader.js';
 import { storeProjectWithSample } from '../../../test/app/storedProjects.js';
 
 const STEP_WIDTH = 40;
@@ -79,7 +80,7 @@ describe('a step', () => {
 
   test('can be switched by a screen reader', async () => {
     await openWithSample();
-    await fireEvent(screen.getByLabelText('Part 1 step 3'), 'accessibilityTap');
+    await activate('Part 1 step 3');
     expect(screen.getByRole('switch', { name: 'Part 1 step 3' })).toBeChecked();
   });
 });

@@ -14,7 +14,7 @@ import {
 import { useServices } from '../../contexts/ServicesContext.js';
 import { editedPart, partName, spreadStep } from '../../model/drumParts.js';
 import { editedPattern, isPartHeard } from '../../model/pattern.js';
-import { usePlayingStep } from '../usePlayingStep.js';
+import { usePlayingStep } from '../usePlaying.js';
 import { useHitWhileStopped, usePartValue } from './usePart.js';
 
 function PartStep({ row, step, onPress }) {

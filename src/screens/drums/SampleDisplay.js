@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import SampleWave from '../../components/drums/SampleWave.js';
 import AppText from '../../components/shared/AppText.js';
-import { housing } from '../../components/synth/housing.js';
+import { housing } from '../../components/shared/housing.js';
 import { GAP, PALETTE, PART_COLORS } from '../../constants/palette.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { formatSeconds } from '../../utils/units.js';

@@ -1,13 +1,42 @@
 import { StyleSheet, View } from 'react-native';
+import LevelFader from '../../components/mixer/LevelFader.js';
 import AppText from '../../components/shared/AppText.js';
 import Faceplate from '../../components/shared/Faceplate.js';
+import MuteSolo from '../../components/shared/MuteSolo.js';
+import ValueRotary from '../../components/shared/ValueRotary.js';
+import { PAN } from '../../constants/mixControls.js';
 import { GAP } from '../../constants/palette.js';
 import { MIXER_STRIP_NAMES } from '../../constants/studio.js';
-import { useProjectValue } from '../../contexts/OpenProjectContext.js';
+import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { audibleStrips } from '../../model/audibleStrips.js';
-import StripLevel from './StripLevel.js';
-import StripMuteSolo from './StripMuteSolo.js';
-import StripPan from './StripPan.js';
+
+/** `[value, setValue]` for a strip's 'level' or 'pan'. */
+function useStripSetting(strip, setting) {
+  const edit = useProjectEdit();
+  const value = useProjectValue((project) => project.mixer[strip][setting]);
+  const setValue = (newValue, drag) =>
+    edit((project) => (project.mixer[strip][setting] = newValue), drag);
+  return [value, setValue];
+}
+
+function StripLevel({ strip, name, ...faderProps }) {
+  const [level, setLevel] = useStripSetting(strip, 'level');
+  return <LevelFader name={`${name} level`} level={level} onChange={setLevel} {...faderProps} />;
+}
+
+function StripPan({ strip, name, label = PAN.label, ...knobProps }) {
+  const [pan, setPan] = useStripSetting(strip, 'pan');
+  const control = { ...PAN, name: `${name} pan`, label };
+  return <ValueRotary control={control} value={pan} onChange={setPan} {...knobProps} />;
+}
+
+function StripMuteSolo({ strip, name, style }) {
+  const edit = useProjectEdit();
+  const mute = useProjectValue((project) => project.mixer[strip].mute);
+  const solo = useProjectValue((project) => project.mixer[strip].solo);
+  const handleChange = (change) => edit((project) => Object.assign(project.mixer[strip], change));
+  return <MuteSolo name={name} mute={mute} solo={solo} onChange={handleChange} style={style} />;
+}
 
 /** One strip, dimmed while it is not heard. A short one has its fader beside the rest. */
 export default function MixerStrip({ strip, isShort }) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import PadPlate from '../../components/pads/PadPlate.js';
 import { useIsUpright } from '../../components/shared/useIsUpright.js';
 import { GAP } from '../../constants/palette.js';
-import { useLetGo } from '../synth/useLetGo.js';
+import { useLetGo } from '../../contexts/useLetGo.js';
 import ParameterPad from './ParameterPad.js';
 import PerformancePad from './PerformancePad.js';
 import ScaleSettings from './ScaleSettings.js';

@@ -5,7 +5,7 @@ import Notice from '../../components/export/Notice.js';
 import AppText from '../../components/shared/AppText.js';
 import PillButton from '../../components/shared/PillButton.js';
 import Sheet from '../../components/shared/Sheet.js';
-import ToolKey from '../../components/song/ToolKey.js';
+import ToolKey from '../../components/shared/ToolKey.js';
 import { GAP } from '../../constants/palette.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useRecording } from '../export/useRecording.js';

@@ -53,7 +53,7 @@ export default function ProjectsScreen({ onOpen }) {
 
   return (
     <View style={[styles.fill, { paddingLeft, paddingRight, paddingTop: margin }]}>
-      <ProjectsHeader subtitle="Your projects">
+      <ProjectsHeader>
         <SoundCheckButton />
         {summaries.length > 0 && newButton}
       </ProjectsHeader>

@@ -5,8 +5,12 @@ import StepOrderPills from '../../components/shared/StepOrderPills.js';
 import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { DESTINATIONS, parseDestination } from '../../model/destinations.js';
 import { editedPattern } from '../../model/pattern.js';
-import { destinationName, editedChannel, setDestination } from '../../model/sequencerChannel.js';
-import { channelName } from './controlNames.js';
+import {
+  channelName,
+  destinationName,
+  editedChannel,
+  setDestination,
+} from '../../model/sequencerChannel.js';
 
 const GROUPS = { param: 'Synth parameter', cv: 'Control voltage to a jack' };
 

@@ -3,9 +3,8 @@ import StepGrid from '../../components/sequencer/StepGrid.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
 import { TOUCH_SIZE } from '../../constants/palette.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';
-import { editedChannel } from '../../model/sequencerChannel.js';
-import { usePlayingStep } from '../usePlayingStep.js';
-import { channelName } from './controlNames.js';
+import { channelName, editedChannel } from '../../model/sequencerChannel.js';
+import { usePlayingStep } from '../usePlaying.js';
 import StepRotary from './StepRotary.js';
 import StepSwitch from './StepSwitch.js';
 

@@ -3,9 +3,14 @@ import RotaryControl from '../../components/shared/RotaryControl.js';
 import { PALETTE } from '../../constants/palette.js';
 import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { editedChannel, firesAt, restPosition, stepControl } from '../../model/sequencerChannel.js';
+import {
+  editedChannel,
+  firesAt,
+  restPosition,
+  stepControl,
+  stepName,
+} from '../../model/sequencerChannel.js';
 import { useHeldNote } from '../useHeldNote.js';
-import { stepName } from './controlNames.js';
 
 function selectKnob(project, row, step) {
   const channel = editedChannel(project, row);

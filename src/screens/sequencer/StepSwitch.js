@@ -1,8 +1,7 @@
 import StepSwitchKey from '../../components/sequencer/StepSwitchKey.js';
 import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { advanceSwitch, editedChannel } from '../../model/sequencerChannel.js';
-import { stepName } from './controlNames.js';
+import { advanceSwitch, editedChannel, stepName } from '../../model/sequencerChannel.js';
 
 export default function StepSwitch({ row, step }) {
   const { haptics } = useServices();

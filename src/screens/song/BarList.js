@@ -6,17 +6,23 @@ import { useSharedValue } from 'react-native-reanimated';
 import StepMarker from '../../components/shared/StepMarker.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
 import Scrubber from '../../components/song/Scrubber.js';
+import SongMap from '../../components/song/SongMap.js';
 import { GAP, TOUCH_SIZE } from '../../constants/palette.js';
 import { SONG_BARS } from '../../constants/studio.js';
-import ArrangementMap from './ArrangementMap.js';
+import { useProjectValue } from '../../contexts/OpenProjectContext.js';
+import { usePlayingBar } from '../usePlaying.js';
 import ArrangementRow from './ArrangementRow.js';
 import { useBarBrush } from './useBarBrush.js';
-import { usePlaying } from './usePlaying.js';
 
 function layOutBars(width, isCompact) {
   const columns = isCompact ? 8 : 16;
   const cellWidth = (width - TOUCH_SIZE - GAP.xs) / columns;
   return { columns, cellWidth, rowHeight: isCompact ? 46 : 58 };
+}
+
+function ArrangementMap(mapProps) {
+  const arrangement = useProjectValue((project) => project.arrangement);
+  return <SongMap arrangement={arrangement} {...mapProps} />;
 }
 
 /**
@@ -26,7 +32,7 @@ function layOutBars(width, isCompact) {
 export default function BarList({ width, height, isErasing }) {
   const isCompact = useIsCompact();
   const brush = useBarBrush(isErasing);
-  const playingCell = usePlaying('bar');
+  const playingCell = usePlayingBar();
   const scrollOffset = useSharedValue(0);
   const listRef = useRef(null);
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { toast } from 'sonner-native';
-import ToolKey from '../../components/song/ToolKey.js';
+import ToolKey from '../../components/shared/ToolKey.js';
 import {
   useProjectEdit,
   useProjectStore,

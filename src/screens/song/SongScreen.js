@@ -1,18 +1,44 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import HelpLine from '../../components/shared/HelpLine.js';
 import PillButton from '../../components/shared/PillButton.js';
+import PillGroup from '../../components/shared/PillGroup.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
 import { useIsShort } from '../../components/shared/useIsShort.js';
 import { useIsUpright } from '../../components/shared/useIsUpright.js';
 import { GAP } from '../../constants/palette.js';
+import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
 import MasterLevel from '../mixer/MasterLevel.js';
 import SwingControl from '../workspace/SwingControl.js';
 import TempoControl from '../workspace/TempoControl.js';
 import ArrangementPlate from './ArrangementPlate.js';
-import BrushHelp from './BrushHelp.js';
 import MiniMixer from './MiniMixer.js';
 import PatternsPlate from './PatternsPlate.js';
-import PlayModeSwitch from './PlayModeSwitch.js';
+
+const MODES = [
+  { value: 'pattern', label: 'Pattern mode' },
+  { value: 'song', label: 'Song mode' },
+];
+
+function PlayModeSwitch({ pillStyle }) {
+  const edit = useProjectEdit();
+  const mode = useProjectValue((project) => project.mode);
+  return (
+    <PillGroup
+      name="Play mode"
+      options={MODES}
+      value={mode}
+      onChange={(chosen) => edit((project) => (project.mode = chosen))}
+      pillStyle={pillStyle}
+    />
+  );
+}
+
+function BrushHelp({ isErasing }) {
+  const currentPattern = useProjectValue((project) => project.currentPattern);
+  const result = isErasing ? 'erase bars' : `place pattern ${currentPattern}`;
+  return <HelpLine text={`Tap, or drag along a row, to ${result}. Swipe up to scroll.`} />;
+}
 
 export default function SongScreen() {
   const gap = useIsCompact() ? GAP.xs : GAP.sm;

@@ -70,7 +70,7 @@ export default function CompactWorkbench(props) {
   return (
     <View style={styles.workbench}>
       <View style={styles.toolbar}>
-        {toolbarStart && <View style={styles.toolbarStart}>{toolbarStart}</View>}
+        <View style={styles.toolbarStart}>{toolbarStart}</View>
         <SectionPills
           sections={layout.sections}
           current={cover ? null : section}

@@ -5,15 +5,18 @@ import { editedPattern } from '../../model/pattern.js';
 import { loadProgram } from '../../model/program.js';
 import BrowsingWorkbench from '../programs/BrowsingWorkbench.js';
 import SaveButton from '../programs/SaveButton.js';
-import AuditionKey from './AuditionKey.js';
+import PlayableKeys from './PlayableKeys.js';
 import PlayingStrip from './PlayingStrip.js';
 import SynthHint from './SynthHint.js';
 
+const ONE_KEY = [{ note: HOME_NOTE, isBlack: false, left: 0, width: 1 }];
+
 const workingSound = (project) => project.program;
 
+/** One key that fills its parent, for trying a patch where there is no room for the keyboard. */
 function HomeKey() {
   const octave = useProjectValue((project) => project.keyboardOctave);
-  return <AuditionKey note={HOME_NOTE + 12 * octave} />;
+  return <PlayableKeys keys={ONE_KEY} semitones={12 * octave} />;
 }
 
 export default function SynthScreen() {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useLetGo } from './useLetGo.js';
+import { useLetGo } from '../../contexts/useLetGo.js';
 
 const STRIKE_MS = 400;
 

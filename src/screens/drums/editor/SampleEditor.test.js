@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { waitMs } from '../../../../test/app/clock.js';
 import { touch, turn } from '../../../../test/app/fingers.js';
 import { openProject, PHONE, press } from '../../../../test/app/renderApp.js';
 import { selectPattern } from '../../../model/pattern.js';
@@ -55,7 +56,7 @@ test('the audition pad holds the recipe’s note for its gate length', async () 
   await touch(screen.getByLabelText('Audition'));
   expect(fake.notes.keyboard).toEqual([KICK.note]);
 
-  await act(() => jest.advanceTimersByTime(2000));
+  await waitMs(2000);
   expect(fake.notes.keyboard).toEqual([]);
 });
 

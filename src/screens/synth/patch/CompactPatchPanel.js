@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import HelpLine from '../../../components/synth/HelpLine.js';
+import PatchHelpDisplay from '../../../components/synth/PatchHelpDisplay.js';
 import { GAP, PALETTE, TOUCH_SIZE } from '../../../constants/palette.js';
 import { WIDE_JACK_ROWS } from '../../../constants/panels.js';
 import JackBoard from './JackBoard.js';
@@ -15,7 +15,7 @@ function HelpWhileTouched({ patcher }) {
   if (!isTouched) return null;
   return (
     <View style={styles.overToolbar}>
-      <HelpLine {...help} />
+      <PatchHelpDisplay {...help} />
       <LiveScope probedJack={probedJack} hasCaption={false} style={styles.scope} />
     </View>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import HelpLine from '../../../components/synth/HelpLine.js';
-import { housing } from '../../../components/synth/housing.js';
+import { housing } from '../../../components/shared/housing.js';
+import PatchHelpDisplay from '../../../components/synth/PatchHelpDisplay.js';
 import { CORNER, GAP, PALETTE, TOUCH_SIZE } from '../../../constants/palette.js';
 import { CONTROL_PLATES, SQUARE_JACK_ROWS } from '../../../constants/panels.js';
 import { GENERAL_HELP } from '../../../model/panel/patchHelp.js';
@@ -15,7 +15,7 @@ function Help({ patcher, hint }) {
   const help = usePatchHelp(patcher);
   return (
     <View style={styles.help}>
-      <HelpLine {...(help ?? GENERAL_HELP)} />
+      <PatchHelpDisplay {...(help ?? GENERAL_HELP)} />
       {!help && hint}
     </View>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useProgramEdit, useProgramReader } from '../../../contexts/ProgramContext.js';
 import { useServices } from '../../../contexts/ServicesContext.js';
-import { useLetGo } from '../useLetGo.js';
+import { useLetGo } from '../../../contexts/useLetGo.js';
 import { createPatcher } from './createPatcher.js';
 
 /** A patcher for the program in context, which a patch panel's jacks, help line and scope share. */

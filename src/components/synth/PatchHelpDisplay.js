@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
-import { housing } from './housing.js';
+import { housing } from '../shared/housing.js';
 
-/** Shows what one of patchHelp's functions says. */
-export default function HelpLine({ title, summary, detail, isWarning }) {
+/** The patch panel's help line. Its words come from model/panel/patchHelp.js. */
+export default function PatchHelpDisplay({ title, summary, detail, isWarning }) {
   const line = { kind: 'label', numberOfLines: 1, adjustsFontSizeToFit: true };
   return (
     <View style={[styles.display, isWarning && styles.warning]}>

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { CORNER, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
-import AppText from '../shared/AppText.js';
-import { BUTTON_TONES } from '../shared/buttonTones.js';
-import Icon from '../shared/Icon.js';
-import Tappable from '../shared/Tappable.js';
+import AppText from './AppText.js';
+import { BUTTON_TONES } from './buttonTones.js';
+import Icon from './Icon.js';
+import Tappable from './Tappable.js';
 
 /** A key with its icon over its label, for where a pill is too wide. */
 export default function ToolKey({ label, icon, ...buttonProps }) {

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useServices } from '../../contexts/ServicesContext.js';
+import { useServices } from './ServicesContext.js';
 
 /**
  * Calls `letGo` when fingers may never report that they lifted: when the tab is hidden, the

@@ -1,6 +1,0 @@
-import { Image } from 'react-native';
-import mark from '../../../assets/mark.png';
-
-export default function AppMark({ size }) {
-  return <Image source={mark} aria-hidden style={{ width: size, height: size }} />;
-}
