@@ -20,7 +20,11 @@ export default function Sheet({ title, action, width = 560, holdsTyping, onClose
 
   return (
     <Overlay onClose={onClose}>
-      <TouchArea onFingerUp={handleTapOutside} style={[StyleSheet.absoluteFill, styles.scrim]} />
+      <TouchArea
+        aria-hidden
+        onFingerUp={handleTapOutside}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
         <View style={[styles.centred, safePadding]}>
           <View style={[styles.card, { maxWidth: width }]}>
