@@ -19,46 +19,78 @@ const SINC = Float64Array.from({ length: ZERO_CROSSINGS * POINTS_PER_CROSSING + 
 
 const NO_PCM = new Int16Array(0);
 
-/** Reads stereo PCM at any speed, with no audible aliases or images. */
+// About 0.7 s, which most drums do not outlast.
+const MOST_KEPT_FRAMES = 2 ** 15;
+
+/**
+ * Reads stereo PCM at any speed, with no audible aliases or images. A drum repeats, so what is
+ * interpolated is kept, and playing it again at the same speed takes a twentieth of the time.
+ */
 export class SampleReader {
   constructor() {
+    this.kept = new Float32Array(2 * MOST_KEPT_FRAMES);
     this.start(NO_PCM, 1);
   }
 
   get isFinished() {
-    return 2 * this.position >= this.pcm.length;
+    return 2 * this.framesRead * this.speed >= this.pcm.length;
   }
 
   /** `speed` is frames of `pcm` for each frame read. */
   start(pcm, speed) {
+    if (pcm !== this.pcm || speed !== this.speed) this.keptFrames = 0;
     this.pcm = pcm;
     this.speed = speed;
-    this.position = 0;
+    this.framesRead = 0;
   }
 
   /** Reads silence past the end. */
   read(left, right, frames) {
-    if (this.speed === 1) this.copy(left, right, frames);
-    else this.interpolate(left, right, frames);
-    this.position += frames * this.speed;
+    const endFrame = this.framesRead + frames;
+    if (this.speed === 1) {
+      this.copy(left, right, frames);
+    } else if (endFrame <= this.keptFrames) {
+      this.recall(left, right, frames);
+    } else {
+      this.interpolate(left, right, frames);
+      if (endFrame <= MOST_KEPT_FRAMES) this.keep(left, right, frames);
+    }
+    this.framesRead = endFrame;
+  }
+
+  keep(left, right, frames) {
+    const { kept } = this;
+    for (let frame = 0, at = 2 * this.framesRead; frame < frames; frame++, at += 2) {
+      kept[at] = left[frame];
+      kept[at + 1] = right[frame];
+    }
+    this.keptFrames = this.framesRead + frames;
+  }
+
+  recall(left, right, frames) {
+    const { kept } = this;
+    for (let frame = 0, at = 2 * this.framesRead; frame < frames; frame++, at += 2) {
+      left[frame] = kept[at];
+      right[frame] = kept[at + 1];
+    }
   }
 
   copy(left, right, frames) {
     const { pcm } = this;
-    for (let frame = 0, at = 2 * this.position; frame < frames; frame++, at += 2) {
+    for (let frame = 0, at = 2 * this.framesRead; frame < frames; frame++, at += 2) {
       left[frame] = at < pcm.length ? pcm[at] / PCM_FULL_SCALE : 0;
       right[frame] = at < pcm.length ? pcm[at + 1] / PCM_FULL_SCALE : 0;
     }
   }
 
   interpolate(left, right, frames) {
-    const { pcm, speed, position } = this;
+    const { pcm, speed, framesRead } = this;
     const widening = Math.min(Math.max(speed, 1), MAX_WIDENING);
     const reachFrames = ZERO_CROSSINGS * widening;
     const pointsPerFrame = POINTS_PER_CROSSING / widening;
     const scale = 1 / (widening * PCM_FULL_SCALE);
     for (let frame = 0; frame < frames; frame++) {
-      const centre = position + frame * speed;
+      const centre = (framesRead + frame) * speed;
       const first = Math.max(0, Math.ceil(centre - reachFrames));
       const last = Math.min(pcm.length / 2 - 1, Math.floor(centre + reachFrames));
       let leftSum = 0;
@@ -70,8 +102,9 @@ export class SampleReader {
         leftSum += weight * pcm[2 * source];
         rightSum += weight * pcm[2 * source + 1];
       }
-      left[frame] = leftSum * scale;
-      right[frame] = rightSum * scale;
+      // Rounded as `kept` will round it, so that the first hit equals the rest.
+      left[frame] = Math.fround(leftSum * scale);
+      right[frame] = Math.fround(rightSum * scale);
     }
   }
 }
