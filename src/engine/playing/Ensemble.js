@@ -40,7 +40,7 @@ export class Ensemble {
       if (pad.gate.hasNote) return pad.voice;
       if (sequenced.gate.isFree && sequenced.isAwake) return sequenced.voice;
     }
-    keyboard.wake();
+    keyboard.watch();
     return keyboard.voice;
   }
 

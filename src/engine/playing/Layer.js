@@ -1,5 +1,6 @@
 import { BLOCK_FRAMES, createBlock } from '../block.js';
 import { beatsToSeconds } from '../dsp/conversions.js';
+import { FLOAT_ZERO } from '../dsp/floatZero.js';
 import { InsertEffect } from '../effects/InsertEffect.js';
 import { Voice } from '../synth/Voice.js';
 import { VoiceGate } from './VoiceGate.js';
@@ -29,9 +30,11 @@ export class Layer {
     this.left = createBlock();
     this.right = createBlock();
     this.settleBlocks = Math.ceil((SETTLE_SECONDS * sampleRate) / BLOCK_FRAMES);
-    this.settleSeconds = (this.settleBlocks * BLOCK_FRAMES) / sampleRate;
+    this.settleFrames = this.settleBlocks * BLOCK_FRAMES;
+    this.settleSeconds = this.settleFrames / sampleRate;
     this.awakeFramesLeft = 0;
-    this.lastVoiceSample = 0;
+    this.litFramesLeft = 0;
+    this.lastVoiceSample = FLOAT_ZERO;
   }
 
   get isHeard() {
@@ -44,8 +47,13 @@ export class Layer {
 
   /** Keeps the voice running for `frames`, and then until it has settled. */
   wake(frames = 0) {
-    const settleFrames = this.settleBlocks * BLOCK_FRAMES;
-    this.awakeFramesLeft = Math.max(this.awakeFramesLeft, frames + settleFrames);
+    this.awakeFramesLeft = Math.max(this.awakeFramesLeft, frames + this.settleFrames);
+  }
+
+  /** Keeps as much of the voice running as the scope and lights need. */
+  watch() {
+    if (this.voice.showsOnlyLights) this.litFramesLeft = this.settleFrames;
+    else this.wake();
   }
 
   sleep() {
@@ -117,7 +125,10 @@ export class Layer {
       this.lastVoiceSample = left[frames - 1];
       this.gate.process(left, frames);
       this.awakeFramesLeft = Math.max(0, this.awakeFramesLeft - frames);
+    } else if (this.litFramesLeft > 0) {
+      this.voice.keepTime(drumBus, frames);
     }
+    this.litFramesLeft = Math.max(0, this.litFramesLeft - frames);
     if (!isHeard && this.insert.isSilent) return false;
     if (!isHeard) left.fill(0);
     right.set(left);

@@ -43,6 +43,11 @@ export class Voice {
     return isShut && isEnvelope1Done && this.triggerJack.isResting && this.gainJack.isResting;
   }
 
+  /** The probe is on a silent output, and no loop of cables needs the audio path to run. */
+  get showsOnlyLights() {
+    return this.probed === this.signalOut && !this.instrument.bay.hasLoop && this.isSilent;
+  }
+
   /** The volts at the probed jack during the last render. */
   get probeSignal() {
     return this.instrument.bay.hasLoop ? this.probedSlices : this.probed.values;
@@ -130,11 +135,10 @@ export class Voice {
 
   /** `output` and `drums` are in full-scale units. */
   render(output, drums, frames) {
-    const { rack, panel, bay, drumBus } = this.instrument;
+    const { rack, bay } = this.instrument;
     const sliceFrames = bay.hasLoop ? LOOP_FRAMES : frames;
-    drumBus.samples = drums;
-    rack.block.moveTo(0, frames);
-    panel.update();
+    rack.countBlock();
+    this.startBlock(drums, frames);
     for (let start = 0; start < frames; start += sliceFrames) {
       const count = Math.min(sliceFrames, frames - start);
       rack.slice.moveTo(start, count);
@@ -145,6 +149,20 @@ export class Voice {
       if (bay.hasLoop) copyValues(probedVolts, 0, this.probedSlices, start, count);
     }
     this.lights.watch();
+  }
+
+  /** Stands in for `render` while `showsOnlyLights`. The audio path keeps its state. */
+  keepTime(drums, frames) {
+    this.startBlock(drums, frames);
+    this.runUnheardModules();
+    this.lights.watch();
+  }
+
+  startBlock(drums, frames) {
+    const { rack, panel, drumBus } = this.instrument;
+    drumBus.samples = drums;
+    rack.block.moveTo(0, frames);
+    panel.update();
   }
 
   writeOutput(output, start, count) {

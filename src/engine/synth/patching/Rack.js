@@ -42,6 +42,8 @@ export class Rack {
   /** The span of the module that is rendering now. */
   reader = this.slice;
   isProbing = false;
+  /** Counts the blocks that make sound, and not those that only keep time. */
+  blockNumber = 0;
 
   /** Returns the module's outputs. */
   add(module) {
@@ -49,6 +51,10 @@ export class Rack {
     for (const output of Object.values(module.outputs)) output.slot = slot;
     this.slots.push(slot);
     return module.outputs;
+  }
+
+  countBlock() {
+    this.blockNumber = (this.blockNumber + 1) & TICK_MASK;
   }
 
   /** Reads a signal only to show it. Call it after all that the sound needs has been read. */
@@ -60,7 +66,7 @@ export class Rack {
   }
 
   reset() {
-    this.block.tick = 0;
+    this.blockNumber = 0;
     for (let at = 0; at < this.slots.length; at++) this.slots[at].reset();
   }
 }

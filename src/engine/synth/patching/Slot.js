@@ -11,6 +11,8 @@ export class Slot {
   constructor(rack, module) {
     this.rack = rack;
     this.module = module;
+    // Looked up once: among so many kinds of module, finding it each time is slow.
+    this.render = module.render;
     this.inputs = Object.values(module.inputs);
     this.lastNeededBlock = 0;
     this.follow(rack.block);
@@ -41,10 +43,10 @@ export class Slot {
     if (this.hasRendered) return;
     const { rack, span } = this;
     const { reader } = rack;
-    if (!rack.isProbing) this.markNeeded(rack.block.tick);
+    if (!rack.isProbing) this.markNeeded(rack.blockNumber);
     this.renderedTick = span.tick;
     rack.reader = span;
-    this.module.render(span.frames);
+    this.render.call(this.module, span.frames);
     rack.reader = reader;
   }
 
