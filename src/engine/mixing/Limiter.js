@@ -1,4 +1,5 @@
 import { lagShare } from '../dsp/conversions.js';
+import { FLOAT_ZERO } from '../dsp/floatZero.js';
 
 // Up to this level, about -2 dBFS, samples pass untouched.
 const KNEE_LEVEL = 0.8;
@@ -28,7 +29,7 @@ export class Limiter {
   }
 
   reset() {
-    this.peak = 0;
+    this.peak = FLOAT_ZERO;
     this.lightFramesLeft = 0;
   }
 

@@ -1,6 +1,7 @@
 import { audibleStrips, isReturnSoloedAlone, RETURN_STRIP } from '../../model/audibleStrips.js';
 import { createBlock } from '../block.js';
 import { BlockRamp } from '../dsp/BlockRamp.js';
+import { copyFrames } from '../dsp/copyValues.js';
 import { EffectRack } from '../effects/EffectRack.js';
 import { Limiter } from './Limiter.js';
 import { Strip } from './Strip.js';
@@ -71,14 +72,15 @@ export class Mixer {
   render(left, right, frames) {
     const { bus, rack } = this;
     const hasReturn = rack.process(bus.left, bus.right, frames);
-    const dryGains = this.dryGain.render(frames);
     const returnShares = this.returnShare.render(frames);
-    scaleInto(bus.left, bus.right, bus, dryGains, frames);
+    scale(bus, this.dryGain, frames);
     if (hasReturn) {
       displace(bus, rack.replacedShares, returnShares, frames);
       this.add(RETURN_STRIP, rack.wetLeft, rack.wetRight, frames);
     }
-    scaleInto(left, right, bus, this.masterLevel.render(frames), frames);
+    scale(bus, this.masterLevel, frames);
+    copyFrames(bus.left, 0, left, 0, frames);
+    copyFrames(bus.right, 0, right, 0, frames);
     this.limiter.process(left, right, frames);
     this.leftNeedle.follow(left, frames);
     this.rightNeedle.follow(right, frames);
@@ -113,10 +115,12 @@ export class Mixer {
   }
 }
 
-function scaleInto(left, right, bus, gains, frames) {
+function scale({ left, right }, gain, frames) {
+  const gains = gain.render(frames);
+  if (gain.isSettled && gains[0] === 1) return;
   for (let frame = 0; frame < frames; frame++) {
-    left[frame] = bus.left[frame] * gains[frame];
-    right[frame] = bus.right[frame] * gains[frame];
+    left[frame] *= gains[frame];
+    right[frame] *= gains[frame];
   }
 }
 

@@ -24,9 +24,16 @@ export class Strip {
     const { left: busLeft, right: busRight } = this.bus;
     const leftGains = this.leftGain.render(frames);
     const rightGains = this.rightGain.render(frames);
+    const gainFrames = this.leftGain.isSettled && this.rightGain.isSettled ? 1 : frames;
+    let toLeft = 0;
+    let toRight = 0;
     for (let frame = 0; frame < frames; frame++) {
-      busLeft[frame] += left[frame] * leftGains[frame];
-      busRight[frame] += right[frame] * rightGains[frame];
+      if (frame < gainFrames) {
+        toLeft = leftGains[frame];
+        toRight = rightGains[frame];
+      }
+      busLeft[frame] += left[frame] * toLeft;
+      busRight[frame] += right[frame] * toRight;
     }
     this.hasSounded = true;
   }

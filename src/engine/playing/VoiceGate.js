@@ -1,3 +1,4 @@
+import { FLOAT_ZERO } from '../dsp/floatZero.js';
 import { Ramp } from '../dsp/Ramp.js';
 import { QUICK_FADE_SECONDS, scaleByRamp } from './StereoGain.js';
 
@@ -13,7 +14,7 @@ export class VoiceGate {
     this.isFree = false;
     this.isHeld = false;
     this.framesSinceNote = 0;
-    this.releaseShareLeft = 0;
+    this.releaseShareLeft = FLOAT_ZERO;
   }
 
   get hasNote() {

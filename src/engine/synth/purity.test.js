@@ -1,16 +1,7 @@
-import { RATE } from '../../../test/audio/measure.js';
-import { playNote } from '../../../test/audio/playVoice.js';
-import { worstAlias } from '../../../test/audio/spectrum.js';
-import { noteToHertz } from '../../utils/notes.js';
+import { worstAliasDb } from '../../../test/audio/purity.js';
 
 // From C3 to C8, closest together at the top, where false tones are worst.
 const NOTES = [48, 72, 91, 100, 106, 107, 108];
-
-function worstAliasDb(set, rate = RATE) {
-  const aliasDb = (note) =>
-    worstAlias(playNote({ set }, { note, rate, seconds: 1.2 }), rate, noteToHertz(note)).db;
-  return Math.max(...NOTES.map(aliasDb));
-}
 
 test.each([
   ['saw', -95, {}],
@@ -23,9 +14,9 @@ test.each([
   ['saw into a resonant low-pass', -89, { lowpassCutoff: 1200, lowpassPeak: 0.7 }],
   ['saw into a bright resonant low-pass', -89, { lowpassCutoff: 5000, lowpassPeak: 0.7 }],
 ])('the %s has no false tone above %i dB', (_, limitDb, set) => {
-  expect(worstAliasDb(set)).toBeLessThan(limitDb);
+  expect(worstAliasDb(set, NOTES)).toBeLessThan(limitDb);
 });
 
 test('the saw is as pure at 48 kHz', () => {
-  expect(worstAliasDb({}, 48000)).toBeLessThan(-95);
+  expect(worstAliasDb({}, NOTES, 48000)).toBeLessThan(-95);
 });

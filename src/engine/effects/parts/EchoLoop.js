@@ -1,4 +1,5 @@
 import { lowpassShare } from '../../dsp/conversions.js';
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { DelayLine } from './DelayLine.js';
 
 const CROSSFADE_SECONDS = 0.03;
@@ -31,7 +32,7 @@ export class EchoLoop {
     this.delayFrames = this.wantedDelayFrames;
     this.oldDelayFrames = this.wantedDelayFrames;
     this.crossfadeFramesLeft = 0;
-    this.dulled = 0;
+    this.dulled = FLOAT_ZERO;
   }
 
   process(signal, levels, feedbacks, frames) {

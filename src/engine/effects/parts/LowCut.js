@@ -1,4 +1,5 @@
 import { lowpassShare } from '../../dsp/conversions.js';
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 
 /** A fixed, gentle high-pass filter, at a third of the cost of a StereoFilter. */
 export class LowCut {
@@ -8,8 +9,8 @@ export class LowCut {
   }
 
   reset() {
-    this.leftBass = 0;
-    this.rightBass = 0;
+    this.leftBass = FLOAT_ZERO;
+    this.rightBass = FLOAT_ZERO;
   }
 
   process(left, right, frames) {

@@ -1,11 +1,12 @@
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { Ramp } from '../../dsp/Ramp.js';
 import { DelayLine } from './DelayLine.js';
 
 // How much longer a path gets: a fixed time, plus a share that keeps the paths out of step.
 const WANDER_SECONDS = 0.0006;
 const WANDER_SHARE = 0.006;
-// Frames of delay gained or lost each frame: a detuning of under 2 cents.
-const WANDER_SPEED = 0.001;
+// The length changes by one frame in this many: a detuning of under 2 cents.
+const LEG_FRAMES = 1000;
 
 /**
  * One way that sound takes across a reverb's room: it arrives later, quieter and duller. The
@@ -26,43 +27,54 @@ export class ReverbPath {
   reset() {
     this.line.wipe();
     this.gain.jumpToTarget();
-    // The length is kept in two parts, which spares splitting it on every frame.
+    // Through one leg, the length moves between `wholeFrames` and one frame more.
     this.wholeFrames = this.shortestFrames;
-    this.fraction = 0;
-    this.wander = WANDER_SPEED;
-    this.dulled = 0;
+    this.isGrowing = true;
+    this.legFramesLeft = LEG_FRAMES;
+    this.fraction = FLOAT_ZERO;
+    this.dulled = FLOAT_ZERO;
   }
 
   /** Puts what reaches the far end in this block into `arrived`, from index `first` on. */
   receive(arrived, first, frames) {
+    for (let done = 0; done < frames;) {
+      const count = Math.min(frames - done, this.legFramesLeft);
+      this.receiveWithinLeg(this.line.blockStart + done, arrived, first + done, count);
+      this.legFramesLeft -= count;
+      if (this.legFramesLeft === 0) this.startLeg();
+      done += count;
+    }
+  }
+
+  startLeg() {
+    const nextFrames = this.wholeFrames + (this.isGrowing ? 1 : -1);
+    const isInRange = nextFrames >= this.shortestFrames && nextFrames < this.longestFrames;
+    if (isInRange) this.wholeFrames = nextFrames;
+    else this.isGrowing = !this.isGrowing;
+    this.fraction = this.isGrowing ? 0 : 1;
+    this.legFramesLeft = LEG_FRAMES;
+  }
+
+  receiveWithinLeg(linePosition, arrived, first, frames) {
     const { dullingShare } = this;
-    const { samples, mask, blockStart } = this.line;
+    const { samples, mask } = this.line;
     const dulledKept = 1 - dullingShare;
-    let { wholeFrames, fraction, wander, dulled } = this;
+    const wander = (this.isGrowing ? 1 : -1) / LEG_FRAMES;
+    const start = linePosition - this.wholeFrames;
+    let older = samples[(start - 1) & mask];
+    let { fraction, dulled } = this;
     let gain = this.gain.value;
     this.gain.advance(frames);
     const gainStep = (this.gain.value - gain) / frames;
     for (let frame = 0; frame < frames; frame++) {
+      const newer = samples[(start + frame) & mask];
       fraction += wander;
-      if (fraction > 1) {
-        fraction -= 1;
-        wholeFrames += 1;
-        if (wholeFrames >= this.longestFrames) wander = -WANDER_SPEED;
-      } else if (fraction < 0) {
-        fraction += 1;
-        wholeFrames -= 1;
-        if (wholeFrames < this.shortestFrames) wander = WANDER_SPEED;
-      }
-      const position = blockStart + frame - wholeFrames;
-      const newer = samples[position & mask];
-      const older = samples[(position - 1) & mask];
       dulled = dulled * dulledKept + (newer + (older - newer) * fraction) * dullingShare;
+      older = newer;
       gain += gainStep;
       arrived[first + frame] = dulled * gain;
     }
-    this.wholeFrames = wholeFrames;
     this.fraction = fraction;
-    this.wander = wander;
     this.dulled = dulled;
   }
 }

@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp.js';
 import memoize from 'lodash/memoize.js';
 import { BLOCK_FRAMES } from '../../block.js';
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { Curve } from './Curve.js';
 
 const CENTRE_HZ = 500;
@@ -34,7 +35,7 @@ export class Cutoff {
   }
 
   reset() {
-    this.lastPace = 0;
+    this.lastPace = FLOAT_ZERO;
     this.lastOctaves = NaN;
     this.isSteady = false;
   }

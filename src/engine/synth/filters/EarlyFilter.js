@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize.js';
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import {
   COUPLING_FARADS,
   OP_AMP_GAIN,
@@ -46,7 +47,8 @@ export class EarlyFilter extends Filter {
     const midOhms = midCapacitorOhms + this.returnNetwork.outputOhms;
     const endOhms = endCapacitorOhms + this.wiring.footOhms;
     const stepGain = (Math.PI * LIMITER.bandwidthHz) / stepRate;
-    this.drivePerPace = endOhms / Math.sqrt(midCapacitorOhms * endCapacitorOhms * TOP_WEIGHT);
+    const coreOhms = Math.sqrt(midCapacitorOhms * endCapacitorOhms * TOP_WEIGHT);
+    this.drivePerPace = endOhms / coreOhms / junction(0);
     this.topWeight = (TOP_WEIGHT * midOhms) / endOhms;
     this.midWeight = (MID_WEIGHT * midOhms) / endOhms;
     this.endWeight = (END_WEIGHT * midOhms) / endOhms;
@@ -68,11 +70,11 @@ export class EarlyFilter extends Filter {
 
   discharge() {
     // Guesses for the coming steps.
-    this.mid = this.lastMid = this.endRise = this.nextEndRise = this.opAmpGuess = 0;
+    this.mid = this.lastMid = this.endRise = this.nextEndRise = this.opAmpGuess = FLOAT_ZERO;
     // The capacitors that shape the tone, the one inside the op-amp included.
-    this.midHeld = this.endHeld = this.leadHeld = this.opAmpHeld = 0;
+    this.midHeld = this.endHeld = this.leadHeld = this.opAmpHeld = FLOAT_ZERO;
     // The two that block DC: in the limiter's leg, and after it. The leg's charges a step late.
-    this.legVolts = this.lastSwing = this.couplingVolts = 0;
+    this.legVolts = this.lastSwing = this.couplingVolts = FLOAT_ZERO;
   }
 
   process(signal, octaves, frames) {
@@ -95,7 +97,7 @@ export class EarlyFilter extends Filter {
 
   solve(signal, firstStep, stopStep) {
     const { limiter, drivePerPace, topWeight, midWeight, endWeight, opAmpLag } = this;
-    const { midCharging, endCharging, legCharging, couplingCharging } = this;
+    const { midCharging, endCharging, legCharging, couplingCharging, makeUpGain } = this;
     const { returnNow, returnNext, returnDecay } = this.returnNetwork;
     const { topShare, footShare } = this.wiring;
     const { paces } = this.cutoff;
@@ -160,7 +162,7 @@ export class EarlyFilter extends Filter {
       legVolts += legCharging * lastSwing;
       lastSwing = swing + endFix;
       couplingVolts += couplingCharging * output;
-      signal[step] = output;
+      signal[step] = makeUpGain * output;
 
       mid = 2 * solvedMid - lastMid;
       lastMid = solvedMid;

@@ -1,3 +1,4 @@
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { Ramp } from '../../dsp/Ramp.js';
 import { parallel } from './components.js';
 import { Cutoff } from './Cutoff.js';
@@ -16,8 +17,8 @@ const TREBLE_LIFT = 1 / 8;
  * A circuit extends it with:
  * - `discharge()`, to empty its capacitors;
  * - `followPot()`, to work out its PEAK network from the ohms above and below the wiper;
- * - `solve(signal, firstStep, stopStep)`, to replace input volts by output volts. It returns false
- *   if a step would not settle.
+ * - `solve(signal, firstStep, stopStep)`, to replace input volts by output volts times
+ *   `makeUpGain`. It returns false if a step would not settle.
  */
 export class Filter {
   constructor(sampleRate, kind) {
@@ -28,8 +29,9 @@ export class Filter {
     // Whatever follows the pot is NaN until `reset`. V8 takes a field that has only had one value
     // for a constant, and would throw the compiled solver away at the knob's first turn.
     this.pot = { aboveOhms: NaN, belowOhms: NaN };
-    this.peakKnob = 0;
-    this.highestPeak = 1;
+    this.peakKnob = FLOAT_ZERO;
+    this.highestPeak = Infinity;
+    this.makeUpGain = 1;
   }
 
   setPeak(peak) {
@@ -37,7 +39,7 @@ export class Filter {
   }
 
   reset() {
-    this.lastInput = 0;
+    this.lastInput = FLOAT_ZERO;
     this.cutoff.reset();
     this.peak.moveTo(this.peakKnob);
     this.peak.jumpToTarget();
@@ -63,10 +65,12 @@ export class Filter {
 
   liftTreble(signal, frames) {
     let { lastInput } = this;
-    for (let step = 0; step < 2 * frames; step++) {
-      const input = signal[step];
-      signal[step] = input + TREBLE_LIFT * (input - lastInput);
-      lastInput = input;
+    for (let step = 0; step < 2 * frames; step += 2) {
+      const first = signal[step];
+      const second = signal[step + 1];
+      signal[step] = first + TREBLE_LIFT * (first - lastInput);
+      signal[step + 1] = second + TREBLE_LIFT * (second - first);
+      lastInput = second;
     }
     this.lastInput = lastInput;
   }

@@ -13,7 +13,7 @@ class Board {
   constructor(Circuit, sampleRate, level) {
     this.highpass = new Circuit(sampleRate, 'highpass');
     this.lowpass = new Circuit(sampleRate, 'lowpass');
-    this.makeUpGain = level / (this.highpass.passbandGain * this.lowpass.passbandGain);
+    this.lowpass.makeUpGain = level / (this.highpass.passbandGain * this.lowpass.passbandGain);
   }
 
   setPeaks(highpassPeak, lowpassPeak) {
@@ -29,12 +29,6 @@ class Board {
   process(signal, highpassOctaves, lowpassOctaves, frames) {
     this.highpass.process(signal, highpassOctaves, frames);
     this.lowpass.process(signal, lowpassOctaves, frames);
-    this.makeUp(signal, frames);
-  }
-
-  makeUp(signal, frames) {
-    const { makeUpGain } = this;
-    for (let step = 0; step < 2 * frames; step++) signal[step] *= makeUpGain;
   }
 }
 

@@ -1,4 +1,5 @@
 import once from 'lodash/once.js';
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import {
   COUPLING_FARADS,
   OP_AMP_GAIN,
@@ -44,8 +45,8 @@ export class LateFilter extends Filter {
   }
 
   discharge() {
-    this.mid = this.lastMid = this.endRise = this.nextEndRise = 0;
-    this.midHeld = this.endHeld = this.couplingVolts = 0;
+    this.mid = this.lastMid = this.endRise = this.nextEndRise = FLOAT_ZERO;
+    this.midHeld = this.endHeld = this.couplingVolts = FLOAT_ZERO;
   }
 
   followPot() {
@@ -58,7 +59,7 @@ export class LateFilter extends Filter {
 
   solve(signal, firstStep, stopStep) {
     const { limiter, tanh, firstPerVolt, secondPerVolt, slewVoltsPerPace } = this;
-    const { wiperShare, couplingCharging } = this;
+    const { wiperShare, couplingCharging, makeUpGain } = this;
     const { topShare, footShare } = this.wiring;
     const { paces } = this.cutoff;
     let { mid, lastMid, endRise, nextEndRise, midHeld, endHeld, couplingVolts } = this;
@@ -112,7 +113,7 @@ export class LateFilter extends Filter {
       midHeld = 2 * (solvedMid - returned - feedback * endFix) - midHeld;
       endHeld += 2 * endTrend;
       couplingVolts += couplingCharging * output;
-      signal[step] = output + endFix;
+      signal[step] = makeUpGain * (output + endFix);
 
       mid = 2 * solvedMid - lastMid;
       lastMid = solvedMid;

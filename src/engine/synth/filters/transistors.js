@@ -9,16 +9,15 @@ export const MID_WEIGHT = 2 + 1 / TRANSISTOR.forwardBeta + 1 / TRANSISTOR.revers
 export const END_WEIGHT = TRANSISTOR.forwardBeta / (TRANSISTOR.forwardBeta + 1);
 export const TOP_WEIGHT = MID_WEIGHT - END_WEIGHT;
 
-const LINEAR_TERM = -1 / (8 * THERMAL_VOLTS);
-const SQUARE_TERM = LINEAR_TERM ** 2 / 2;
+const ROOT_VOLTS = 8 * THERMAL_VOLTS;
 
 /**
- * A junction's current against its current at rest: exp(-volts / THERMAL_VOLTS). Three terms of the
- * series give its eighth root. That is within 0.3 % at 26 mV, twice what the loudest rated input
- * puts on a node, and far quicker than Math.exp.
+ * In proportion to a junction's current, which is exp(-volts / THERMAL_VOLTS) of that at rest.
+ * Three terms of the series, with the square completed, give its eighth root. That is within 0.3 %
+ * at 26 mV, twice what the loudest rated input puts on a node, and far quicker than Math.exp.
  */
 export function junction(volts) {
-  const eighthRoot = 1 + volts * (LINEAR_TERM + volts * SQUARE_TERM);
+  const eighthRoot = (volts - ROOT_VOLTS) * (volts - ROOT_VOLTS) + ROOT_VOLTS * ROOT_VOLTS;
   const fourthRoot = eighthRoot * eighthRoot;
   const squareRoot = fourthRoot * fourthRoot;
   return squareRoot * squareRoot;

@@ -1,3 +1,4 @@
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { Signal } from '../patching/Signal.js';
 import { HIGH_VOLTS } from '../volts.js';
 
@@ -19,7 +20,7 @@ const MAX_CONTROL_VOLTS = 10;
 /** The main amplifier: one saturated transistor used as a variable resistor. */
 export class Amplifier {
   outputs = { amplified: new Signal(2) };
-  gain = 0;
+  gain = FLOAT_ZERO;
 
   constructor({ audio, envelope, extraGain }) {
     this.inputs = { audio, envelope, extraGain };

@@ -1,4 +1,5 @@
 import { lagShare, settlingShare } from '../../dsp/conversions.js';
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { Signal } from '../patching/Signal.js';
 
 // A curve that comes this close has arrived, so that a finished envelope costs nothing.
@@ -37,7 +38,7 @@ export class Envelope {
   }
 
   reset() {
-    this.volts = 0;
+    this.volts = FLOAT_ZERO;
     this.hasPeaked = false;
   }
 

@@ -1,3 +1,4 @@
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { FilterPair } from '../filters/FilterPair.js';
 import { Signal } from '../patching/Signal.js';
 import { randomTable } from '../randomTable.js';
@@ -12,8 +13,8 @@ const NUDGE_COUNT = 8192;
 /** Mixes the oscillators and the audio jack, and runs them through both filters. */
 export class FilterSection {
   outputs = { filtered: new Signal(2) };
-  highpassPeak = 0;
-  lowpassPeak = 0;
+  highpassPeak = FLOAT_ZERO;
+  lowpassPeak = FLOAT_ZERO;
   nextNudge = 0;
   nextNudgeAt = 0;
 

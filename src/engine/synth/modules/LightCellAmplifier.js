@@ -1,4 +1,5 @@
 import { lagShare } from '../../dsp/conversions.js';
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { Signal } from '../patching/Signal.js';
 import { HIGH_VOLTS } from '../volts.js';
 
@@ -12,7 +13,7 @@ const LEAK_PER_SECOND = 1e-3;
 /** The modulation amplifier: an LED shining on a light-dependent resistor, which lags behind it. */
 export class LightCellAmplifier {
   outputs = { signal: new Signal() };
-  gain = 0;
+  gain = FLOAT_ZERO;
 
   constructor(sampleRate, { signal, control }) {
     this.inputs = { signal, control };

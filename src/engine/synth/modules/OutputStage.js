@@ -1,4 +1,5 @@
 import { lowpassShare } from '../../dsp/conversions.js';
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { Signal } from '../patching/Signal.js';
 
 const COUPLING_CUTOFF_HZ = 5;
@@ -7,7 +8,7 @@ const SILENT_VOLTS = 5e-6;
 /** The capacitor that keeps steady voltage out of the output, and the volume knob. */
 export class OutputStage {
   outputs = { signal: new Signal() };
-  capacitorVolts = 0;
+  capacitorVolts = FLOAT_ZERO;
   isDrained = true;
 
   constructor(panel, { audio }) {

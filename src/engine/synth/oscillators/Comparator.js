@@ -1,6 +1,8 @@
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
+
 /** High while an oscillator's ramp is below `width`, a share of the cycle that may be moving. */
 export class Comparator {
-  lastWidth = 0;
+  lastWidth = FLOAT_ZERO;
 
   constructor({ phase, speed, width }) {
     this.phase = phase;

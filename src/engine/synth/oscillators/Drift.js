@@ -1,3 +1,4 @@
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { Signal } from '../patching/Signal.js';
 import { randomTable } from '../randomTable.js';
 
@@ -20,8 +21,8 @@ export class Drift {
   reset() {
     this.leg = 0;
     this.framesLeft = 0;
-    this.position = 0;
-    this.slope = 0;
+    this.position = FLOAT_ZERO;
+    this.slope = FLOAT_ZERO;
   }
 
   render(frames) {

@@ -1,10 +1,12 @@
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
+
 const SPLICE_SECONDS = 0.01;
 
 /** Hides a jump in a signal, by fading from its last value before the jump into what follows. */
 export class Splice {
   framesLeft = 0;
-  fromValue = 0;
-  lastValue = 0;
+  fromValue = FLOAT_ZERO;
+  lastValue = FLOAT_ZERO;
 
   constructor(sampleRate) {
     this.spliceFrames = Math.round(SPLICE_SECONDS * sampleRate);
