@@ -4,13 +4,8 @@ import { createKeyValueFiles } from './keyValueFiles.js';
 
 const stored = createKeyValueFiles(indexedDb);
 
-async function asFile(path, { name, type }) {
-  return new File([await stored.readBytes(path)], name, { type });
-}
-
 export const browserFiles = {
   ...stored,
-  formPart: asFile,
   uriOf: async (path) => URL.createObjectURL(new Blob([await stored.readBytes(path)])),
 
   async freeBytes() {
@@ -21,7 +16,7 @@ export const browserFiles = {
 
 export const browserHandover = {
   async saveToFiles({ path, name, mimeType }) {
-    const href = URL.createObjectURL(await asFile(path, { name, type: mimeType }));
+    const href = URL.createObjectURL(await stored.formPart(path, { name, type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
     URL.revokeObjectURL(href);
     return 'saved';

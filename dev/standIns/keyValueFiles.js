@@ -60,6 +60,7 @@ export function createKeyValueFiles(store) {
     writeBase64: (path, text) => write(path, decode(text)),
     appendBase64: async (path, text) => addChunk(path, await entryOf(path), decode(text)),
     copy: async (from, to) => write(to, (await readBytes(from)).buffer),
+    formPart: async (path, { name, type }) => new File([await readBytes(path)], name, { type }),
 
     async removeFolder(folder) {
       for (const path of await pathsUnder(folder)) await remove(`${folder}/${path}`);

@@ -1,6 +1,6 @@
 import { act, configure, screen } from '@testing-library/react-native';
 import { LOGIN } from './platformPerTest.js';
-import { openProject, PHONE, press } from './renderApp.js';
+import { openProject, PHONE, pressEach } from './renderApp.js';
 
 // These screens wait for real requests.
 configure({ asyncUtilTimeout: 10_000 });
@@ -8,10 +8,6 @@ configure({ asyncUtilTimeout: 10_000 });
 export const SIGN_IN = 'Sign in to the audio platform';
 
 export const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
-
-export async function pressEach(...names) {
-  for (const name of names) await press(name);
-}
 
 /** Opens the Export sheet with one bounce in its list, and gives the app's services. */
 export async function startWithExport(parts, { isSignedIn = true } = {}) {

@@ -14,7 +14,7 @@ import { listRandomEdits } from '../randomEdits.js';
 import { createChance } from '../seededChance.js';
 import { forgetAppStateListeners, setAppState } from './appState.js';
 import { stopClock, waitMs } from './clock.js';
-import { startServices } from './mixdowns.js';
+import { startServices } from './startServices.js';
 
 const SEEDS = [1, 2, 3, 4, 5];
 const SITTINGS = 30;

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { toast } from 'sonner-native';
 import App from '../../App.js';
@@ -21,6 +21,13 @@ afterEach(() => jest.useRealTimers());
 
 /** Presses the control that a screen reader calls `name`, once it is there. */
 export const press = async (name) => tap(await screen.findByLabelText(name));
+
+export async function pressEach(...names) {
+  for (const name of names) await press(name);
+}
+
+export const typeInto = async (name, text) =>
+  fireEvent.changeText(await screen.findByLabelText(name), text);
 
 /** Starts the app on whatever is in storage. `fake` is what the sound service has been told. */
 export async function startApp({ size = TABLET, parts = createTestParts() } = {}) {

@@ -2,6 +2,7 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { layOut } from './fingers.js';
 import { LOGIN, platformPerTest } from './platformPerTest.js';
+import { SIGN_IN } from './publishing.js';
 import { PHONE, startApp, TABLET } from './renderApp.js';
 import { activate } from './screenReader.js';
 import { storeProjectWithSample } from './storedProjects.js';
@@ -121,7 +122,7 @@ describe('a screen reader can use every control', () => {
 
   describe('of publishing', () => {
     const TO_PUBLISH = ['Open Test', 'Export', 'Bounce pattern', 'Publish'];
-    const TO_SIGN_IN = [/only my own music/, 'Sign in to the audio platform'];
+    const TO_SIGN_IN = [/only my own music/, SIGN_IN];
     let parts;
     platformPerTest((_, partsWithPlatform) => (parts = partsWithPlatform));
 

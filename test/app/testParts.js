@@ -14,9 +14,6 @@ function createMemoryFiles() {
     }),
     freeBytes: async () => PLENTY_OF_BYTES,
     uriOf: async (path) => `memory://${path}`,
-    async formPart(path, { name, type }) {
-      return new File([await this.readBytes(path)], name, { type });
-    },
   };
 }
 

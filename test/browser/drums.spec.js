@@ -1,7 +1,7 @@
 import { between, centroidHz, onsets, peakDb } from '../audio/measure.js';
 import { button, expect, openProject, openTab, restart, test } from './app.js';
 import { pointOn } from './fingers.js';
-import { listen, startListening } from './listen.js';
+import { heard, startListening } from './listen.js';
 import { holdKey, showSection, socketOf } from './synth.js';
 
 const STEP_SECONDS = 60 / 120 / 4;
@@ -16,22 +16,22 @@ async function tapSteps(page, part, numbers) {
 /** What sounds during `action` and for `seconds` after it. Stop first ends any earlier sound. */
 async function hear(page, seconds, action) {
   await button(page, 'Stop').last().tap();
-  await expect.poll(async () => peakDb((await listen(page, 0.05)).left)).toBeLessThan(-80);
+  await expect.poll(heard(page, peakDb)).toBeLessThan(-80);
   const { stop } = await startListening(page);
   await action();
   return stop(seconds);
 }
 
 async function hearOneBar(page) {
-  const heard = await hear(page, 2.5, () => button(page, 'Play').tap());
+  const sound = await hear(page, 2.5, () => button(page, 'Play').tap());
   await button(page, 'Stop').tap();
-  return heard;
+  return sound;
 }
 
 async function hearKey(page, fingers) {
-  const heard = await hear(page, 0.8, () => holdKey(page, fingers, 'C4'));
+  const sound = await hear(page, 0.8, () => holdKey(page, fingers, 'C4'));
   await fingers.cancelAll();
-  return heard;
+  return sound;
 }
 
 /** The steps on which the first three hits fall, counting the first as step 1. */
@@ -68,9 +68,9 @@ test(
     await openTab(page, 'Drums');
     await button(page, 'Sample').tap();
 
-    const heard = await hear(page, 1, () => button(page, 'Audition').tap());
+    const sound = await hear(page, 1, () => button(page, 'Audition').tap());
 
-    expect(peakDb(heard.left)).toBeGreaterThan(-20);
+    expect(peakDb(sound.left)).toBeGreaterThan(-20);
   }
 );
 

@@ -69,3 +69,9 @@ export async function listen(page, seconds) {
   const { stop } = await startListening(page);
   return stop(seconds);
 }
+
+/** For expect.poll: listens for a moment, and gives `measure(samples, rate)`. */
+export const heard = (page, measure) => async () => {
+  const { left, rate } = await listen(page, 0.4);
+  return measure(left, rate);
+};

@@ -3,7 +3,7 @@ import { patternOf, writeNotes } from '../audio/compose.js';
 import { peak } from '../audio/measure.js';
 import { button, control, expect, openProject, openTab, test } from './app.js';
 import { pointOn } from './fingers.js';
-import { listen } from './listen.js';
+import { heard } from './listen.js';
 
 const WELL_UP_THE_SCALE_DEGREES = 30;
 
@@ -34,7 +34,7 @@ test('a solo on another strip silences the sequencer', async ({ page }) => {
 
   await button(page, 'Solo Pad').tap();
 
-  await expect.poll(async () => peak((await listen(page, 0.2)).left)).toBeLessThan(0.001);
+  await expect.poll(heard(page, peak)).toBeLessThan(0.001);
 });
 
 test('two faders move at once, each with its own finger', async ({ page, fingers }) => {

@@ -3,18 +3,16 @@ import { noteHeard } from '../audio/hear.js';
 import { centroidHz, peak } from '../audio/measure.js';
 import { button, control, expect, openProject, openTab, test } from './app.js';
 import { pointOn } from './fingers.js';
-import { listen, waitForSound } from './listen.js';
+import { heard, listen, waitForSound } from './listen.js';
 
 const STOPS_ACROSS_THE_PAD = 15;
 const SETTLE_SECONDS = 0.2;
 
 const notePad = (page) => control(page, 'slider', 'Performance pad');
-const hear = async (page) => (await listen(page, 0.2)).left;
-const peakHeard = async (page) => peak(await hear(page));
 
 async function holdNote(page, fingers, across = 0.5) {
   const finger = await fingers.press(await pointOn(notePad(page), across, 0.1));
-  await expect.poll(() => peakHeard(page)).toBeGreaterThan(0.05);
+  await expect.poll(heard(page, peak)).toBeGreaterThan(0.05);
   return finger;
 }
 
@@ -33,24 +31,24 @@ test('acceptance 8: a drag in D minor pentatonic sounds only notes of that scale
   await button(page, 'Scale: Chromatic').tap();
   await button(page, 'Minor pentatonic').tap();
 
-  const heard = new Set();
+  const names = new Set();
   const finger = await holdNote(page, fingers, 0.02);
   for (let stop = 0.5; stop < STOPS_ACROSS_THE_PAD; stop++) {
     await finger.moveTo(await pointOn(notePad(page), stop / STOPS_ACROSS_THE_PAD, 0.1));
     await listen(page, SETTLE_SECONDS);
-    heard.add(noteName(noteHeard(await hear(page))));
+    names.add(noteName(noteHeard((await listen(page, 0.2)).left)));
   }
 
-  expect([...heard].join(' ')).toBe('D3 F3 G3 A3 C4 D4 F4 G4 A4 C5 D5');
+  expect([...names].join(' ')).toBe('D3 F3 G3 A3 C4 D4 F4 G4 A4 C5 D5');
 });
 
 test('the parameter pad darkens a note that the other hand holds', async ({ page, fingers }) => {
   await holdNote(page, fingers);
-  const openHz = centroidHz(await hear(page));
+  const openHz = centroidHz((await listen(page, 0.4)).left);
 
   await fingers.press(await pointOn(control(page, 'slider', 'Parameter pad'), 0.15, 0.9));
 
-  await expect.poll(async () => centroidHz(await hear(page))).toBeLessThan(0.7 * openHz);
+  await expect.poll(heard(page, centroidHz)).toBeLessThan(0.7 * openHz);
 });
 
 test('a finger that lifts outside the pad ends its note', async ({ page, fingers }) => {
@@ -59,7 +57,7 @@ test('a finger that lifts outside the pad ends its note', async ({ page, fingers
   await finger.moveTo(await pointOn(notePad(page), 1.5, 0.5));
   await finger.lift();
 
-  await expect.poll(() => peakHeard(page)).toBeLessThan(0.001);
+  await expect.poll(heard(page, peak)).toBeLessThan(0.001);
 });
 
 test('a cancelled touch ends the pad’s note', async ({ page, fingers }) => {
@@ -67,5 +65,5 @@ test('a cancelled touch ends the pad’s note', async ({ page, fingers }) => {
 
   await fingers.cancelAll();
 
-  await expect.poll(() => peakHeard(page)).toBeLessThan(0.001);
+  await expect.poll(heard(page, peak)).toBeLessThan(0.001);
 });

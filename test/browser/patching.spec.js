@@ -1,7 +1,8 @@
 import { peakDb } from '../audio/measure.js';
 import { patchedProgram } from '../patchedProgram.js';
 import { expect, openProject, test } from './app.js';
-import { heard, holdKey, middleOfCable, showSection, socketOf } from './synth.js';
+import { heard } from './listen.js';
+import { holdKey, middleOfCable, showSection, socketOf } from './synth.js';
 
 // With the wheel up, this cable opens the amplifier: a drone with no key down.
 const DRONE = ['wheelOut', 'gainIn'];

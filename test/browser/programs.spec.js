@@ -7,7 +7,8 @@ import { pitchHz } from '../audio/hear.js';
 import { peak } from '../audio/measure.js';
 import { button, expect, openProject, restart, test } from './app.js';
 import { pointOn } from './fingers.js';
-import { heard, holdKey } from './synth.js';
+import { heard } from './listen.js';
+import { holdKey } from './synth.js';
 
 async function saveProgram(page, name) {
   await button(page, 'Save').tap();

@@ -1,7 +1,7 @@
 // Playing and patching the synth in a browser test, at tablet or phone size.
 import { button } from './app.js';
 import { pointOn } from './fingers.js';
-import { listen, waitForSound } from './listen.js';
+import { waitForSound } from './listen.js';
 
 export const key = (page, noteName) => button(page, `Key ${noteName}`);
 
@@ -29,12 +29,6 @@ export function middleOfCable(page, fromJack, toJack) {
     return { x, y };
   });
 }
-
-/** For expect.poll: listens for a moment, and gives `measure(samples, rate)`. */
-export const heard = (page, measure) => async () => {
-  const { left, rate } = await listen(page, 0.4);
-  return measure(left, rate);
-};
 
 /** Unlike Playwright's own tap, this leaves the other fingers down. */
 export async function tapAlso(fingers, locator) {

@@ -2,7 +2,8 @@ import { levelAtDb, peakDb } from '../audio/measure.js';
 import { fundamental, worstAlias } from '../audio/spectrum.js';
 import { button, control, expect, openProject, restart, test } from './app.js';
 import { pointOn } from './fingers.js';
-import { heard, holdKey, key, showSection, tapAlso } from './synth.js';
+import { heard } from './listen.js';
+import { holdKey, key, showSection, tapAlso } from './synth.js';
 
 const C3_HZ = 130.81;
 const E3_HZ = 164.81;

@@ -1,11 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { toast } from 'sonner-native';
-import { openProject, PHONE, press } from '../../../test/app/renderApp.js';
+import { openProject, PHONE, press, pressEach } from '../../../test/app/renderApp.js';
 
 const LOOP = 'Test - pattern 1 loop';
-
-beforeEach(() => void toast.dismiss());
 
 async function openExport() {
   const app = await openProject({ size: PHONE });
@@ -37,7 +34,7 @@ test('a bounce is listed with its name, duration and size', async () => {
 test('a tail is included only once it is switched on', async () => {
   const { fake } = await openExport();
 
-  for (const name of ['Bounce pattern', 'Include tail', 'Bounce pattern']) await press(name);
+  await pressEach('Bounce pattern', 'Include tail', 'Bounce pattern');
 
   await waitFor(() => expect(fake.bounces.map((job) => job.includeTail)).toEqual([false, true]));
 });

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { layOut, touch, turn, tap } from '../../../test/app/fingers.js';
-import { openProject, PHONE, press, TABLET } from '../../../test/app/renderApp.js';
+import { openProject, PHONE, press, TABLET, typeInto } from '../../../test/app/renderApp.js';
 import { pickedFile } from '../../../test/pickedFile.js';
 import { INIT_PROGRAM, loadProgram } from '../../model/program.js';
 import { templateProgram } from '../../model/templates/sounds.js';
@@ -91,7 +91,7 @@ describe('saving', () => {
     await openOnOwnProgram();
 
     await press('Save As');
-    await fireEvent.changeText(screen.getByLabelText('Name'), '  Fog horn ');
+    await typeInto('Name', '  Fog horn ');
     await press('Drone');
     await press('Save program');
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { press, startApp } from '../../../test/app/renderApp.js';
+import { screen } from '@testing-library/react-native';
+import { press, startApp, typeInto } from '../../../test/app/renderApp.js';
 import { storeProject, storeProjectWithSample } from '../../../test/app/storedProjects.js';
 import { formatDateTime } from '../../utils/dates.js';
 
@@ -9,7 +9,7 @@ const listedNames = async () =>
 
 async function typeName(name) {
   await press('Rename Test');
-  await fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await typeInto('Name', name);
 }
 
 test('a fresh install has no projects yet', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { platformPerTest } from '../../../test/app/platformPerTest.js';
-import { expectText, pressEach, SIGN_IN, startWithExport } from '../../../test/app/publishing.js';
-import { press } from '../../../test/app/renderApp.js';
+import { expectText, SIGN_IN, startWithExport } from '../../../test/app/publishing.js';
+import { press, pressEach } from '../../../test/app/renderApp.js';
 
 let platform, parts;
 platformPerTest((...started) => ([platform, parts] = started));

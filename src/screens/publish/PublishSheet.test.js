@@ -1,16 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { tap } from '../../../test/app/fingers.js';
 import { LOGIN, platformPerTest, setConnected } from '../../../test/app/platformPerTest.js';
-import { expectText, pressEach, SIGN_IN, startWithExport } from '../../../test/app/publishing.js';
-import { press } from '../../../test/app/renderApp.js';
+import { expectText, SIGN_IN, startWithExport } from '../../../test/app/publishing.js';
+import { press, pressEach, typeInto } from '../../../test/app/renderApp.js';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
 let platform, parts, services;
 platformPerTest((...started) => ([platform, parts] = started));
 
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const closeTopSheet = () => tap(screen.getAllByLabelText('Close').at(-1));
 
 async function openPublish(options) {
@@ -24,8 +23,8 @@ async function openSignIn() {
 }
 
 async function submitLogin(button = 'Sign in') {
-  await type('Email', LOGIN.email);
-  await type('Password', LOGIN.password);
+  await typeInto('Email', LOGIN.email);
+  await typeInto('Password', LOGIN.password);
   await press(button);
 }
 
@@ -55,7 +54,7 @@ describe('signing in', () => {
     await submitLogin();
     await expectText(refusal.message);
 
-    await type('Email', 'other@example.com');
+    await typeInto('Email', 'other@example.com');
 
     expect(screen.queryByText(refusal.message)).toBeNull();
   });
@@ -76,7 +75,7 @@ describe('signing in', () => {
     await openSignIn();
 
     await press('Create an account');
-    await type('Artist name', 'Low Voltage');
+    await typeInto('Artist name', 'Low Voltage');
     await submitLogin('Create account');
 
     await expectText('Publish as Low Voltage');
@@ -103,7 +102,7 @@ describe('uploading', () => {
   test('needs a title', async () => {
     await openPublish();
 
-    await type('Title', '  ');
+    await typeInto('Title', '  ');
 
     await expectText('Enter a title');
     expect(screen.getByLabelText('Upload')).toBeDisabled();
@@ -122,8 +121,8 @@ describe('uploading', () => {
   test('sends the title, description and visibility', async () => {
     await openPublish();
 
-    await type('Title', 'Drone');
-    await type('Description', 'Two filters');
+    await typeInto('Title', 'Drone');
+    await typeInto('Description', 'Two filters');
     await pressEach('Public', 'Upload');
 
     await expectText('“Drone” is published');
@@ -140,7 +139,7 @@ describe('uploading', () => {
 
   test('keeps what was typed through a 401 and a new sign-in', async () => {
     await openPublish();
-    await type('Description', 'Two filters');
+    await typeInto('Description', 'Two filters');
     platform.answer = 401;
     await press('Upload');
     await screen.findByLabelText('Password');
@@ -153,7 +152,7 @@ describe('uploading', () => {
 
   test('keeps what was typed when the sheet is closed', async () => {
     await openPublish();
-    await type('Description', 'Two filters');
+    await typeInto('Description', 'Two filters');
 
     await closeTopSheet();
     await press('Publish');

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { markedCell, reportPosition } from '../../../test/app/feeds.js';
 import { layOut, touch } from '../../../test/app/fingers.js';
 import { redrawnBy } from '../../../test/app/redraws.js';
-import { openProject, PHONE, press } from '../../../test/app/renderApp.js';
+import { openProject, PHONE, press, typeInto } from '../../../test/app/renderApp.js';
 import { activate } from '../../../test/app/screenReader.js';
 import { arrange, patternOf, writeNotes } from '../../../test/audio/compose.js';
 
@@ -192,7 +192,7 @@ test('the song plays on without a render', async () => {
 test('the tab’s tempo field changes the tempo in the top bar', async () => {
   await openSong();
 
-  await fireEvent.changeText(screen.getByLabelText('Song tempo'), '96');
+  await typeInto('Song tempo', '96');
   await fireEvent(screen.getByLabelText('Song tempo'), 'blur');
 
   expect(screen.getByLabelText('Tempo')).toHaveDisplayValue('96');

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { waitMs } from '../../../test/app/clock.js';
 import { touch, turn } from '../../../test/app/fingers.js';
-import { PHONE, press } from '../../../test/app/renderApp.js';
+import { PHONE, press, pressEach } from '../../../test/app/renderApp.js';
 import { activate, increment } from '../../../test/app/screenReader.js';
 import { openSynth, placeOfKey, touchKey } from '../../../test/app/synth.js';
 
@@ -107,7 +107,7 @@ describe('a held note ends', () => {
     const { fake } = await openSynth();
     const finger = await touchKey(E3);
 
-    for (const name of names) await press(name);
+    await pressEach(...names);
     await finger.lift();
 
     expect(fake.notes.keyboard).toEqual([]);

@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { PROJECT, startServices } from '../../../test/app/mixdowns.js';
+import { PROJECT, startServices } from '../../../test/app/startServices.js';
+import { keysStartingWith } from '../rowKeys.js';
 
 let app;
 beforeEach(async () => {
   app = await startServices();
 });
 
-const exportKeys = async () =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('export:'));
+const exportKeys = () => keysStartingWith('export:');
 
 test('an export is still there after a restart', async () => {
   const audioExport = await app.bounce();

@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { settle, startServices } from '../../../test/app/mixdowns.js';
+import { settle, startServices } from '../../../test/app/startServices.js';
 import { storeProjectWithSample } from '../../../test/app/storedProjects.js';
 import { blankProject } from '../../../test/blankProject.js';
 import { wavHeader } from '../../utils/wav.js';

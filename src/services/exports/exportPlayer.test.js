@@ -1,5 +1,5 @@
 import { createAudioPlayer } from 'expo-audio';
-import { settle, startServices } from '../../../test/app/mixdowns.js';
+import { settle, startServices } from '../../../test/app/startServices.js';
 
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => {},

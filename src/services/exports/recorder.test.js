@@ -1,5 +1,5 @@
 import times from 'lodash/times.js';
-import { PROJECT, settle, startServices } from '../../../test/app/mixdowns.js';
+import { PROJECT, settle, startServices } from '../../../test/app/startServices.js';
 import { wavHeader } from '../../utils/wav.js';
 
 let app;

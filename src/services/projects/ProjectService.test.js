@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { startServices } from '../../../test/app/mixdowns.js';
+import { startServices } from '../../../test/app/startServices.js';
 import { storeProjectWithSample } from '../../../test/app/storedProjects.js';
 import { blankProject } from '../../../test/blankProject.js';
 import FORMAT_1_ROW from '../../../test/fixtures/project-format-1.json';

@@ -1,5 +1,5 @@
-import { settle, startServices } from '../../../test/app/mixdowns.js';
 import { expectCall, LOGIN, platformPerTest } from '../../../test/app/platformPerTest.js';
+import { settle, startServices } from '../../../test/app/startServices.js';
 
 let platform, app, account;
 platformPerTest(async (started, parts) => {

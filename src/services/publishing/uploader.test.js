@@ -1,5 +1,5 @@
-import { startServices } from '../../../test/app/mixdowns.js';
 import { expectCall, LOGIN, platformPerTest } from '../../../test/app/platformPerTest.js';
+import { startServices } from '../../../test/app/startServices.js';
 
 const DETAILS = { title: 'Drone', description: 'Two filters', visibility: 'public' };
 

@@ -1,4 +1,4 @@
-// The services with no screen, for tests of exporting and publishing.
+// The services with no screen, for tests of storing, exporting and publishing.
 import { createFakeSoundService } from '../../dev/FakeSoundService.js';
 import { createServices } from '../../src/services/createServices.js';
 import { blankProject } from '../blankProject.js';
