@@ -1,4 +1,6 @@
+import isPlainObject from 'lodash/isPlainObject.js';
 import {
+  choiceIn,
   DECIMAL_OR_THOUSANDS,
   numberIn,
   plainForm,
@@ -14,7 +16,7 @@ const quoted = (value) => (typeof value === 'number' ? String(value) : JSON.stri
 
 /** The one of `names` that `given` spells, whatever its letter case and spaces. */
 export function checkName(what, given, names) {
-  const name = names.find((one) => plainForm(one) === plainForm(given) || one === numberIn(given));
+  const name = choiceIn(given, names);
   if (name !== undefined) return name;
   const hint = names.length <= MOST_NAMES_LISTED ? `: use one of ${names.join(', ')}` : '';
   throw new JobError(`Unknown ${what} ${quoted(given)}${hint}`);
@@ -40,7 +42,7 @@ export function checkBoolean(what, given) {
 
 /** `object` with its keys spelt as in `names`. `keyKind` says what they are, for a message. */
 export function checkKeys(what, object, keyKind, names) {
-  if (typeof object !== 'object' || object === null || Array.isArray(object)) {
+  if (!isPlainObject(object)) {
     throw new JobError(`${what} must be an object, not ${quoted(object)}`);
   }
   const checked = {};

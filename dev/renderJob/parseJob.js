@@ -22,7 +22,7 @@ import { LFO_NOTE_VALUES } from '../../src/constants/noteValues.js';
 import { MAX_TEMPO, MIN_TEMPO, SONG_BARS } from '../../src/constants/studio.js';
 import { plugCable } from '../../src/model/cables.js';
 import { createEffectSlot } from '../../src/model/effectSlot.js';
-import { programFromTemplate } from '../../src/model/program.js';
+import { syncLfo } from '../../src/model/program.js';
 import { plainForm } from '../../src/model/programFile/typedValues.js';
 import { projectFromTemplate, SONG_TEMPLATES } from '../../src/model/templates/songs.js';
 import { TEMPLATE_PROGRAMS, templateProgram } from '../../src/model/templates/sounds.js';
@@ -31,6 +31,7 @@ import { checkBoolean, checkKeys, checkName, checkNumber, JobError } from './che
 const PROGRAM_FIELDS = ['sound', 'set', 'cables', 'effect', 'modKey', 'lfoSync'];
 const SOUND_FIELDS = [...PROGRAM_FIELDS, 'note', 'holdSeconds', 'seconds', 'tempo'];
 const SONG_FIELDS = ['song', 'tempo', 'swing', 'bars'];
+const LFO_SYNCS = LFO_NOTE_VALUES.map(({ label }) => label);
 const SWING = { min: 0, max: 100, isWhole: true };
 const BARS = { min: 1, max: SONG_BARS, isWhole: true };
 const TEMPO = { min: MIN_TEMPO, max: MAX_TEMPO };
@@ -90,7 +91,7 @@ function changedProgram({ sound, set = {}, cables = [], effect, modKey, lfoSync 
     if (effect === null) program.insertEffect.bypass = true;
     else if (effect !== undefined) program.insertEffect = checkEffect(effect);
     if (modKey !== undefined) program.modKey = checkBoolean('modKey', modKey);
-    if (lfoSync !== undefined) syncLfo(program, lfoSync);
+    if (lfoSync !== undefined) syncLfo(program, checkName('lfoSync', lfoSync, LFO_SYNCS));
   });
 }
 
@@ -119,11 +120,4 @@ function checkEffect(effect) {
   const { type: typeName, ...values } = mapKeys(fields, (_, key) => plainForm(key));
   const type = checkName('effect', typeName, EFFECT_TYPES);
   return createEffectSlot(type, checkValues('effect', values, `${type} knob`, EFFECTS[type].knobs));
-}
-
-function syncLfo(program, noteValue) {
-  const labels = LFO_NOTE_VALUES.map(({ label }) => label);
-  const synced = programFromTemplate({ lfoSync: checkName('lfoSync', noteValue, labels) });
-  program.tempoSync = true;
-  program.params.lfoRate = synced.params.lfoRate;
 }

@@ -1,4 +1,5 @@
 import range from 'lodash/range.js';
+import { DRUM_VOLUME } from '../constants/mixControls.js';
 import { DRUM_PART_COUNT, DRUM_ROOT_NOTE, STEPS_PER_BAR } from '../constants/studio.js';
 import { C3 } from '../utils/notes.js';
 import { STEP_RANGES } from './destinations.js';
@@ -25,7 +26,7 @@ function createPart(part, kitPart) {
     stepCount: STEPS_PER_BAR,
     mode: 'forward',
     note: kitPart?.note ?? DRUM_ROOT_NOTE,
-    volume: kitPart?.volume ?? 0.8,
+    volume: kitPart?.volume ?? DRUM_VOLUME.init,
     pan: kitPart?.pan ?? 0,
     mute: false,
     solo: false,

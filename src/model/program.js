@@ -3,9 +3,11 @@ import { CONTROLS, SYNCED_LFO_RATE } from '../constants/controls.js';
 import { plugCable } from './cables.js';
 import { createBypassedSlot, createEffectSlot } from './effectSlot.js';
 
-function syncedRatePosition(label) {
-  const { range } = SYNCED_LFO_RATE;
-  return range.toPosition(range.choices.find((noteValue) => noteValue.label === label));
+/** Turns tempo sync on, at the note value with a `label` such as '1/16'. */
+export function syncLfo(program, label) {
+  const { choices, toPosition } = SYNCED_LFO_RATE.range;
+  program.tempoSync = true;
+  program.params.lfoRate = toPosition(choices.find((noteValue) => noteValue.label === label));
 }
 
 /**
@@ -26,11 +28,11 @@ export function programFromTemplate(template) {
     isTemplate: true,
     params: mapValues(CONTROLS, ({ range, init }, id) => range.toPosition(set[id] ?? init)),
     modKey: template.modKey ?? false,
-    tempoSync: lfoSync !== undefined,
+    tempoSync: false,
     insertEffect: effect ? createEffectSlot(effect.type, effect) : createBypassedSlot('syncDelay'),
     cables: [],
   };
-  if (lfoSync) program.params.lfoRate = syncedRatePosition(lfoSync);
+  if (lfoSync) syncLfo(program, lfoSync);
   for (const [fromJack, toJack] of cables) {
     plugCable(program, { id: `template:${toJack}`, fromJack, toJack });
   }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP, PALETTE, withOpacity } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
 import Icon from '../shared/Icon.js';
+import PillButton from '../shared/PillButton.js';
 
 /** A state that lasts, inside a sheet: a failure unless told otherwise. `children` are its buttons. */
 export default function Notice({
@@ -9,6 +10,7 @@ export default function Notice({
   color = PALETTE.danger,
   title,
   message,
+  onRetry,
   children,
 }) {
   return (
@@ -20,6 +22,7 @@ export default function Notice({
           {message}
         </AppText>
       </View>
+      {onRetry && <PillButton label="Retry" onPress={onRetry} />}
       {children}
     </View>
   );

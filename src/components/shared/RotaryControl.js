@@ -18,10 +18,10 @@ export default function RotaryControl({
   isTextBeside = false,
   style,
   children,
-  ...drag
+  ...dragProps
 }) {
-  const { control, position } = drag;
-  const { grip, valueText, touchProps } = useVerticalDrag({ ...drag, travel: TRAVEL_POINTS });
+  const { control, position } = dragProps;
+  const { grip, valueText, touchProps } = useVerticalDrag({ ...dragProps, travel: TRAVEL_POINTS });
 
   const dial = (
     <RotaryDial

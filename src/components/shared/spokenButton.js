@@ -1,6 +1,6 @@
 const ACTIONS = [{ name: 'activate' }];
 
-/** Props that make a button, for a screen reader alone, of something that fingers play or drag. */
+/** Props that make a view a button for a screen reader, whose taps do not reach gestures. */
 export const spokenButton = (name, onActivate) => ({
   accessible: true,
   role: 'button',

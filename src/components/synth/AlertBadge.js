@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { PALETTE } from '../../constants/palette.js';
 import Icon from '../shared/Icon.js';
 
-/** Marks a cable that can do nothing, and the way to the knob that it waits for. */
+/** Marks an input whose cable is muted by a depth knob at zero, and that knob's section. */
 export default function AlertBadge({ style, ...viewProps }) {
   return (
     <View {...viewProps} style={[styles.badge, style]}>

@@ -56,7 +56,9 @@ export const targetAt = (layout, lead, point) =>
 
 /** Plugs the lead into its target. A cable that was pulled out and has no target is removed. */
 export function dropLead(program, lead, targetJack, newId) {
-  if (targetJack)
+  if (targetJack) {
     plugCable(program, { id: lead.id ?? newId, ...endsOf(lead.fixedJack, targetJack) });
-  else if (lead.id) removeCable(program, lead.id);
+  } else if (lead.id) {
+    removeCable(program, lead.id);
+  }
 }

@@ -3,12 +3,13 @@ import clamp from 'lodash/clamp.js';
 import mapKeys from 'lodash/mapKeys.js';
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
-import { CONTROLS, SYNCED_LFO_RATE } from '../../constants/controls.js';
+import { CONTROLS } from '../../constants/controls.js';
 import { EFFECT_TYPES, EFFECTS } from '../../constants/effects.js';
 import { INPUT_JACK_IDS, OUTPUT_JACK_IDS } from '../../constants/jacks.js';
 import { plugCable } from '../cables.js';
 import { nameSchema } from '../names.js';
 import { INIT_PROGRAM } from '../program.js';
+import { synthControl } from '../synthControl.js';
 import { PROGRAM_CATEGORIES } from '../templates/sounds.js';
 import { parseEditedJson } from './editedJson.js';
 import * as typed from './typedValues.js';
@@ -35,8 +36,7 @@ const descriptionSchema = z
   .trim()
   .max(MAX_DESCRIPTION_LENGTH, `Use ${MAX_DESCRIPTION_LENGTH} characters at most.`);
 
-const controlsFor = (tempoSync) =>
-  tempoSync ? { ...CONTROLS, lfoRate: SYNCED_LFO_RATE } : CONTROLS;
+const controlsFor = (tempoSync) => mapValues(CONTROLS, (_, id) => synthControl(id, tempoSync));
 
 // A synced LFO rate is a note value, which goes by its label.
 const choiceName = (choice) => choice.label ?? choice;

@@ -36,10 +36,12 @@ export function readNumber(typed, { min, max }, place) {
   return refuse(place, typed, `Use a number from ${min} to ${max}.`);
 }
 
+/** The one of `choices` that is meant, or undefined. */
+export const choiceIn = (typed, choices) =>
+  choices.find((one) => plainForm(one) === plainForm(typed) || one === numberIn(typed));
+
 export function readChoice(typed, choices, place) {
-  const choice = choices.find(
-    (one) => plainForm(one) === plainForm(typed) || one === numberIn(typed)
-  );
+  const choice = choiceIn(typed, choices);
   if (choice !== undefined) return choice;
   const listed = choices.slice(0, MOST_CHOICES_LISTED).join(', ');
   const ending = choices.length > MOST_CHOICES_LISTED ? ' and so on' : '';

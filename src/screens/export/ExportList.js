@@ -3,7 +3,6 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import Notice from '../../components/export/Notice.js';
 import AppText from '../../components/shared/AppText.js';
-import PillButton from '../../components/shared/PillButton.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
@@ -18,9 +17,11 @@ export default function ExportList({ onPublish }) {
 
   if (error) {
     return (
-      <Notice title="Could not list the exports" message={error.message}>
-        <PillButton label="Retry" onPress={mixdowns.retryLoad} />
-      </Notice>
+      <Notice
+        title="Could not list the exports"
+        message={error.message}
+        onRetry={mixdowns.retryLoad}
+      />
     );
   }
   if (!isLoaded) return <ActivityIndicator color={PALETTE.teal} />;

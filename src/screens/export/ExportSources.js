@@ -8,6 +8,7 @@ import { useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { bounceLength, whereToFind } from '../../model/audioExport.js';
 import { formatDuration } from '../../utils/fileFacts.js';
+import { formatCount } from '../../utils/units.js';
 import { useTask } from '../useTask.js';
 import { useRecording } from './useRecording.js';
 import { useToastOnceClosed } from './useToastOnceClosed.js';
@@ -45,7 +46,7 @@ export default function ExportSources({ includeTail, onRecordingStarted }) {
   }
 
   const { bars } = bounceLength(project, 'songBounce');
-  const songCaption = `${bars} ${bars === 1 ? 'bar' : 'bars'} · ${lengthOf('songBounce')}`;
+  const songCaption = `${formatCount(bars, 'bar')} · ${lengthOf('songBounce')}`;
   return (
     <View style={styles.tiles}>
       <SourceTile

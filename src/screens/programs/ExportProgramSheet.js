@@ -51,9 +51,7 @@ export default function ExportProgramSheet({ onClose }) {
   return (
     <Sheet title="Export program" onClose={onClose}>
       {error ? (
-        <Notice title="Could not export the program" message={error.message}>
-          <PillButton label="Retry" onPress={retry} />
-        </Notice>
+        <Notice title="Could not export the program" message={error.message} onRetry={retry} />
       ) : (
         <Notice
           icon="folder-zip-outline"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import AudioRow from '../../components/export/AudioRow.js';
-import { VISIBILITIES } from '../../components/export/SongDetailsForm.js';
+import { VISIBILITIES } from '../../components/publish/SongDetailsForm.js';
 import ConfirmSheet from '../../components/shared/ConfirmSheet.js';
 import PillButton from '../../components/shared/PillButton.js';
 import RoundButton from '../../components/shared/RoundButton.js';

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Notice from '../../components/export/Notice.js';
 import AppText from '../../components/shared/AppText.js';
-import PillButton from '../../components/shared/PillButton.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import OwnSong from './OwnSong.js';
@@ -21,9 +20,11 @@ export default function OwnSongs() {
 
   if (failure) {
     return (
-      <Notice title="Could not list your songs" message={failure.message}>
-        <PillButton label="Retry" onPress={() => setFailure(null)} />
-      </Notice>
+      <Notice
+        title="Could not list your songs"
+        message={failure.message}
+        onRetry={() => setFailure(null)}
+      />
     );
   }
   if (!songs) return <ActivityIndicator color={PALETTE.teal} />;

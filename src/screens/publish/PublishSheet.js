@@ -1,9 +1,8 @@
 import isEqual from 'lodash/isEqual.js';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import Notice from '../../components/export/Notice.js';
-import SongDetailsForm from '../../components/export/SongDetailsForm.js';
+import SongDetailsForm from '../../components/publish/SongDetailsForm.js';
 import PillButton from '../../components/shared/PillButton.js';
 import Sheet from '../../components/shared/Sheet.js';
 import { PALETTE } from '../../constants/palette.js';
@@ -38,7 +37,6 @@ export default function PublishSheet({ exportId, onClose }) {
   }
 
   function handleUpload() {
-    Keyboard.dismiss();
     setIsRevising(false);
     run('Could not publish', async () => {
       await publishing.uploader.upload(exportId, details);

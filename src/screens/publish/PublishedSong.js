@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Notice from '../../components/export/Notice.js';
-import { VISIBILITIES } from '../../components/export/SongDetailsForm.js';
+import { VISIBILITIES } from '../../components/publish/SongDetailsForm.js';
 import AppText from '../../components/shared/AppText.js';
 import PillButton from '../../components/shared/PillButton.js';
 import { GAP, PALETTE } from '../../constants/palette.js';

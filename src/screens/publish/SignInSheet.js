@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import CredentialFields from '../../components/export/CredentialFields.js';
 import Notice from '../../components/export/Notice.js';
+import CredentialFields from '../../components/publish/CredentialFields.js';
 import AppText from '../../components/shared/AppText.js';
 import PillButton from '../../components/shared/PillButton.js';
 import Sheet from '../../components/shared/Sheet.js';
@@ -67,9 +67,7 @@ export default function SignInSheet({ reason, onClose }) {
       />
       {reason && !failure && <Notice icon="information" color={PALETTE.gold} message={reason} />}
       {failure && !failure.field && (
-        <Notice message={failure.message}>
-          {!wasRefused && <PillButton label="Retry" onPress={handleSubmit} />}
-        </Notice>
+        <Notice message={failure.message} onRetry={wasRefused ? undefined : handleSubmit} />
       )}
       <View style={styles.otherWay}>
         <AppText kind="muted">{question}</AppText>

@@ -1,17 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import attempt from 'lodash/attempt.js';
 import omit from 'lodash/omit.js';
+import omitBy from 'lodash/omitBy.js';
 import { createStore } from 'zustand/vanilla';
 import { exportFormat } from '../../model/formats/exportFormat.js';
+import { keysStartingWith } from '../rowKeys.js';
 
 const PREFIX = 'export:';
 
 const projectPrefix = (projectId) => `${PREFIX}${projectId}:`;
 const keyOf = ({ projectId, id }) => projectPrefix(projectId) + id;
 const projectIdIn = (key) => key.split(':')[1];
-
-const keysStartingWith = async (prefix) =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
 /** Every AudioExport, each in an AsyncStorage row. A row that cannot be read is left as it is. */
 export function createExportRecords() {
@@ -46,8 +45,7 @@ export function createExportRecords() {
     },
 
     async removeAllOf(projectId) {
-      const kept = Object.entries(byId()).filter(([, record]) => record.projectId !== projectId);
-      store.setState({ byId: Object.fromEntries(kept) });
+      store.setState({ byId: omitBy(byId(), { projectId }) });
       for (const key of await keysStartingWith(projectPrefix(projectId))) {
         await AsyncStorage.removeItem(key);
       }

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import attempt from 'lodash/attempt.js';
 import { programFormat } from '../../model/formats/programFormat.js';
 import { nameIn } from '../../model/formats/storedFormat.js';
+import { keysStartingWith } from '../rowKeys.js';
 
 const PREFIX = 'program:';
 
@@ -13,7 +14,7 @@ export const removeProgram = (id) => AsyncStorage.removeItem(PREFIX + id);
 
 /** Gives `{ programs, unreadable }`. A row that cannot be read is `{ id, name, problem }`. */
 export async function readPrograms() {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  const keys = await keysStartingWith(PREFIX);
   const programs = [];
   const unreadable = [];
   for (const [key, text] of await AsyncStorage.multiGet(keys)) {

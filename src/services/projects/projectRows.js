@@ -4,6 +4,7 @@ import attempt from 'lodash/attempt.js';
 import { projectFormat, summaryFormat } from '../../model/formats/projectFormat.js';
 import { nameIn } from '../../model/formats/storedFormat.js';
 import { songLength } from '../../model/songLength.js';
+import { keysStartingWith } from '../rowKeys.js';
 
 const PROJECT_PREFIX = 'project:';
 
@@ -39,9 +40,8 @@ async function summarizeFromProjectRow(id) {
 
 /** One for each project. One that cannot be read has only `id`, `name` and `problem`. */
 export async function readSummaries() {
-  const ids = (await AsyncStorage.getAllKeys())
-    .filter((key) => key.startsWith(PROJECT_PREFIX))
-    .map((key) => key.slice(PROJECT_PREFIX.length));
+  const keys = await keysStartingWith(PROJECT_PREFIX);
+  const ids = keys.map((key) => key.slice(PROJECT_PREFIX.length));
   const texts = new Map(await AsyncStorage.multiGet(ids.map(summaryKey)));
   const summaries = ids.map((id) => {
     const summary = attempt(summaryFormat.read, texts.get(summaryKey(id)));
