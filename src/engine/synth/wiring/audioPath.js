@@ -3,6 +3,7 @@ import { cutoffOctaves } from '../filters/Cutoff.js';
 import { Amplifier } from '../modules/Amplifier.js';
 import { FilterSection } from '../modules/FilterSection.js';
 import { OpAmp } from '../modules/OpAmp.js';
+import { OscillatorMixer } from '../modules/OscillatorMixer.js';
 import { OutputStage } from '../modules/OutputStage.js';
 import { Downsampler, Upsampler } from '../modules/resamplers.js';
 import { NO_VOLTS, Signal } from '../patching/Signal.js';
@@ -19,13 +20,12 @@ export function wireFilters(parts, { osc1, osc2 }, envelope2) {
       envelope: bay.addInput(`${filter}CutoffIn`, envelope2.outputs.overSustain),
     });
   const inputs = {
-    osc1,
-    osc2,
+    oscillators: rack.add(new OscillatorMixer(panel, { osc1, osc2 }, nextSeed())).mixed,
     audio: rack.add(new Upsampler({ signal: bay.addInput('audioIn', NO_VOLTS) })).doubled,
     highpassOctaves: cutoffOf('highpass'),
     lowpassOctaves: cutoffOf('lowpass'),
   };
-  return rack.add(new FilterSection(panel, inputs, nextSeed())).filtered;
+  return rack.add(new FilterSection(panel, inputs)).filtered;
 }
 
 export function wireAmplifier({ rack, panel, bay }, filtered, envelope2) {
