@@ -9,14 +9,14 @@ const findNoPattern = () => null;
 
 /**
  * Says which program the synth's panels show: the one that `findProgram` finds in an edit store's
- * value. `findPattern` finds the pattern whose sequencer reaches that program, if one does. Both
- * must stay the same between renders.
+ * value. `findPattern` finds, in the store's state, the pattern whose sequencer reaches that
+ * program, if one does. Both must stay the same between renders.
  */
 export function ProgramProvider({ store, findProgram, findPattern = findNoPattern, children }) {
   const source = useMemo(
     () => ({
       store,
-      pick: ({ present }, select) => select(findProgram(present), findPattern(present)),
+      pick: (state, select) => select(findProgram(state.present), findPattern(state)),
       edit: (change, drag) => store.getState().edit((draft) => change(findProgram(draft)), drag),
     }),
     [store, findProgram, findPattern]

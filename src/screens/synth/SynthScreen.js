@@ -1,13 +1,13 @@
-import { useProjectStore, useProjectValue } from '../../contexts/OpenProjectContext.js';
+import { useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { ProgramProvider } from '../../contexts/ProgramContext.js';
 import { HOME_NOTE } from '../../model/panel/keyLayout.js';
-import { editedPattern } from '../../model/pattern.js';
 import { loadProgram } from '../../model/program.js';
 import BrowsingWorkbench from '../programs/BrowsingWorkbench.js';
 import SaveButton from '../programs/SaveButton.js';
 import PlayableKeys from './PlayableKeys.js';
 import PlayingStrip from './PlayingStrip.js';
 import SynthHint from './SynthHint.js';
+import { soundingPattern, useSoundingProject } from './useSoundingProject.js';
 
 const ONE_KEY = [{ note: HOME_NOTE, isBlack: false, left: 0, width: 1 }];
 
@@ -20,10 +20,10 @@ function HomeKey() {
 }
 
 export default function SynthScreen() {
-  const store = useProjectStore();
+  const store = useSoundingProject();
   const handleLoad = (program) => store.getState().edit((project) => loadProgram(project, program));
   return (
-    <ProgramProvider store={store} findProgram={workingSound} findPattern={editedPattern}>
+    <ProgramProvider store={store} findProgram={workingSound} findPattern={soundingPattern}>
       <BrowsingWorkbench
         besidePill={<SaveButton />}
         onLoad={handleLoad}
