@@ -1,11 +1,12 @@
 import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LayoutAnimationConfig } from 'react-native-reanimated';
+import { FadeInUp, FadeOut, LayoutAnimationConfig } from 'react-native-reanimated';
 import { Toaster } from 'sonner-native';
 import { create } from 'zustand';
 import { CORNER, PALETTE } from '../../constants/palette.js';
 
 const BELOW_TOP_BAR = 56;
+const ANIMATION = { enter: FadeInUp.duration(150), exit: FadeOut.duration(150) };
 
 const useLayers = create(() => ({ ids: [] }));
 
@@ -28,6 +29,7 @@ export default function ToastLayer() {
           theme="dark"
           offset={BELOW_TOP_BAR}
           visibleToasts={2}
+          animation={ANIMATION}
           toastOptions={toastStyles}
           // That overlay hides the whole app from VoiceOver for as long as a toast shows.
           fullWindowOverlay={false}
