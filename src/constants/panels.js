@@ -109,3 +109,13 @@ export const WIDE_JACK_ROWS = [
   [ENVELOPES, HOLD, SOURCES, KEYBOARD],
   [SEQUENCER, MOD_AMP, PROCESSOR, KEY_PLACE],
 ];
+
+/** And for a window with the shape of an upright phone. */
+export const NARROW_JACK_ROWS = [
+  [OSCILLATORS],
+  [ENVELOPES, FILTERS],
+  [KEYBOARD, AMP],
+  [LFO, HOLD, MOD_AMP],
+  [SEQUENCER, SOURCES],
+  [PROCESSOR, KEY_PLACE],
+];

@@ -7,8 +7,6 @@ import { useSafePadding } from '../components/shared/useSafePadding.js';
 import { PALETTE } from '../constants/palette.js';
 import { OpenProjectProvider } from '../contexts/OpenProjectContext.js';
 import ProjectsScreen from './projects/ProjectsScreen.js';
-import SaveFailureBanner from './projects/SaveFailureBanner.js';
-import SoundFailureBanner from './soundCheck/SoundFailureBanner.js';
 import WorkspaceScreen from './workspace/WorkspaceScreen.js';
 
 function renderFailure({ error, resetErrorBoundary }) {
@@ -31,8 +29,6 @@ export default function RootScreen() {
 
   return (
     <View style={[styles.page, { paddingTop }]}>
-      <SaveFailureBanner />
-      <SoundFailureBanner />
       <ErrorBoundary fallbackRender={renderFailure} onReset={handleClose}>
         {project ? (
           <OpenProjectProvider key={project.id} project={project}>

@@ -8,6 +8,7 @@ import { housing } from '../shared/housing.js';
 import Icon from '../shared/Icon.js';
 import RoundButton from '../shared/RoundButton.js';
 import Tappable from '../shared/Tappable.js';
+import { useIsNarrow } from '../shared/useIsNarrow.js';
 
 const PROBLEMS = {
   damaged: 'Damaged, so it cannot be opened. It has been left as it is.',
@@ -20,25 +21,28 @@ function describeMusic({ tempo, bars, soundName }) {
 
 export default function ProjectCard({ summary, onOpen, onRename, onDuplicate, onDelete }) {
   const { name, problem } = summary;
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.card}>
       <Tappable name={`Open ${name}`} onPress={onOpen} style={styles.main}>
-        <View style={styles.badge}>
-          <Icon
-            name={problem ? 'alert-circle-outline' : 'sine-wave'}
-            size={24}
-            color={problem ? PALETTE.danger : PALETTE.purpleText}
-          />
-        </View>
+        {!isNarrow && (
+          <View style={styles.badge}>
+            <Icon
+              name={problem ? 'alert-circle-outline' : 'sine-wave'}
+              size={24}
+              color={problem ? PALETTE.danger : PALETTE.purpleText}
+            />
+          </View>
+        )}
         <View style={styles.words}>
-          <AppText kind="strong" numberOfLines={1} style={styles.name}>
+          <AppText kind="strong" numberOfLines={2} style={styles.name}>
             {name}
           </AppText>
           <AppText kind="muted">
             {problem ? PROBLEMS[problem] : `Modified ${formatDateTime(summary.updatedAt)}`}
           </AppText>
         </View>
-        {!problem && (
+        {!problem && !isNarrow && (
           <AppText kind="value" numberOfLines={1} style={styles.music}>
             {describeMusic(summary)}
           </AppText>

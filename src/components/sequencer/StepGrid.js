@@ -7,7 +7,7 @@ import StepMarker from '../shared/StepMarker.js';
 
 const BEATS = chunk(range(STEPS_PER_BAR), STEPS_PER_BEAT);
 
-/** A bar's steps in one or two `rows`, shaded by beat, with a frame on the `playingStep`. */
+/** A bar's steps in one, two or four `rows`, shaded by beat, with the `playingStep` framed. */
 export default function StepGrid({ name, rows, playingStep, renderStep, style }) {
   return (
     <View style={[styles.grid, style]}>

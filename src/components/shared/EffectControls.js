@@ -36,8 +36,9 @@ const Bypass = memo(function Bypass({ name, isBypassed, onEdit }) {
 
 /**
  * An effect slot's selector, two knobs and bypass: in a row, or with the selector over the bypass
- * if it `isStacked`. `name` is such as "Insert effect". `onEdit((slot) => { … }, drag)` changes a
- * draft of the slot, and should stay the same between renders.
+ * if it `isStacked`. Without a `knobSize` the knobs fit a toolbar. `name` is such as "Insert
+ * effect". `onEdit((slot) => { … }, drag)` changes a draft of the slot, and should stay the same
+ * between renders.
  */
 export default function EffectControls({ name, slot, onEdit, isStacked, knobSize, style }) {
   const effect = { name, isBypassed: slot.bypass, onEdit };
@@ -55,7 +56,7 @@ export default function EffectControls({ name, slot, onEdit, isStacked, knobSize
           knob={knob}
           position={slot.params[id]}
           size={knobSize}
-          isTextBeside={!isStacked}
+          isTextBeside={knobSize === undefined}
         />
       ))}
       {!isStacked && <Bypass {...effect} />}

@@ -17,5 +17,5 @@ export default memo(function EffectRotary({ name, id, knob, isBypassed, onEdit, 
 const styles = StyleSheet.create({
   beside: { width: 106 },
   fill: { flex: 1 },
-  bypassed: { opacity: 0.6 },
+  bypassed: { opacity: 0.75 },
 });

@@ -5,13 +5,16 @@ import { housing } from './housing.js';
 import Icon from './Icon.js';
 import RoundButton from './RoundButton.js';
 
+/** Only its button takes touches, so whatever it lies over can still be played. */
 export default function HintCard({ text, onDismiss, style }) {
   return (
     <View style={[styles.card, style]}>
-      <Icon name="lightbulb-on-outline" color={PALETTE.gold} />
-      <AppText kind="muted" color={PALETTE.text} style={styles.text}>
-        {text}
-      </AppText>
+      <View style={styles.words}>
+        <Icon name="lightbulb-on-outline" color={PALETTE.gold} />
+        <AppText kind="muted" color={PALETTE.text} style={styles.text}>
+          {text}
+        </AppText>
+      </View>
       <RoundButton name="Dismiss hint" icon="close" tone="quiet" onPress={onDismiss} />
     </View>
   );
@@ -22,9 +25,16 @@ const styles = StyleSheet.create({
     ...housing(PALETTE.card, PALETTE.gold),
     flexDirection: 'row',
     alignItems: 'center',
-    gap: GAP.sm,
+    pointerEvents: 'box-none',
     paddingLeft: 12,
     boxShadow: `0 4px 16px ${PALETTE.scrim}`,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+    pointerEvents: 'none',
+  },
+  text: { flex: 1 },
 });

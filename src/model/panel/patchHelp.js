@@ -3,7 +3,8 @@
 import { JACKS } from '../../constants/jacks.js';
 import { CONTROL_PLATES } from '../../constants/panels.js';
 import { endsOf, isInput, isSequencerCable } from '../cables.js';
-import { cableInto, idleInputs } from './wiring.js';
+import { parseDestination } from '../destinations.js';
+import { cableInto, idleInputs, shutInputs } from './wiring.js';
 
 export const GENERAL_HELP = {
   title: 'Patch panel',
@@ -34,7 +35,8 @@ function describeInputWiring(cables, jackId) {
   const cable = cableInto(cables, jackId);
   if (!cable) return `Without a cable it gets ${normal}.`;
   const source = JACKS[cable.fromJack].name;
-  if (isSequencerCable(cable)) return `Fed by ${source}, as set on the Sequencer tab.`;
+  if (isSequencerCable(cable))
+    return `Fed by ${source} while this pattern plays, as set on the Sequencer tab.`;
   return `Fed by ${source}. Without a cable it gets ${normal}.`;
 }
 
@@ -106,9 +108,16 @@ function explainIdleCable(wiring) {
 }
 
 /** Explains what a finger is doing, or else an idle cable, or else the last jack touched. */
-export function explainTouch(wiring, { held, lead, targetJack, probedJack }) {
+export function explainTouch(wiring, { held, lead, targetJack, probedJack, isBeingRead }) {
   if (lead) return explainLead(wiring, lead, targetJack);
   if (held) return held.cable ? explainCable(held.cable) : explainJack(wiring, held.jackId);
   const lastJack = probedJack ? explainJack(wiring, probedJack) : null;
-  return lastJack?.isWarning ? lastJack : (explainIdleCable(wiring) ?? lastJack);
+  return isBeingRead || lastJack?.isWarning ? lastJack : (explainIdleCable(wiring) ?? lastJack);
+}
+
+/** Why a channel's voltage to `destination` cannot be heard, or undefined if nothing stops it. */
+export function explainIdleDestination(program, pattern, destination) {
+  const { kind, target } = parseDestination(destination);
+  const isShut = kind === 'cv' && shutInputs(program, pattern).includes(target);
+  return isShut ? shutWarning(target).detail : undefined;
 }

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
 import { useIsUpright } from '../../components/shared/useIsUpright.js';
 import { GAP } from '../../constants/palette.js';
 import SampleEditor from './editor/SampleEditor.js';
@@ -9,7 +10,8 @@ import PartSettings from './PartSettings.js';
 
 export default function DrumsScreen() {
   const isUpright = useIsUpright();
-  const isCompact = useIsCompact() && !isUpright;
+  const isNarrow = useIsNarrow();
+  const isCompact = useIsCompact() && (isNarrow || !isUpright);
   const [row, setRow] = useState(0);
   const [isSampling, setIsSampling] = useState(false);
 

@@ -49,5 +49,5 @@ export default function EmptyPartOffer() {
 }
 
 const styles = StyleSheet.create({
-  hint: { flex: 1, alignSelf: 'stretch' },
+  hint: { flexGrow: 1, flexShrink: 1, flexBasis: 300, alignSelf: 'stretch' },
 });

@@ -5,6 +5,7 @@ import SilentLane from '../../components/drums/SilentLane.js';
 import StepNumbers from '../../components/drums/StepNumbers.js';
 import AppText from '../../components/shared/AppText.js';
 import Faceplate from '../../components/shared/Faceplate.js';
+import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { DRUM_PART_COUNT } from '../../constants/studio.js';
 import { partName } from '../../model/drumParts.js';
@@ -40,9 +41,10 @@ const Lane = memo(function Lane({ row, onSample }) {
 
 /** The six parts, each a pad and its steps. A phone has no room for mute and solo in the rows. */
 export default function PartRows({ isCompact, selectedRow, onSelect, onSample }) {
+  const isNarrow = useIsNarrow();
   const rows = range(DRUM_PART_COUNT).map((row) => (
-    <View key={row} style={styles.row}>
-      <View style={[styles.head, isCompact && styles.compactHead]}>
+    <View key={row} style={isNarrow ? styles.stackedRow : styles.row}>
+      <View style={isNarrow ? styles.headAbove : [styles.head, isCompact && styles.compactHead]}>
         <PartPad
           row={row}
           isCompact={isCompact}
@@ -83,6 +85,8 @@ const styles = StyleSheet.create({
   },
   row: { flex: 1, flexDirection: 'row' },
   head: { width: 228, flexDirection: 'row', gap: GAP.sm, marginVertical: 2, marginRight: GAP.sm },
+  stackedRow: { flex: 1, paddingBottom: GAP.xs },
+  headAbove: { flex: 0.8, margin: 2 },
   compactHead: { width: 98, marginRight: 2 },
   muteSolo: { alignItems: 'center' },
 });

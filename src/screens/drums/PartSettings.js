@@ -3,6 +3,7 @@ import Faceplate from '../../components/shared/Faceplate.js';
 import PillButton from '../../components/shared/PillButton.js';
 import StepOrderPills from '../../components/shared/StepOrderPills.js';
 import ValueRotary from '../../components/shared/ValueRotary.js';
+import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
 import { DRUM_NOTE, DRUM_VOLUME, PAN } from '../../constants/mixControls.js';
 import { GAP } from '../../constants/palette.js';
 import { partName } from '../../model/drumParts.js';
@@ -38,6 +39,7 @@ function PartStepOrder({ row, pillStyle }) {
 
 /** The selected part's sample, knobs and step order: a plate on a tablet, one line on a phone. */
 export default function PartSettings({ row, isCompact, onSample }) {
+  const isNarrow = useIsNarrow();
   const sampleState = useSampleState(row);
   const isEmpty = sampleState === 'empty';
   const sampleButton = (
@@ -52,7 +54,7 @@ export default function PartSettings({ row, isCompact, onSample }) {
 
   if (isCompact) {
     return (
-      <View style={styles.line}>
+      <View style={[styles.line, isNarrow && styles.wrapping]}>
         {sampleButton}
         {isEmpty ? (
           <EmptyPartOffer />
@@ -101,7 +103,8 @@ const styles = StyleSheet.create({
   knob: { width: 72, flexGrow: 1 },
   order: { minWidth: 164, gap: GAP.xs, padding: GAP.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: GAP.xs },
+  wrapping: { flexWrap: 'wrap' },
   compactSample: { flexGrow: 1, flexBasis: 66, maxWidth: 98, paddingHorizontal: 0 },
   compactKnob: { flexGrow: 1, flexShrink: 1, flexBasis: 86 },
-  compactPill: { paddingLeft: GAP.sm, paddingRight: 2 },
+  compactPill: { flexGrow: 1, paddingLeft: GAP.sm, paddingRight: 2 },
 });

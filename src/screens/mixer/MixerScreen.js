@@ -37,6 +37,6 @@ export default function MixerScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  bridge: { flexDirection: 'row' },
+  bridge: { flexDirection: 'row', flexWrap: 'wrap' },
   effect: { flexGrow: 1, flexBasis: 260 },
 });

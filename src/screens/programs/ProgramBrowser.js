@@ -6,6 +6,7 @@ import ChoicePill from '../../components/shared/ChoicePill.js';
 import Faceplate from '../../components/shared/Faceplate.js';
 import PillButton from '../../components/shared/PillButton.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import ProgramActions from './ProgramActions.js';
@@ -13,7 +14,7 @@ import ProgramShelf from './ProgramShelf.js';
 import { useLibrary } from './useLibrary.js';
 import { OWN_SHELF, useShelves } from './useShelves.js';
 
-const RAIL_FROM_HEIGHT = 740;
+const GRID_FROM_HEIGHT = 740;
 
 function OwnShelfNotice({ isEmpty }) {
   const { programs } = useServices();
@@ -36,24 +37,25 @@ function OwnShelfNotice({ isEmpty }) {
 
 /** Templates and user programs, in place of the synth's panels so that the keys stay playable. */
 export default function ProgramBrowser({ onLoad, onClose }) {
-  const hasRail = useWindowDimensions().height >= RAIL_FROM_HEIGHT;
+  const isTall = useWindowDimensions().height >= GRID_FROM_HEIGHT;
+  const isNarrow = useIsNarrow();
   const columns = useIsCompact() ? 2 : 3;
   const { shelf, entries, options, choose } = useShelves();
   const shelfChoice = { name: 'Category', options, value: shelf, onChange: choose };
 
   const openShelf = (
-    <View key={`${shelf} ${hasRail} ${columns}`} style={styles.fill}>
+    <View key={`${shelf} ${isTall} ${columns}`} style={styles.fill}>
       {shelf === OWN_SHELF && <OwnShelfNotice isEmpty={entries.length === 0} />}
       {entries.length > 0 && (
-        <ProgramShelf entries={entries} columns={hasRail ? columns : undefined} onLoad={onLoad} />
+        <ProgramShelf entries={entries} columns={isTall ? columns : undefined} onLoad={onLoad} />
       )}
     </View>
   );
 
-  if (!hasRail) {
+  if (isNarrow || !isTall) {
     return (
-      <Faceplate style={styles.strip}>
-        <View style={styles.stripControls}>
+      <Faceplate style={isNarrow ? styles.stack : styles.strip}>
+        <View style={isNarrow ? styles.stackControls : styles.stripControls}>
           <ChoicePill {...shelfChoice} />
           <ProgramActions isTight onLoad={onLoad} />
         </View>
@@ -79,6 +81,8 @@ export default function ProgramBrowser({ onLoad, onClose }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: GAP.xs },
+  stack: { flex: 1, paddingRight: GAP.sm },
+  stackControls: { gap: GAP.xs, padding: GAP.sm, paddingRight: 0 },
   strip: { flex: 1, flexDirection: 'row', padding: GAP.xs },
   stripControls: {
     width: 226,

@@ -5,11 +5,15 @@ import { useStore } from 'zustand';
 import ProjectsHeader from '../../components/projects/ProjectsHeader.js';
 import EmptyState from '../../components/shared/EmptyState.js';
 import PillButton from '../../components/shared/PillButton.js';
+import ProblemBanner from '../../components/shared/ProblemBanner.js';
+import RoundButton from '../../components/shared/RoundButton.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
 import { useSafePadding } from '../../components/shared/useSafePadding.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import SoundCheckButton from '../soundCheck/SoundCheckButton.js';
+import { useLastingProblem } from '../useLastingProblem.js';
 import NewProjectSheet from './NewProjectSheet.js';
 import ProjectList from './ProjectList.js';
 
@@ -17,14 +21,15 @@ export default function ProjectsScreen({ onOpen }) {
   const { projects } = useServices();
   const { summariesById, error } = useStore(projects.list);
   const [isChoosingNew, setIsChoosingNew] = useState(false);
+  const problem = useLastingProblem();
+  const isNarrow = useIsNarrow();
   const margin = useIsCompact() ? 12 : GAP.xl;
   const { paddingLeft, paddingRight } = useSafePadding(margin);
   const summaries = orderBy(summariesById, ({ updatedAt = '' }) => updatedAt, 'desc');
 
-  const handleNew = () => setIsChoosingNew(true);
-  const newButton = (
-    <PillButton label="New project" icon="plus" tone="selected" onPress={handleNew} />
-  );
+  const newProps = { icon: 'plus', tone: 'selected', onPress: () => setIsChoosingNew(true) };
+  const newButton = <PillButton label="New project" {...newProps} />;
+  const headerButton = isNarrow ? <RoundButton name="New project" {...newProps} /> : newButton;
 
   function renderContent() {
     if (error) {
@@ -55,8 +60,9 @@ export default function ProjectsScreen({ onOpen }) {
     <View style={[styles.fill, { paddingLeft, paddingRight, paddingTop: margin }]}>
       <ProjectsHeader>
         <SoundCheckButton />
-        {summaries.length > 0 && newButton}
+        {summaries.length > 0 && headerButton}
       </ProjectsHeader>
+      {problem && <ProblemBanner {...problem} style={styles.problem} />}
       {renderContent()}
       {isChoosingNew && (
         <NewProjectSheet onCreated={onOpen} onClose={() => setIsChoosingNew(false)} />
@@ -67,4 +73,5 @@ export default function ProjectsScreen({ onOpen }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  problem: { marginTop: 12 },
 });

@@ -1,9 +1,15 @@
 import pick from 'lodash/pick.js';
+import { toast } from 'sonner-native';
 import { useShallow } from 'zustand/react/shallow';
 import ChoicePill from '../../components/shared/ChoicePill.js';
 import StepOrderPills from '../../components/shared/StepOrderPills.js';
-import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
+import {
+  useProjectEdit,
+  useProjectStore,
+  useProjectValue,
+} from '../../contexts/OpenProjectContext.js';
 import { DESTINATIONS, parseDestination } from '../../model/destinations.js';
+import { explainIdleDestination } from '../../model/panel/patchHelp.js';
 import { editedPattern } from '../../model/pattern.js';
 import {
   channelName,
@@ -30,6 +36,7 @@ const selectDestinations = (project) =>
 
 /** A channel's four choosers, for the parent to lay out in a row. */
 export default function ChannelSettings({ row, pillStyle, destinationStyle }) {
+  const store = useProjectStore();
   const edit = useProjectEdit();
   const destinations = useProjectValue(useShallow(selectDestinations));
   const { triggerSource, ...stepOrder } = useProjectValue(
@@ -41,6 +48,13 @@ export default function ChannelSettings({ row, pillStyle, destinationStyle }) {
   const handleChange = (change) =>
     edit((project) => Object.assign(editedChannel(project, row), change));
 
+  function handleDestination(destination) {
+    edit((project) => setDestination(project, row, destination));
+    const project = store.getState().present;
+    const warning = explainIdleDestination(project.program, editedPattern(project), destination);
+    if (warning) toast.warning(warning, { description: 'It is marked on the Synth tab.' });
+  }
+
   return (
     <>
       <ChoicePill
@@ -48,7 +62,7 @@ export default function ChannelSettings({ row, pillStyle, destinationStyle }) {
         options={DESTINATION_OPTIONS.map((each) => ({ ...each, disabled: isTaken(each.value) }))}
         value={destinations[row]}
         tone="selected"
-        onChange={(destination) => edit((project) => setDestination(project, row, destination))}
+        onChange={handleDestination}
         style={destinationStyle}
       />
       <StepOrderPills name={name} {...stepOrder} onChange={handleChange} pillStyle={pillStyle} />

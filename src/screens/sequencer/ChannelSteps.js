@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import StepGrid from '../../components/sequencer/StepGrid.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
 import { TOUCH_SIZE } from '../../constants/palette.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { channelName, editedChannel } from '../../model/sequencerChannel.js';
@@ -17,10 +18,12 @@ const tabletKnobSize = ({ width, height }) =>
 
 export default function ChannelSteps({ row, style }) {
   const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   const windowSize = useWindowDimensions();
   const stepCount = useProjectValue((project) => editedChannel(project, row).stepCount);
   const playingStep = usePlayingStep('channelSteps', row);
   const knobSize = isCompact ? TOUCH_SIZE : tabletKnobSize(windowSize);
+  const compactRows = isNarrow ? 4 : 2;
 
   const renderStep = (step) => (
     <View key={step} style={[styles.step, step >= stepCount && styles.unused]}>
@@ -32,7 +35,7 @@ export default function ChannelSteps({ row, style }) {
   return (
     <StepGrid
       name={channelName(row)}
-      rows={isCompact ? 2 : 1}
+      rows={isCompact ? compactRows : 1}
       playingStep={playingStep}
       renderStep={renderStep}
       style={style}

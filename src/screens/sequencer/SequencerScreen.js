@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Faceplate from '../../components/shared/Faceplate.js';
 import PillGroup from '../../components/shared/PillGroup.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
 import { GAP } from '../../constants/palette.js';
 import { SEQUENCER_CHANNEL_COUNT } from '../../constants/studio.js';
 import ChannelPlate from './ChannelPlate.js';
@@ -16,6 +17,7 @@ const UPRIGHT_TABLET_HEIGHT = 1000;
 
 export default function SequencerScreen() {
   const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   const { height } = useWindowDimensions();
   const [shownRow, setShownRow] = useState(0);
 
@@ -31,7 +33,7 @@ export default function SequencerScreen() {
 
   return (
     <View style={styles.oneChannel}>
-      <View style={styles.toolbar}>
+      <View style={[styles.toolbar, isNarrow && styles.wrapping]}>
         <PillGroup
           name="Channel"
           options={ROW_OPTIONS}
@@ -56,8 +58,9 @@ const styles = StyleSheet.create({
   allChannels: { flex: 1, gap: GAP.sm },
   oneChannel: { flex: 1, gap: GAP.xs },
   toolbar: { flexDirection: 'row', gap: GAP.xs },
+  wrapping: { flexWrap: 'wrap' },
   channelPill: { paddingHorizontal: 0 },
-  destination: { flexGrow: 2, flexShrink: 1, marginLeft: GAP.xs },
+  destination: { flexGrow: 2, flexShrink: 1, flexBasis: 200, marginLeft: GAP.xs },
   pill: { flexGrow: 1 },
   steps: { flex: 1 },
 });

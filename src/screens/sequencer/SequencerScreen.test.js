@@ -138,3 +138,12 @@ test('the hidden tab watches nothing', async () => {
 
   expect(fake.watched).toEqual([]);
 });
+
+test('a voltage sent to an input whose depth knob is at zero says which knob to turn', async () => {
+  await openSequencer();
+
+  await press('Channel 1 destination: Note');
+  await press('CV to Hi-pass');
+
+  expect(await screen.findByText(/turn up its depth knob in High-pass/)).toBeOnTheScreen();
+});

@@ -2,37 +2,19 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import HelpLine from '../../components/shared/HelpLine.js';
 import PillButton from '../../components/shared/PillButton.js';
-import PillGroup from '../../components/shared/PillGroup.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
 import { useIsShort } from '../../components/shared/useIsShort.js';
 import { useIsUpright } from '../../components/shared/useIsUpright.js';
 import { GAP } from '../../constants/palette.js';
-import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
+import { useProjectValue } from '../../contexts/OpenProjectContext.js';
 import MasterLevel from '../mixer/MasterLevel.js';
 import SwingControl from '../workspace/SwingControl.js';
 import TempoControl from '../workspace/TempoControl.js';
 import ArrangementPlate from './ArrangementPlate.js';
 import MiniMixer from './MiniMixer.js';
 import PatternsPlate from './PatternsPlate.js';
-
-const MODES = [
-  { value: 'pattern', label: 'Pattern mode' },
-  { value: 'song', label: 'Song mode' },
-];
-
-function PlayModeSwitch({ pillStyle }) {
-  const edit = useProjectEdit();
-  const mode = useProjectValue((project) => project.mode);
-  return (
-    <PillGroup
-      name="Play mode"
-      options={MODES}
-      value={mode}
-      onChange={(chosen) => edit((project) => (project.mode = chosen))}
-      pillStyle={pillStyle}
-    />
-  );
-}
+import PlayModeSwitch from './PlayModeSwitch.js';
 
 function BrushHelp({ isErasing }) {
   const currentPattern = useProjectValue((project) => project.currentPattern);
@@ -42,7 +24,8 @@ function BrushHelp({ isErasing }) {
 
 export default function SongScreen() {
   const gap = useIsCompact() ? GAP.xs : GAP.sm;
-  const isMixerBelow = !useIsShort();
+  const isNarrow = useIsNarrow();
+  const isMixerBelow = !useIsShort() && !isNarrow;
   const isUpright = useIsUpright();
   const [wantsMixer, setWantsMixer] = useState(false);
   const [isErasing, setIsErasing] = useState(false);
@@ -52,7 +35,7 @@ export default function SongScreen() {
   return (
     <View style={[styles.fill, { gap }]}>
       {/* The tempo field is at the top, where the on-screen keyboard cannot cover it. */}
-      <View style={[styles.row, { gap }]}>
+      <View style={[styles.row, { gap }, isNarrow && styles.wrapping]}>
         <PlayModeSwitch pillStyle={styles.pill} />
         <TempoControl name="Song tempo" />
         <SwingControl name="Song swing" />
@@ -96,6 +79,7 @@ export default function SongScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
   pill: { flexShrink: 1, paddingHorizontal: 12 },
   help: { flex: 1, justifyContent: 'center' },
   master: { width: 108 },

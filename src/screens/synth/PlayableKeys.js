@@ -1,16 +1,20 @@
 import Keybed from '../../components/synth/Keybed.js';
 import { useServices } from '../../contexts/ServicesContext.js';
+import { followHint } from './synthHints.js';
 import { useHolds } from './useHolds.js';
 
 /** Keys from layOutKeys that play the keyboard voice, moved by `semitones`. */
 export default function PlayableKeys({ keys, semitones }) {
-  const { sound, haptics } = useServices();
+  const { sound, haptics, settings } = useServices();
   const { held, press, release, strike } = useHolds({
     onStart(note) {
       sound.noteOn('keyboard', note);
       haptics.tap();
     },
-    onEnd: (note) => sound.noteOff('keyboard', note),
+    onEnd(note) {
+      sound.noteOff('keyboard', note);
+      followHint(settings, 'playing');
+    },
   });
 
   return (

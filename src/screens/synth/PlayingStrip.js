@@ -6,6 +6,7 @@ import { housing } from '../../components/shared/housing.js';
 import Icon from '../../components/shared/Icon.js';
 import Tappable from '../../components/shared/Tappable.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
 import { GAP, PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
 import { KEYBOARD_WIDTHS } from '../../constants/studio.js';
 import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
@@ -47,9 +48,9 @@ function OctaveReadout({ label }) {
   );
 }
 
-function OpenControls() {
+function OpenControls({ style }) {
   return (
-    <View style={styles.column}>
+    <View style={style}>
       <View style={styles.row}>
         <TriggerButton />
         <WidthChoice />
@@ -92,10 +93,24 @@ function FoldingControls() {
 /** The wheel, the button and the project's keyboard. */
 export default function PlayingStrip() {
   const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
+
+  if (isNarrow) {
+    return (
+      <View style={styles.stack}>
+        <ProjectKeys />
+        <View style={styles.underKeys}>
+          <WheelControl />
+          <OpenControls style={styles.sideBySide} />
+        </View>
+      </View>
+    );
+  }
+
   return (
     <View style={[styles.strip, { gap: isCompact ? GAP.xs : GAP.sm }]}>
       <WheelControl />
-      {isCompact ? <FoldingControls /> : <OpenControls />}
+      {isCompact ? <FoldingControls /> : <OpenControls style={styles.column} />}
       <ProjectKeys />
     </View>
   );
@@ -103,9 +118,22 @@ export default function PlayingStrip() {
 
 const styles = StyleSheet.create({
   strip: { flex: 1, flexDirection: 'row' },
+  stack: { flex: 1, gap: GAP.xs },
+  underKeys: { height: 76, flexDirection: 'row' },
+  sideBySide: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
   column: { justifyContent: 'space-evenly' },
   row: { flexDirection: 'row', gap: GAP.xs },
-  octaveRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  octaveRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: GAP.xs,
+  },
   octaveStack: { flexDirection: 'column-reverse', justifyContent: 'space-evenly' },
   readout: { alignItems: 'center', gap: 2 },
   fold: { ...housing(), width: TOUCH_SIZE, alignItems: 'center', justifyContent: 'space-evenly' },

@@ -1,10 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 import { touch, turn } from '../../../test/app/fingers.js';
 import { PHONE, press, TABLET } from '../../../test/app/renderApp.js';
-import { openSynth, touchKey } from '../../../test/app/synth.js';
+import { dragOnPanel, openSynth, TABLET_JACKS, touchKey } from '../../../test/app/synth.js';
 import { CONTROLS } from '../../constants/controls.js';
 
 const UPRIGHT_TABLET = { width: 820, height: 1180 };
+const UPRIGHT_PHONE = { width: 390, height: 844 };
 
 const KNOB_NAMES = Object.values(CONTROLS)
   .filter((control) => control !== CONTROLS.filterCircuit)
@@ -17,6 +18,7 @@ test.each([
   ['a tablet', TABLET, []],
   ['an upright tablet', UPRIGHT_TABLET, ['Patch']],
   ['a phone', PHONE, ['Filters', 'Env', 'Mod', 'Amp', 'Effect']],
+  ['an upright phone', UPRIGHT_PHONE, ['Filters', 'Mod', 'Effect']],
 ])('every knob can be reached on %s', async (_, size, sections) => {
   await openSynth({ size });
   const names = shownKnobNames();
@@ -104,4 +106,25 @@ test('dismissing a hint brings the next, until none is left', async () => {
   }
 
   expect(screen.queryByLabelText('Dismiss hint')).toBeNull();
+});
+
+test('playing, turning a knob and patching dismiss the hints that ask for them', async () => {
+  const { lfoWaveOut, gainIn } = TABLET_JACKS.jacks;
+  await openSynth();
+
+  await (await touchKey(60)).lift();
+  await turn(screen.getByLabelText('Glide'), 20);
+  await (await dragOnPanel(lfoWaveOut, gainIn)).lift();
+  await press('Show the output on the scope');
+
+  expect(screen.queryByLabelText('Dismiss hint')).toBeNull();
+});
+
+test('a hint that has not had its turn outlasts what it asks for', async () => {
+  await openSynth();
+  await turn(screen.getByLabelText('Glide'), 20);
+
+  await press('Dismiss hint');
+
+  expect(screen.getByText(/tap it twice to reset/)).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import FullWorkbench from './FullWorkbench.js';
  *   auditionKey   plays the sound while a phone's patch panel takes the strip's room
  *   cover         if given, is shown in place of the panels, with the strip still playable
  *   onUncover     asks for the cover to go, because a phone's section was chosen
- *   hint          borrows a tablet's help line, and on a phone lies where it places itself
+ *   hint          borrows a tablet's help line, and on a phone lies over the strip
  */
 export default function SynthWorkbench(props) {
   return useIsCompact() ? <CompactWorkbench {...props} /> : <FullWorkbench {...props} />;

@@ -1,31 +1,71 @@
-import range from 'lodash/range.js';
-import { useState } from 'react';
-import ChoiceSheet from '../../components/shared/ChoiceSheet.js';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import AppText from '../../components/shared/AppText.js';
+import Sheet from '../../components/shared/Sheet.js';
+import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
 import PatternButton from '../../components/workspace/PatternButton.js';
 import { PATTERN_COUNT } from '../../constants/studio.js';
-import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
+import { useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { selectPattern } from '../../model/pattern.js';
+import PatternSlots from '../song/PatternSlots.js';
+import PlayModeSwitch from '../song/PlayModeSwitch.js';
 
-const OPTIONS = range(1, PATTERN_COUNT + 1).map((value) => ({ value, label: String(value) }));
+const SLOT_HEIGHT = 72;
+
+const WHAT_PLAYS = {
+  pattern: 'Play loops the pattern that you edit.',
+  song: 'Play follows the song, so you hear the pattern that you edit only on its bars.',
+};
+
+/** The number of the pattern that plays, or null. */
+function usePlayingPattern() {
+  const { sound } = useServices();
+  const isPlaying = useStore(sound.status, (status) => status.isPlaying);
+  const [index, setIndex] = useState(null);
+
+  useEffect(() => {
+    if (!isPlaying) return undefined;
+    const unwatch = sound.watch('position', ({ patternIndex }) => setIndex(patternIndex));
+    return () => {
+      unwatch();
+      setIndex(null);
+    };
+  }, [sound, isPlaying]);
+
+  return index;
+}
+
+function PatternSheet({ mode, onClose }) {
+  const columns = useIsNarrow() ? 4 : 8;
+  const height = (PATTERN_COUNT / columns) * SLOT_HEIGHT;
+  return (
+    <Sheet title="Switch pattern" width={640} onClose={onClose}>
+      <PatternSlots columns={columns} onChosen={onClose} style={{ height }} />
+      <PlayModeSwitch pillStyle={styles.mode} />
+      <AppText kind="muted">{WHAT_PLAYS[mode]}</AppText>
+    </Sheet>
+  );
+}
 
 export default function PatternControl() {
-  const { createId } = useServices();
   const currentPattern = useProjectValue((project) => project.currentPattern);
-  const edit = useProjectEdit();
+  const mode = useProjectValue((project) => project.mode);
+  const playingPattern = usePlayingPattern();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <PatternButton index={currentPattern} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <ChoiceSheet
-          title="Switch pattern"
-          options={OPTIONS}
-          value={currentPattern}
-          onChange={(index) => edit((project) => selectPattern(project, index, createId()))}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      <PatternButton
+        index={currentPattern}
+        playingIndex={playingPattern}
+        mode={mode}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <PatternSheet mode={mode} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  mode: { flex: 1 },
+});

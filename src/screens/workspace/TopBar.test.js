@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { reportPosition } from '../../../test/app/feeds.js';
 import { turn } from '../../../test/app/fingers.js';
 import { openProject, press } from '../../../test/app/renderApp.js';
 
@@ -56,10 +57,64 @@ test('the pattern number switches pattern', async () => {
   const { fake } = await openProject();
 
   await press('Current pattern: 1');
-  await press('7');
+  await press('Pattern 7, empty');
 
   expect(fake.project.currentPattern).toBe(7);
 });
+
+test('the pattern sheet switches between pattern and song mode', async () => {
+  const { fake } = await openProject();
+
+  await press('Current pattern: 1');
+  await press('Song mode');
+
+  expect(fake.project.mode).toBe('song');
+});
+
+test('the pattern number says so while another pattern plays', async () => {
+  const { fake } = await openProject();
+  await press('Play');
+
+  await reportPosition(fake, { patternIndex: 5 });
+
+  expect(screen.getByLabelText('Current pattern: 1')).toHaveAccessibilityValue({
+    text: 'Pattern 5 is playing',
+  });
+});
+
+test('a name given in the top bar shows in the project list', async () => {
+  await openProject();
+  await press('Rename Test');
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'First light');
+
+  await press('Rename');
+  await press('Go back to projects');
+
+  expect(await screen.findByLabelText('Open First light')).toBeOnTheScreen();
+});
+
+test('Play says why an empty song makes no sound', async () => {
+  await openProject({ edit: (project) => (project.mode = 'song') });
+
+  await press('Play');
+
+  expect(await screen.findByText(/The song is empty/)).toBeOnTheScreen();
+});
+
+test.each(['Stop', 'Go back to projects'])(
+  '%s calls off a Play that waits for drums',
+  async (name) => {
+    const { services } = await openProject();
+    let finishLoading;
+    services.kit.whenLoaded = () => new Promise((resolve) => (finishLoading = resolve));
+    await press('Play');
+
+    await press(name);
+    await act(async () => finishLoading());
+
+    expect(services.sound.status.getState().isPlaying).toBe(false);
+  }
+);
 
 test('Play lights up while the transport runs', async () => {
   await openProject();

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import SlidingWhenNarrow from '../../components/shared/SlidingWhenNarrow.js';
+import SlidingWhenCramped from '../../components/shared/SlidingWhenCramped.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import TopBar from './TopBar.js';
 import WorkspaceTabs from './WorkspaceTabs.js';
@@ -18,12 +18,12 @@ export default function WorkspaceScreen({ onClose }) {
   }, [backButton, onClose]);
 
   return (
-    <SlidingWhenNarrow>
+    <SlidingWhenCramped>
       <View style={styles.workspace}>
         <TopBar onClose={onClose} />
         <WorkspaceTabs />
       </View>
-    </SlidingWhenNarrow>
+    </SlidingWhenCramped>
   );
 }
 

@@ -7,15 +7,26 @@ import { GAP, PALETTE } from '../../constants/palette.js';
 import { ProjectWhileShown } from '../../contexts/OpenProjectContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import SoundCheckButton from '../soundCheck/SoundCheckButton.js';
+import { useLastingProblem } from '../useLastingProblem.js';
 import { TABS } from './tabs.js';
 
 const Tabs = createBottomTabNavigator();
 
-const renderTabBar = ({ state, navigation }) => (
-  <TabBar tabs={TABS} currentName={state.routeNames[state.index]} onSelect={navigation.navigate}>
-    <SoundCheckButton tone="quiet" />
-  </TabBar>
-);
+function BottomBar({ state, navigation }) {
+  const problem = useLastingProblem();
+  return (
+    <TabBar
+      tabs={TABS}
+      currentName={state.routeNames[state.index]}
+      problem={problem}
+      onSelect={navigation.navigate}
+    >
+      <SoundCheckButton tone="quiet" />
+    </TabBar>
+  );
+}
+
+const renderTabBar = (props) => <BottomBar {...props} />;
 
 const renderTab = ({ children }) => <ProjectWhileShown>{children}</ProjectWhileShown>;
 

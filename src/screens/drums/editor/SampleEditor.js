@@ -5,8 +5,9 @@ import AppText from '../../../components/shared/AppText.js';
 import Overlay from '../../../components/shared/Overlay.js';
 import PillButton from '../../../components/shared/PillButton.js';
 import RoundButton from '../../../components/shared/RoundButton.js';
-import SlidingWhenNarrow from '../../../components/shared/SlidingWhenNarrow.js';
+import SlidingWhenCramped from '../../../components/shared/SlidingWhenCramped.js';
 import { useIsCompact } from '../../../components/shared/useIsCompact.js';
+import { useIsNarrow } from '../../../components/shared/useIsNarrow.js';
 import { useSafePadding } from '../../../components/shared/useSafePadding.js';
 import { GAP, PALETTE, PART_COLORS } from '../../../constants/palette.js';
 import { createEditStore } from '../../../contexts/editStore.js';
@@ -20,6 +21,7 @@ import { useCapture } from './useCapture.js';
 /** Where a part's sound is made. It has its own undo, and changes the project only by a capture. */
 export default function SampleEditor({ row, onClose }) {
   const gap = useIsCompact() ? GAP.xs : GAP.sm;
+  const isNarrow = useIsNarrow();
   const safePadding = useSafePadding(gap);
   const partRecipe = useProjectValue((project) => recipeOfPart(project, row));
   const [recipeStore] = useState(() => createEditStore(partRecipe));
@@ -61,9 +63,9 @@ export default function SampleEditor({ row, onClose }) {
   );
   return (
     <Overlay onClose={handleClose}>
-      <SlidingWhenNarrow>
+      <SlidingWhenCramped>
         <View style={[styles.page, safePadding, { gap }]}>
-          <View style={[styles.header, { gap, paddingBottom: gap }]}>
+          <View style={[styles.header, { gap, paddingBottom: gap }, isNarrow && styles.wrapping]}>
             {isConfirming ? (
               <DiscardQuestion onKeep={() => setIsConfirming(false)} onDiscard={onClose} />
             ) : (
@@ -72,7 +74,7 @@ export default function SampleEditor({ row, onClose }) {
           </View>
           <RecipeSynth recipeStore={recipeStore} />
         </View>
-      </SlidingWhenNarrow>
+      </SlidingWhenCramped>
     </Overlay>
   );
 }
@@ -85,6 +87,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: PALETTE.goldRule,
   },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
   stripe: { width: 5, height: 24, borderRadius: 2, marginLeft: GAP.xs },
-  title: { flex: 1, marginLeft: GAP.xs },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 190, marginLeft: GAP.xs },
 });

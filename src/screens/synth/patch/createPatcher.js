@@ -7,22 +7,25 @@ import { cableName } from '../../../model/panel/patchHelp.js';
 import { allCables } from '../../../model/panel/wiring.js';
 
 const LONG_PRESS_MS = 500;
+const READING_MS = 3000;
 const DRAG_SLOP_POINTS = 10;
 
-const UNTOUCHED = { held: null, lead: null, point: null, targetJack: null };
+const UNTOUCHED = { held: null, lead: null, point: null, targetJack: null, isBeingRead: false };
 
 /**
  * Follows one finger over the patch panel, and edits the program's cables as it asks. The store has
  * the finger's `held` and `lead` (see patchGestures.js), the lead's `point` and `targetJack`, and
- * `probedJack`, the last jack touched.
+ * `probedJack`, the last jack touched. A jack `isBeingRead` for a moment after a tap on it.
  */
-export function createPatcher({ read, edit, haptics, createId }) {
+export function createPatcher({ read, edit, haptics, createId, onPlugged }) {
   const store = createStore(() => ({ ...UNTOUCHED, probedJack: null }));
   let patchingFinger = null;
   let longPressTimer = null;
+  let readingTimer = null;
 
   function letGo() {
     clearTimeout(longPressTimer);
+    clearTimeout(readingTimer);
     patchingFinger = null;
     store.setState(UNTOUCHED);
   }
@@ -36,6 +39,7 @@ export function createPatcher({ read, edit, haptics, createId }) {
 
   function land(layout, finger) {
     if (patchingFinger) return;
+    letGo();
     const held = heldAt(layout, read(allCables), finger);
     if (!held) return;
     patchingFinger = finger;
@@ -62,14 +66,25 @@ export function createPatcher({ read, edit, haptics, createId }) {
     store.setState({ lead, targetJack, point: { x: finger.x, y: finger.y } });
   }
 
+  function drop(lead, targetJack) {
+    edit((program) => dropLead(program, lead, targetJack, createId()));
+    if (!targetJack) return;
+    store.setState({ probedJack: targetJack });
+    onPlugged();
+  }
+
+  function allowReading() {
+    store.setState({ isBeingRead: true });
+    readingTimer = setTimeout(letGo, READING_MS);
+  }
+
   function lift(finger) {
     if (finger !== patchingFinger) return;
-    const { lead, targetJack } = store.getState();
-    if (lead && !finger.wasCancelled) {
-      edit((program) => dropLead(program, lead, targetJack, createId()));
-      if (targetJack) store.setState({ probedJack: targetJack });
-    }
+    const { held, lead, targetJack } = store.getState();
     letGo();
+    if (finger.wasCancelled) return;
+    if (lead) drop(lead, targetJack);
+    else if (held.jackId) allowReading();
   }
 
   return { store, land, move, lift, letGo, unprobe: () => store.setState({ probedJack: null }) };
