@@ -75,6 +75,9 @@ async function unzipJson(bytes) {
   return verified.file(path).async('uint8array');
 }
 
+// A byte order mark or a blank line may come first.
+const opensWithBrace = (bytes) => bytes.subarray(0, 8).includes('{'.charCodeAt(0));
+
 /** The program in a picked zip, or in its program.json alone. Throws with what is wrong. */
 export async function unpackProgram({ name, size, readBytes }) {
   if (size > MAX_ARCHIVE_BYTES) {
@@ -85,6 +88,7 @@ export async function unpackProgram({ name, size, readBytes }) {
   if (bytes.length === 0) throw new Error('The file is empty.');
   const isZip = String.fromCharCode(bytes[0], bytes[1]) === 'PK';
   if (isZip) return readJson(await unzipJson(bytes));
-  if (plainForm(name).endsWith('.json')) return readJson(bytes);
+  // Android's picker may give a number for a name.
+  if (opensWithBrace(bytes) || plainForm(name).endsWith('.json')) return readJson(bytes);
   throw new Error('It is not a Jackfield program, which is a zip file.');
 }

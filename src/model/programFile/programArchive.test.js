@@ -69,6 +69,10 @@ test('an oversized file is refused without being read', async () => {
   expect(file.readBytes).not.toHaveBeenCalled();
 });
 
+test('a program.json that the picker names by number imports', async () => {
+  expect((await unpack(Buffer.from(INIT_JSON), 'msf:1000000042')).name).toBe('Init');
+});
+
 test('a file of another kind is refused as foreign', async () => {
   await expect(unpack(Buffer.from('RIFF'), 'Song.wav')).rejects.toThrow('not a Jackfield program');
 });
