@@ -22,7 +22,7 @@ export const socketOf = (page, jackName) => pointOn(button(page, jackName), 0.5,
 
 /** The middle of a cable, as it is drawn. */
 export function middleOfCable(page, fromJack, toJack) {
-  const cord = page.getByTestId(`cable ${fromJack} ${toJack}`).locator('path').nth(1);
+  const cord = page.getByTestId(`cable ${fromJack} ${toJack}`);
   return cord.evaluate((path) => {
     const middle = path.getPointAtLength(path.getTotalLength() / 2);
     const { x, y } = middle.matrixTransform(path.getScreenCTM());

@@ -6,16 +6,18 @@ const SHINE = { transform: 'translate(0 -1)', stroke: PALETTE.text, strokeOpacit
 const BRAID = { stroke: PALETTE.purple, strokeDasharray: '3 8' };
 
 /** A cable between its plugs, as thick as suits a socket of that radius. */
-export default function Cord({ curve, socketRadius, color, isBraided, ...groupProps }) {
+export default function Cord({ curve, socketRadius, color, isBraided, opacity, testID }) {
   const { from, pull, to } = curve;
   const d = `M${from.x} ${from.y}Q${pull.x} ${pull.y} ${to.x} ${to.y}`;
   const thickness = 0.28 * socketRadius;
+  // Each shape fades itself: for a faded group, Android makes a bitmap as large as the whole panel.
+  const line = { d, opacity };
   return (
-    <G fill="none" strokeLinecap="round" {...groupProps}>
-      <Path d={d} {...SHADOW} strokeWidth={thickness + 1.5} />
-      <Path d={d} stroke={color} strokeWidth={thickness} />
-      <Path d={d} {...SHINE} strokeWidth={1} />
-      {isBraided && <Path d={d} {...BRAID} strokeWidth={thickness - 1.5} />}
+    <G fill="none" strokeLinecap="round">
+      <Path {...line} {...SHADOW} strokeWidth={thickness + 1.5} />
+      <Path {...line} testID={testID} stroke={color} strokeWidth={thickness} />
+      <Path {...line} {...SHINE} strokeWidth={1} />
+      {isBraided && <Path {...line} {...BRAID} strokeWidth={thickness - 1.5} />}
     </G>
   );
 }

@@ -5,10 +5,16 @@ import { PALETTE } from '../../constants/palette.js';
 export default function Plug({ at, socketRadius, color, opacity }) {
   const radius = 0.7 * socketRadius;
   return (
-    <G transform={`translate(${at.x} ${at.y})`} opacity={opacity}>
-      <Circle cy={2} r={radius + 1.5} fill={PALETTE.shadow} fillOpacity={0.6} />
-      <Circle r={radius} fill={color} stroke={PALETTE.text} strokeOpacity={0.35} />
-      <Circle r={0.55 * radius} fill={PALETTE.shadow} fillOpacity={0.4} />
+    <G transform={`translate(${at.x} ${at.y})`}>
+      <Circle cy={2} r={radius + 1.5} fill={PALETTE.shadow} fillOpacity={0.6} opacity={opacity} />
+      <Circle
+        r={radius}
+        fill={color}
+        stroke={PALETTE.text}
+        strokeOpacity={0.35}
+        opacity={opacity}
+      />
+      <Circle r={0.55 * radius} fill={PALETTE.shadow} fillOpacity={0.4} opacity={opacity} />
     </G>
   );
 }
