@@ -137,7 +137,7 @@ test('an interrupted take says where it was kept', async () => {
 test('leaving the project finishes its take', async () => {
   await startRecording(await openProject({ size: PHONE }));
 
-  await press('Test: back to projects');
+  await press('Go back to projects');
 
   expect(await screen.findByText('Recording saved')).toBeOnTheScreen();
 });
