@@ -144,3 +144,11 @@ test('the LFO’s light blinks for as long as it is read, with no key down', () 
   });
   expect(new Set(lights.slice(-15))).toEqual(new Set([0, 1]));
 });
+
+test('a singing filter is still singing after a rest under the scope', () => {
+  const rig = open({ set: { osc1Level: 0, lowpassCutoff: 200, lowpassPeak: 0.9 } });
+  rig.engine.setProbe('signalOut');
+  rig.listen(1);
+  rig.engine.noteOn('keyboard', 60);
+  expect(peak(rig.listen(0.02).left)).toBeGreaterThan(0.05);
+});

@@ -1,4 +1,4 @@
-export const SCOPE_POINTS = 96;
+const SCOPE_POINTS = 96;
 
 // A stride is the number of recorded values from one point of the picture to the next.
 const MIN_STRIDE = 1 / 4;

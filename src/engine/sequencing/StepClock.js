@@ -1,4 +1,5 @@
-const STEPS_PER_BEAT = 4;
+import { STEPS_PER_BEAT } from '../../constants/studio.js';
+
 const MAX_SWING_PERCENT = 75;
 
 // A trigger needs a moment at rest before the next step, or a cable would carry no new attack.
