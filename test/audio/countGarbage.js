@@ -1,12 +1,13 @@
 // Bounces a busy song with all three voices sounding and the scope on, and prints the bytes that
-// a block and a change of cables allocate once the JIT has settled. Jest's sandbox changes what is
-// allocated, so tests start this in a process of its own.
+// a step, a block and a change of cables allocate once the JIT has settled. Jest's sandbox changes
+// what is allocated, so tests start this in a process of its own.
 import { Session } from 'node:inspector/promises';
 import { produce } from 'immer';
 import sumBy from 'lodash/sumBy.js';
-import { MIN_TEMPO } from '../../src/constants/studio.js';
+import { FILE_SAMPLE_RATE, MIN_TEMPO } from '../../src/constants/studio.js';
 import { BLOCK_FRAMES } from '../../src/engine/block.js';
 import { Bounce } from '../../src/engine/Bounce.js';
+import { framesPerStep } from '../../src/engine/sequencing/StepClock.js';
 import { BUSY_SONG } from './busySong.js';
 import { SAMPLES } from './compose.js';
 
@@ -54,6 +55,9 @@ async function bytesEach(work, count) {
 }
 
 renderBlocks(WARM_UP_BLOCKS);
+const blocksPerStep = framesPerStep(project.tempo, FILE_SAMPLE_RATE) / BLOCK_FRAMES;
+const bytesPerStep = blocksPerStep * (await bytesEach(renderBlocks, COUNTED_BLOCKS));
+
 // Code that runs once a step is too cold for the JIT, and the interpreter boxes its numbers. At the
 // slowest tempo that adds too little to hide an allocation in every block.
 bounce.engine.setProject({ ...project, tempo: MIN_TEMPO });
@@ -62,4 +66,4 @@ renderBlocks(WARM_UP_BLOCKS);
 const bytesPerBlock = await bytesEach(renderBlocks, COUNTED_BLOCKS);
 changeCables(CABLE_CHANGES);
 const bytesPerCableChange = await bytesEach(changeCables, CABLE_CHANGES);
-console.log(JSON.stringify({ bytesPerBlock, bytesPerCableChange }));
+console.log(JSON.stringify({ bytesPerStep, bytesPerBlock, bytesPerCableChange }));
