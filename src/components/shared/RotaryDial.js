@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { FADES, PALETTE } from '../../constants/palette.js';
@@ -40,27 +40,30 @@ function ringOf({ choices, isCentred, toPosition }, position) {
   };
 }
 
-/** The picture of a knob. `children` are SVG, drawn on its cap within 18 units of the origin. */
-export default function RotaryDial({ position, range, size, color, children }) {
-  const capFade = useId();
-  const { track, lit } = ringOf(range, position);
-  const pointer = `M ${pointAt(position, children ? 27 : 14)} L ${pointAt(position, 30)}`;
+const Cap = memo(function Cap() {
+  const fade = useId();
   return (
-    <Svg width={size} height={size} viewBox="-50 -50 100 100" style={styles.dial}>
+    <>
       <Defs>
-        <LinearGradient id={capFade} x1="0" y1="0" x2="0" y2="1">
+        <LinearGradient id={fade} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={FADES.knob[0]} />
           <Stop offset="1" stopColor={FADES.knob[1]} />
         </LinearGradient>
       </Defs>
+      <Circle r={CAP_RADIUS} fill={`url(#${fade})`} stroke={PALETTE.borderStrong} strokeWidth={3} />
+    </>
+  );
+});
+
+/** The picture of a knob. `children` are SVG, drawn on its cap within 18 units of the origin. */
+export default function RotaryDial({ position, range, size, color, children }) {
+  const { track, lit } = ringOf(range, position);
+  const pointer = `M ${pointAt(position, children ? 27 : 14)} L ${pointAt(position, 30)}`;
+  return (
+    <Svg width={size} height={size} viewBox="-50 -50 100 100" style={styles.dial}>
       <Path {...STROKE} {...track} />
       <Path {...STROKE} {...lit} stroke={color} />
-      <Circle
-        r={CAP_RADIUS}
-        fill={`url(#${capFade})`}
-        stroke={PALETTE.borderStrong}
-        strokeWidth={3}
-      />
+      <Cap />
       <Path d={pointer} stroke={PALETTE.text} {...STROKE} />
       {children}
     </Svg>

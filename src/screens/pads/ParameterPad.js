@@ -1,11 +1,11 @@
 import AxisCaption from '../../components/pads/AxisCaption.js';
 import PadGraticule from '../../components/pads/PadGraticule.js';
-import XyPad from '../../components/pads/XyPad.js';
 import { PALETTE } from '../../constants/palette.js';
 import { useProjectStore } from '../../contexts/OpenProjectContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { padControlsAt } from '../../model/pads.js';
 import { formatShare } from '../../utils/units.js';
+import SelfReleasingPad from './SelfReleasingPad.js';
 import { usePadTarget } from './usePadTarget.js';
 
 const SCREEN_READER_COLUMNS = 11;
@@ -16,7 +16,7 @@ export default function ParameterPad() {
   const xName = usePadTarget('x').name;
   const yName = usePadTarget('y').name;
   return (
-    <XyPad
+    <SelfReleasingPad
       name="Parameter pad"
       columns={SCREEN_READER_COLUMNS}
       describe={({ x, y }) => `${xName} ${formatShare(x)}, ${yName} ${formatShare(y)}`}
@@ -27,6 +27,6 @@ export default function ParameterPad() {
       <PadGraticule />
       <AxisCaption axis="x" text={xName} />
       <AxisCaption axis="y" text={yName} />
-    </XyPad>
+    </SelfReleasingPad>
   );
 }

@@ -1,12 +1,12 @@
 import { useSharedValue } from 'react-native-reanimated';
 import NoteLanes from '../../components/pads/NoteLanes.js';
-import XyPad from '../../components/pads/XyPad.js';
 import { PALETTE } from '../../constants/palette.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { laneAt, padNotes } from '../../model/pads.js';
 import { noteName } from '../../utils/notes.js';
 import { formatShare } from '../../utils/units.js';
 import { useHeldNote } from '../useHeldNote.js';
+import SelfReleasingPad from './SelfReleasingPad.js';
 
 export default function PerformancePad() {
   const key = useProjectValue((project) => project.pads.key);
@@ -30,7 +30,7 @@ export default function PerformancePad() {
     `${noteName(notes[laneAt(x, notes.length)])}, velocity ${formatShare(y)}`;
 
   return (
-    <XyPad
+    <SelfReleasingPad
       name="Performance pad"
       columns={notes.length}
       describe={describe}
@@ -39,6 +39,6 @@ export default function PerformancePad() {
       onLift={handleLift}
     >
       <NoteLanes notes={notes} playingLane={playingLane} />
-    </XyPad>
+    </SelfReleasingPad>
   );
 }

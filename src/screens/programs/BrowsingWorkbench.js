@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import SynthWorkbench from '../synth/SynthWorkbench.js';
 import ProgramBrowser from './ProgramBrowser.js';
 import ProgramPill from './ProgramPill.js';
@@ -6,7 +6,7 @@ import ProgramPill from './ProgramPill.js';
 /** A SynthWorkbench with the program pill and its browser. `besidePill` follows the pill. */
 export default function BrowsingWorkbench({ besidePill, onLoad, ...workbenchProps }) {
   const [isBrowsing, setIsBrowsing] = useState(false);
-  const stopBrowsing = () => setIsBrowsing(false);
+  const stopBrowsing = () => startTransition(() => setIsBrowsing(false));
   return (
     <SynthWorkbench
       {...workbenchProps}

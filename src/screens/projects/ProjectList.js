@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import ProjectCard from '../../components/projects/ProjectCard.js';
@@ -9,6 +9,26 @@ import { GAP } from '../../constants/palette.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useTask } from '../useTask.js';
 
+// A card runs its own tasks, so that a tap on it draws no other card again.
+const ListedProject = memo(function ListedProject({ summary, onOpen, onRename, onDelete }) {
+  const { projects } = useServices();
+  const { run } = useTask();
+  const { id, name } = summary;
+  const handleOpen = () =>
+    run(`“${name}” could not be opened`, async () => onOpen(await projects.open(id)));
+  const handleDuplicate = () =>
+    run(`“${name}” could not be duplicated`, () => projects.duplicate(id));
+  return (
+    <ProjectCard
+      summary={summary}
+      onOpen={handleOpen}
+      onRename={() => onRename(summary)}
+      onDuplicate={handleDuplicate}
+      onDelete={() => onDelete(summary)}
+    />
+  );
+});
+
 export default function ProjectList({ summaries, onOpen }) {
   const { projects } = useServices();
   const { run } = useTask();
@@ -16,23 +36,13 @@ export default function ProjectList({ summaries, onOpen }) {
   const [toRename, setToRename] = useState(null);
   const [toDelete, setToDelete] = useState(null);
 
-  const handleOpen = ({ id, name }) =>
-    run(`“${name}” could not be opened`, async () => onOpen(await projects.open(id)));
-  const handleDuplicate = ({ id, name }) =>
-    run(`“${name}” could not be duplicated`, () => projects.duplicate(id));
   const handleRename = (newName) =>
     run(`“${toRename.name}” could not be renamed`, () => projects.rename(toRename.id, newName));
   const handleDelete = () =>
     run(`“${toDelete.name}” could not be deleted`, () => projects.remove(toDelete.id));
 
   const renderCard = ({ item }) => (
-    <ProjectCard
-      summary={item}
-      onOpen={() => handleOpen(item)}
-      onRename={() => setToRename(item)}
-      onDuplicate={() => handleDuplicate(item)}
-      onDelete={() => setToDelete(item)}
-    />
+    <ListedProject summary={item} onOpen={onOpen} onRename={setToRename} onDelete={setToDelete} />
   );
 
   return (
@@ -40,7 +50,8 @@ export default function ProjectList({ summaries, onOpen }) {
       <FlatList
         data={summaries}
         renderItem={renderCard}
-        windowSize={5}
+        windowSize={3}
+        maxToRenderPerBatch={4}
         contentContainerStyle={[styles.list, { paddingBottom }]}
       />
       {toRename && (

@@ -53,6 +53,7 @@ export default function BarList({ width, height, isErasing }) {
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
         initialNumToRender={Math.ceil(height / rowHeight)}
         windowSize={3}
+        maxToRenderPerBatch={2}
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.y)}
