@@ -14,12 +14,13 @@ export const nameSchema = z
     `Use ${MAX_NAME_LENGTH} characters at most.`
   );
 
-/** `name` with `suffix`, numbered from 2 if that is taken, and shortened to fit. */
+/** `name` with one `suffix`, numbered from 2 if that is taken, and shortened to fit. */
 export function unusedName(name, takenNames, suffix = '') {
   const taken = new Set(takenNames.map((other) => other.toLowerCase()));
+  const stem = suffix ? name.replace(new RegExp(`${suffix}( \\d+)?$`), '') : name;
   for (let number = 1; ; number++) {
     const ending = number === 1 ? suffix : `${suffix} ${number}`;
-    const start = characters(name).slice(0, MAX_NAME_LENGTH - ending.length);
+    const start = characters(stem).slice(0, MAX_NAME_LENGTH - ending.length);
     const candidate = start.join('').trimEnd() + ending;
     if (!taken.has(candidate.toLowerCase())) return candidate;
   }

@@ -33,3 +33,9 @@ describe('an unused name', () => {
     expect(unusedName('a'.repeat(60), [], ' copy')).toBe(`${'a'.repeat(55)} copy`);
   });
 });
+
+test('a copy of a copy is numbered', () => {
+  const taken = ['Bass copy', 'Bass copy 2'];
+
+  expect(unusedName('Bass copy 2', taken, ' copy')).toBe('Bass copy 3');
+});

@@ -33,7 +33,7 @@ export default memo(function FaderScale({ width, height, capWidth, hasNumbers })
             y={yOf(decibels) + 3.5}
             textAnchor="end"
             fontFamily={MONOSPACE}
-            fontSize={10}
+            fontSize={decibels === -Infinity ? 15 : 10}
             fill={decibels === 0 ? PALETTE.gold : PALETTE.textMuted}
           >
             {markText(decibels)}

@@ -4,8 +4,10 @@ import { FadeInUp, FadeOut, LayoutAnimationConfig } from 'react-native-reanimate
 import { Toaster } from 'sonner-native';
 import { create } from 'zustand';
 import { CORNER, PALETTE } from '../../constants/palette.js';
+import { useIsNarrow } from './useIsNarrow.js';
 
 const BELOW_TOP_BAR = 56;
+const BELOW_STACKED_TOP_BAR = 104;
 const ANIMATION = { enter: FadeInUp.duration(150), exit: FadeOut.duration(150) };
 
 const useLayers = create(() => ({ ids: [] }));
@@ -13,6 +15,7 @@ const useLayers = create(() => ({ ids: [] }));
 /** Shows toasts. A sheet covers the app's layer, so each brings its own and the newest shows them. */
 export default function ToastLayer() {
   const id = useId();
+  const isNarrow = useIsNarrow();
   const isNewest = useLayers(({ ids }) => ids.at(-1) === id);
 
   useEffect(() => {
@@ -27,7 +30,7 @@ export default function ToastLayer() {
       <View collapsable={false} style={[StyleSheet.absoluteFill, styles.layer]}>
         <Toaster
           theme="dark"
-          offset={BELOW_TOP_BAR}
+          offset={isNarrow ? BELOW_STACKED_TOP_BAR : BELOW_TOP_BAR}
           visibleToasts={2}
           animation={ANIMATION}
           toastOptions={toastStyles}

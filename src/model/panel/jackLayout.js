@@ -9,6 +9,7 @@ export const JACK_LABEL_HEIGHT = 14;
 const HEADING_HEIGHT = 18;
 const SOCKET_SHARE_OF_PLACE = 0.66;
 const LEAST_SOCKET_MARGIN = 3;
+const LEAST_SOCKET_SIZE = 12;
 const SOCKET_RIM = 5;
 
 export const distanceBetween = (one, other) => Math.hypot(one.x - other.x, one.y - other.y);
@@ -51,7 +52,7 @@ export function layOutJacks(rows, size) {
   const jacks = Object.fromEntries(plates.flatMap(layOutSockets));
   const socketSize = Math.min(
     minBy(Object.values(jacks), 'width').width * SOCKET_SHARE_OF_PLACE,
-    roomForSockets(plates[0].frame) - 2 * LEAST_SOCKET_MARGIN
+    Math.max(LEAST_SOCKET_SIZE, roomForSockets(plates[0].frame) - 2 * LEAST_SOCKET_MARGIN)
   );
   const keyFrame = placed.find(({ plate }) => plate === KEY_PLACE)?.frame;
   return { ...size, plates, jacks, socketRadius: socketSize / 2, keyFrame };

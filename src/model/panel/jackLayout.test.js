@@ -32,3 +32,9 @@ describe.each([
 test('a phone keeps the last place free for a key', () => {
   expect(SMALL_PHONE.keyFrame.left).toBeGreaterThan(SMALL_PHONE.jacks.processorTriggerOut.x);
 });
+
+test('sockets keep a size in a space too low for their rows, as while the window turns', () => {
+  const { socketRadius } = layOutJacks(SQUARE_JACK_ROWS, { width: 659, height: 150 });
+
+  expect(socketRadius).toBeGreaterThan(0);
+});

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Faceplate from '../../components/shared/Faceplate.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
 import { useIsShort } from '../../components/shared/useIsShort.js';
 import { GAP } from '../../constants/palette.js';
 import MasterEffect from './MasterEffect.js';
@@ -13,12 +14,16 @@ const PHONE = { gap: 2, inset: GAP.xs, meterHeight: 98, effectKnob: 48, masterKn
 
 export default function MixerScreen() {
   const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   const isShort = useIsShort();
   const { gap, inset, meterHeight, effectKnob, masterKnob } = isCompact ? PHONE : TABLET;
   return (
     <View style={[styles.fill, { gap }]}>
       <View style={[styles.bridge, { gap }]}>
-        <Faceplate title={!isCompact && 'Master effect'} style={styles.effect}>
+        <Faceplate
+          title={!isCompact && 'Master effect'}
+          style={isNarrow ? styles.ownRow : styles.effect}
+        >
           <MasterEffect knobSize={effectKnob} style={[styles.fill, { paddingHorizontal: inset }]} />
         </Faceplate>
         <OutputMeter height={meterHeight} />
@@ -38,5 +43,6 @@ export default function MixerScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   bridge: { flexDirection: 'row', flexWrap: 'wrap' },
+  ownRow: { width: '100%' },
   effect: { flexGrow: 1, flexBasis: 260 },
 });

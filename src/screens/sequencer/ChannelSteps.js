@@ -10,11 +10,16 @@ import StepRotary from './StepRotary.js';
 import StepSwitch from './StepSwitch.js';
 
 const KNOB_SHARE_OF_WIDTH = 0.048;
+const KNOB_SHARE_OF_HEIGHT = 0.11;
 const HEIGHT_WITHOUT_KNOBS = 570;
 
 /** As large as lets 16 knobs across and three down fit the window. */
 const tabletKnobSize = ({ width, height }) =>
   Math.floor(Math.min(width * KNOB_SHARE_OF_WIDTH, (height - HEIGHT_WITHOUT_KNOBS) / 3));
+
+/** A finger's size, or more where a small tablet shows one channel at a time. */
+const compactKnobSize = ({ width, height }) =>
+  height > width ? TOUCH_SIZE : Math.max(TOUCH_SIZE, Math.floor(height * KNOB_SHARE_OF_HEIGHT));
 
 export default function ChannelSteps({ row, style }) {
   const isCompact = useIsCompact();
@@ -22,7 +27,7 @@ export default function ChannelSteps({ row, style }) {
   const windowSize = useWindowDimensions();
   const stepCount = useProjectValue((project) => editedChannel(project, row).stepCount);
   const playingStep = usePlayingStep('channelSteps', row);
-  const knobSize = isCompact ? TOUCH_SIZE : tabletKnobSize(windowSize);
+  const knobSize = isCompact ? compactKnobSize(windowSize) : tabletKnobSize(windowSize);
   const compactRows = isNarrow ? 4 : 2;
 
   const renderStep = (step) => (

@@ -19,7 +19,7 @@ import PlayModeSwitch from './PlayModeSwitch.js';
 function BrushHelp({ isErasing }) {
   const currentPattern = useProjectValue((project) => project.currentPattern);
   const result = isErasing ? 'erase bars' : `place pattern ${currentPattern}`;
-  return <HelpLine text={`Tap, or drag along a row, to ${result}. Swipe up to scroll.`} />;
+  return <HelpLine text={`Tap, or drag along a row, to ${result}.`} />;
 }
 
 export default function SongScreen() {

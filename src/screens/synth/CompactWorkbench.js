@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
   stackedToolbar: { gap: GAP.xs },
   besidePills: { width: '34%' },
   toolbarStart: { flexDirection: 'row', alignItems: 'center', gap: GAP.xs },
-  body: { minHeight: 114, gap: GAP.xs },
+  body: { minHeight: 110, gap: GAP.xs },
   strip: { flex: 1 },
   scope: { flex: 3 },
   effectPlate: { flex: 1 },

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import RoundButton from '../../components/shared/RoundButton.js';
 import { MAX_OCTAVE_SHIFT } from '../../constants/studio.js';
 import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
@@ -14,6 +14,7 @@ export default function OctaveShift({ style, children }) {
       icon={icon}
       disabled={Math.abs(shifted) > MAX_OCTAVE_SHIFT}
       onPress={() => edit((project) => (project.keyboardOctave = shifted))}
+      style={styles.button}
     />
   );
 
@@ -25,3 +26,7 @@ export default function OctaveShift({ style, children }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 1 },
+});

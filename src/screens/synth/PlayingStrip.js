@@ -34,6 +34,7 @@ function WidthChoice() {
       options={WIDTH_OPTIONS}
       value={keyCount}
       onChange={(chosen) => edit((project) => (project.keyboardWidth = chosen))}
+      style={styles.widthPill}
     />
   );
 }
@@ -135,6 +136,7 @@ const styles = StyleSheet.create({
     gap: GAP.xs,
   },
   octaveStack: { flexDirection: 'column-reverse', justifyContent: 'space-evenly' },
+  widthPill: { flexShrink: 1 },
   readout: { alignItems: 'center', gap: 2 },
   fold: { ...housing(), width: TOUCH_SIZE, alignItems: 'center', justifyContent: 'space-evenly' },
 });
