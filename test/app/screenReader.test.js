@@ -88,6 +88,7 @@ describe('a screen reader can use every control', () => {
   describe.each([
     ['a tablet', TABLET],
     ['a phone', PHONE],
+    ['an upright phone', { width: PHONE.height, height: PHONE.width }],
   ])('on %s', (_, size) => {
     test.each([
       ['Synth', 'Osc 1 level'],

@@ -1,22 +1,18 @@
 // The sound service as it ships, with only the native libraries replaced and the clock faked.
 import { act, render } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { createAudioFocus } from '../../src/services/sound/audioFocus.js';
 import AudioPageView from '../../src/services/sound/AudioPageView.js';
 import { createSoundService } from '../../src/services/sound/SoundService.js';
 import { applyChanges } from '../../src/utils/changes.js';
+import { stopClock, waitMs } from '../app/clock.js';
 import { players } from './expoAudioDouble.js';
 import { webViews } from './webViewDouble.js';
 
 jest.mock('react-native-webview', () => jest.requireActual('./webViewDouble.js'));
-jest.mock('expo-audio', () => jest.requireActual('./expoAudioDouble.js'));
 
 export const HEARTBEAT = { type: 'heartbeat', sampleRate: 44100, outputLatencySeconds: 0.02 };
 
-export const pass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
-export const passFrame = () => pass(0.017);
-
-export const setAppState = (state) => act(() => AppState.addEventListener.mock.lastCall[1](state));
+export const passFrame = () => waitMs(17);
 
 /** The page in the newest web view. */
 export const page = {
@@ -33,7 +29,7 @@ export const page = {
 };
 
 export async function mountSound() {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  stopClock();
   webViews.length = 0;
   players.length = 0;
   const files = { writeBase64: jest.fn(async () => {}), uriOf: async (path) => `file:///${path}` };

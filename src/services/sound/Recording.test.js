@@ -1,4 +1,5 @@
-import { mountSound, page, setAppState, startSound } from '../../../test/sound/startSound.js';
+import { setAppState } from '../../../test/app/appState.js';
+import { mountSound, page, startSound } from '../../../test/sound/startSound.js';
 
 async function startRecording() {
   const sound = await startSound();

@@ -1,4 +1,5 @@
-import { mountSound, page, pass, startSound } from '../../../test/sound/startSound.js';
+import { waitMs } from '../../../test/app/clock.js';
+import { mountSound, page, startSound } from '../../../test/sound/startSound.js';
 
 const RECIPE = { note: 36, gateSeconds: 0.1 };
 
@@ -47,7 +48,7 @@ describe('a capture', () => {
     const sound = await mountSound();
     const failure = sound.capture(RECIPE, 120).catch(({ message }) => message);
 
-    await pass(30);
+    await waitMs(30_000);
 
     expect(await failure).toBe('The sound engine could not start');
   });
@@ -59,7 +60,7 @@ describe('a bounce', () => {
     await sendChunk();
     expect(page.received('chunkTaken')).toHaveLength(0);
 
-    await pass(1);
+    await waitMs(1000);
 
     expect(page.received('chunkTaken')).toHaveLength(1);
   });
@@ -80,7 +81,7 @@ describe('a bounce', () => {
     await page.say({ type: 'answer', id });
     expect(outcome).not.toHaveBeenCalled();
 
-    await pass(1);
+    await waitMs(1000);
 
     expect(outcome).toHaveBeenCalledWith(undefined);
   });
@@ -103,9 +104,9 @@ describe('a bounce', () => {
     await sendChunk();
 
     controller.abort();
-    await pass(0.5);
+    await waitMs(500);
     expect(outcome).not.toHaveBeenCalled();
-    await pass(0.5);
+    await waitMs(500);
 
     expect(outcome).toHaveBeenCalledWith(expect.objectContaining({ name: 'AbortError' }));
     expect(onChunk).toHaveBeenCalledTimes(1);

@@ -1,10 +1,10 @@
 import { produce } from 'immer';
+import { waitMs } from '../../../test/app/clock.js';
 import { blankProject } from '../../../test/blankProject.js';
 import {
   HEARTBEAT,
   mountSound,
   page,
-  pass,
   passFrame,
   startSound,
 } from '../../../test/sound/startSound.js';
@@ -193,7 +193,7 @@ describe('feeds', () => {
     sound.watch('health', listener);
 
     await page.say({ ...HEARTBEAT, load: 0.1 });
-    await pass(0.007);
+    await waitMs(7);
     await page.say({ ...page.received('ping')[0], type: 'pong' });
 
     expect(listener).toHaveBeenCalledWith({

@@ -1,13 +1,8 @@
 import { act } from '@testing-library/react-native';
+import { setAppState } from '../../../test/app/appState.js';
+import { waitMs } from '../../../test/app/clock.js';
 import { blankProject } from '../../../test/blankProject.js';
-import {
-  HEARTBEAT,
-  mountSound,
-  page,
-  pass,
-  setAppState,
-  startSound,
-} from '../../../test/sound/startSound.js';
+import { HEARTBEAT, mountSound, page, startSound } from '../../../test/sound/startSound.js';
 
 const project = blankProject();
 
@@ -26,14 +21,14 @@ async function startPlaying() {
 async function failToStart() {
   const sound = await mountSound();
   sound.setProject(project);
-  await pass(30);
+  await waitMs(30_000);
   return sound;
 }
 
 describe.each([
   ['a call', startCall],
   ['the background', () => setAppState('background')],
-  ['a frozen clock', () => pass(3)],
+  ['a frozen clock', () => waitMs(3000)],
   ['a dead page', page.die],
 ])('%s', (_, happen) => {
   test('stops the transport before the listeners are told', async () => {
@@ -47,14 +42,18 @@ describe.each([
   });
 });
 
-test('a call silences the engine and lets go of the parameter pad', async () => {
+test.each([
+  ['a call', startCall],
+  ['the background', () => setAppState('background')],
+])('%s ends the held notes and lets go of the parameter pad', async (_, happen) => {
   const sound = await startPlaying();
   sound.setPadControls({ lowpassPeak: 1 });
   sound.noteOn('pad', 60);
 
-  await startCall();
+  await happen();
 
-  expect(page.receivedTypes().at(-1)).toBe('silence');
+  const toEngine = page.receivedTypes().filter((type) => type !== 'setAsleep');
+  expect(toEngine.at(-1)).toBe('silence');
   expect(page.engineState().padControls).toBeNull();
 });
 
@@ -82,7 +81,7 @@ test.each([
   await startPlaying();
   await happen();
 
-  await pass(60);
+  await waitMs(60_000);
 
   expect(page.received('openOutput')).toEqual([]);
   expect(page.count()).toBe(1);
@@ -92,7 +91,7 @@ test('an output that is held before anyone wants sound is no failure', async () 
   const sound = await mountSound();
   await page.say({ type: 'ready' });
 
-  await pass(60);
+  await waitMs(60_000);
 
   expect(sound.status.getState().state).toBe('starting');
 });
@@ -102,7 +101,7 @@ test('a clock that stays frozen after a call gets a new output with the project'
   await startCall();
   await endCall();
 
-  await pass(3);
+  await waitMs(3000);
 
   expect(page.received('openOutput')).toHaveLength(1);
   expect(page.engineState().project).toEqual(project);
@@ -113,7 +112,7 @@ test('a bounce during a call is not cut short by repairs', async () => {
   await startCall();
 
   sound.bounce({ project, kind: 'songBounce' });
-  await pass(60);
+  await waitMs(60_000);
 
   expect(page.count()).toBe(1);
 });
@@ -123,7 +122,7 @@ test('a key brings a new output when the end of a call was never reported', asyn
   await startCall();
 
   sound.noteOn('keyboard', 60);
-  await pass(3);
+  await waitMs(3000);
 
   expect(page.received('openOutput')).toHaveLength(1);
 });
@@ -139,7 +138,7 @@ test('a page that reloads by itself is replaced', async () => {
 test('the page is replaced when a new output does not help', async () => {
   await startPlaying();
 
-  await pass(3 + 8);
+  await waitMs(3000 + 8000);
 
   expect(page.count()).toBe(2);
 });
