@@ -25,10 +25,15 @@ function listOf(names, conjunction) {
 const plateTitleOf = (controlId) =>
   Object.values(CONTROL_PLATES).find(({ controlIds }) => controlIds.includes(controlId)).title;
 
-function shutWarning(jackId) {
-  const plates = listOf(JACKS[jackId].depthControls.map(plateTitleOf), 'or');
-  return { detail: `No effect yet: turn up its depth knob in ${plates}.`, isWarning: true };
+function howToOpen(jackId) {
+  if (jackId === 'pulseWidthIn') return 'turn the wave of Oscillator 1 to Pulse';
+  return `turn up its depth knob in ${listOf(JACKS[jackId].depthControls.map(plateTitleOf), 'or')}`;
 }
+
+const shutWarning = (jackId) => ({
+  detail: `No effect yet: ${howToOpen(jackId)}.`,
+  isWarning: true,
+});
 
 function describeInputWiring(cables, jackId) {
   const { normal } = JACKS[jackId];

@@ -45,6 +45,22 @@ describe('a jack', () => {
   });
 });
 
+describe('a cable into pulse width', () => {
+  const helpWith = (set) =>
+    explainJack(
+      wiringOf(patchedProgram([['lfoWaveOut', 'pulseWidthIn']], set), null),
+      'pulseWidthIn'
+    );
+
+  test('asks for the pulse wave', () => {
+    expect(helpWith({ osc1Wave: 'saw' }).detail).toMatch('Oscillator 1 to Pulse');
+  });
+
+  test.each([{ osc1Wave: 'pulse' }, { osc2Wave: 'ring' }])('needs no warning with %o', (set) => {
+    expect(helpWith(set).isWarning).toBeUndefined();
+  });
+});
+
 describe('a plug over an input', () => {
   const over = (wiring, targetJack) =>
     explainTouch(wiring, { lead: { fixedJack: 'pinkOut' }, targetJack });

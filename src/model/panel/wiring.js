@@ -1,5 +1,6 @@
 // What a program's cables do together with the sequencer of `pattern`, which may be null.
 import memoize from 'lodash/memoize.js';
+import { CONTROLS } from '../../constants/controls.js';
 import { INPUT_JACK_IDS, JACKS } from '../../constants/jacks.js';
 import { sequencerCables } from '../destinations.js';
 
@@ -24,12 +25,19 @@ export const isDisplaced = (cables, cable) => cableInto(cables, cable.toJack) !=
 export const inputScaledBy = (controlId) =>
   SCALED_INPUTS.find((id) => JACKS[id].depthControls.includes(controlId));
 
-/** The inputs whose depth knobs are all at zero, with no sequencer channel to turn one. */
+/**
+ * The inputs whose depth knobs are all at zero, and pulse width while no wave is made from the
+ * pulse. A knob that a sequencer channel turns may stand anywhere.
+ */
 export function shutInputs(program, pattern) {
   const isSequenced = (id) =>
     pattern?.channels.some(({ destination }) => destination === `param:${id}`);
   const isAtZero = (id) => program.params[id] === 0 && !isSequenced(id);
-  return SCALED_INPUTS.filter((jackId) => JACKS[jackId].depthControls.every(isAtZero));
+  const mayBe = (id, wave) =>
+    isSequenced(id) || CONTROLS[id].range.toValue(program.params[id]) === wave;
+  const turnedDown = SCALED_INPUTS.filter((jackId) => JACKS[jackId].depthControls.every(isAtZero));
+  const usesPulse = mayBe('osc1Wave', 'pulse') || mayBe('osc2Wave', 'ring');
+  return usesPulse ? turnedDown : [...turnedDown, 'pulseWidthIn'];
 }
 
 export const wiringOf = (program, pattern) => ({
@@ -37,7 +45,7 @@ export const wiringOf = (program, pattern) => ({
   shutInputs: shutInputs(program, pattern),
 });
 
-/** The inputs whose cable can do nothing until a depth knob is turned up. */
+/** The inputs whose cable can do nothing until a knob is turned. */
 export const idleInputs = (wiring) =>
   wiring.shutInputs.filter((id) => cableInto(wiring.cables, id));
 

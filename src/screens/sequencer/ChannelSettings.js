@@ -52,7 +52,7 @@ export default function ChannelSettings({ row, pillStyle, destinationStyle }) {
     edit((project) => setDestination(project, row, destination));
     const project = store.getState().present;
     const warning = explainIdleDestination(project.program, editedPattern(project), destination);
-    if (warning) toast.warning(warning, { description: 'It is marked on the Synth tab.' });
+    if (warning) toast.warning(warning, { description: 'That knob is on the Synth tab.' });
   }
 
   return (
