@@ -14,14 +14,17 @@ export const nameSchema = z
     `Use ${MAX_NAME_LENGTH} characters at most.`
   );
 
-/** `name` with one `suffix`, numbered from 2 if that is taken, and shortened to fit. */
+/** `name` with `suffix`, numbered from 2 if that is taken, and shortened to fit. */
 export function unusedName(name, takenNames, suffix = '') {
   const taken = new Set(takenNames.map((other) => other.toLowerCase()));
-  const stem = suffix ? name.replace(new RegExp(`${suffix}( \\d+)?$`), '') : name;
   for (let number = 1; ; number++) {
     const ending = number === 1 ? suffix : `${suffix} ${number}`;
-    const start = characters(stem).slice(0, MAX_NAME_LENGTH - ending.length);
+    const start = characters(name).slice(0, MAX_NAME_LENGTH - ending.length);
     const candidate = start.join('').trimEnd() + ending;
     if (!taken.has(candidate.toLowerCase())) return candidate;
   }
 }
+
+/** What to call a copy. A copy of a copy is numbered. */
+export const copyName = (name, takenNames) =>
+  unusedName(name.replace(/ copy( \d+)?$/, ''), takenNames, ' copy');

@@ -1,4 +1,4 @@
-import { nameSchema, unusedName } from './names.js';
+import { copyName, nameSchema, unusedName } from './names.js';
 
 const problemWith = (text) => nameSchema.safeParse(text).error?.issues[0].message;
 
@@ -37,5 +37,5 @@ describe('an unused name', () => {
 test('a copy of a copy is numbered', () => {
   const taken = ['Bass copy', 'Bass copy 2'];
 
-  expect(unusedName('Bass copy 2', taken, ' copy')).toBe('Bass copy 3');
+  expect(copyName('Bass copy 2', taken)).toBe('Bass copy 3');
 });

@@ -4,7 +4,7 @@ import AppText from '../../components/shared/AppText.js';
 import NameSheet from '../../components/shared/NameSheet.js';
 import PillGroup from '../../components/shared/PillGroup.js';
 import { useProgramValue } from '../../contexts/ProgramContext.js';
-import { unusedName } from '../../model/names.js';
+import { copyName } from '../../model/names.js';
 import { PROGRAM_CATEGORIES } from '../../model/templates/sounds.js';
 import { useLibrary } from './useLibrary.js';
 
@@ -18,7 +18,7 @@ export default function SaveAsSheet({ onSubmit, onClose }) {
   return (
     <NameSheet
       title="Save As"
-      initialName={unusedName(loaded.name, takenNames, ' copy')}
+      initialName={copyName(loaded.name, takenNames)}
       submitLabel="Save program"
       onSubmit={(name) => onSubmit({ name, category })}
       onClose={onClose}

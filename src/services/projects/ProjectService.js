@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { duplicateProject } from '../../model/duplicateProject.js';
 import { UnreadableError } from '../../model/formats/storedFormat.js';
-import { unusedName } from '../../model/names.js';
+import { copyName, unusedName } from '../../model/names.js';
 import { dropUnusedRecipes, projectFolder } from '../../model/samples.js';
 import { createAutosave } from './autosave.js';
 import * as rows from './projectRows.js';
@@ -108,7 +108,7 @@ export function createProjectService({ files, samples, mixdowns, createId }) {
 
     async duplicate(id) {
       const original = await read(id);
-      const name = unusedName(original.name, takenNames(), ' copy');
+      const name = copyName(original.name, takenNames());
       const copy = duplicateProject(original, { name, createId, now: now() });
       return add(copy, () => samples.copyAll(id, copy.id));
     },
