@@ -11,6 +11,8 @@ import { createTestParts } from './testParts.js';
 
 export const TABLET = { width: 1180, height: 820 };
 export const PHONE = { width: 844, height: 390 };
+export const UPRIGHT_TABLET = { width: 820, height: 1180 };
+export const UPRIGHT_PHONE = { width: 390, height: 844 };
 
 beforeEach(() => {
   stopClock();

@@ -3,7 +3,7 @@ import { isHiddenFromAccessibility, screen } from '@testing-library/react-native
 import { layOut } from './fingers.js';
 import { LOGIN, platformPerTest } from './platformPerTest.js';
 import { SIGN_IN } from './publishing.js';
-import { PHONE, startApp, TABLET } from './renderApp.js';
+import { PHONE, startApp, TABLET, UPRIGHT_PHONE } from './renderApp.js';
 import { activate } from './screenReader.js';
 import { storeProjectWithSample } from './storedProjects.js';
 
@@ -88,7 +88,7 @@ describe('a screen reader can use every control', () => {
   describe.each([
     ['a tablet', TABLET],
     ['a phone', PHONE],
-    ['an upright phone', { width: PHONE.height, height: PHONE.width }],
+    ['an upright phone', UPRIGHT_PHONE],
   ])('on %s', (_, size) => {
     test.each([
       ['Synth', 'Osc 1 level'],

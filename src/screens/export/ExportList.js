@@ -1,8 +1,8 @@
 import orderBy from 'lodash/orderBy.js';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import Notice from '../../components/export/Notice.js';
 import AppText from '../../components/shared/AppText.js';
+import Notice from '../../components/shared/Notice.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';

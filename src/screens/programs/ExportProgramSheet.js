@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { toast } from 'sonner-native';
-import Notice from '../../components/export/Notice.js';
 import AppText from '../../components/shared/AppText.js';
+import Notice from '../../components/shared/Notice.js';
 import PillButton from '../../components/shared/PillButton.js';
 import Sheet from '../../components/shared/Sheet.js';
 import { PALETTE } from '../../constants/palette.js';

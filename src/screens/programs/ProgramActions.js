@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
-import Notice from '../../components/export/Notice.js';
 import AppText from '../../components/shared/AppText.js';
+import Notice from '../../components/shared/Notice.js';
 import PillButton from '../../components/shared/PillButton.js';
 import Sheet from '../../components/shared/Sheet.js';
 import ToolKey from '../../components/shared/ToolKey.js';

@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Notice from '../../components/export/Notice.js';
 import ShelfRail from '../../components/programs/ShelfRail.js';
 import AppText from '../../components/shared/AppText.js';
 import ChoicePill from '../../components/shared/ChoicePill.js';
 import Faceplate from '../../components/shared/Faceplate.js';
+import Notice from '../../components/shared/Notice.js';
 import PillButton from '../../components/shared/PillButton.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
 import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
@@ -21,9 +21,11 @@ function OwnShelfNotice({ isEmpty }) {
   const { error } = useLibrary();
   if (error) {
     return (
-      <Notice title="Could not read your programs" message={error.message}>
-        <PillButton label="Retry" onPress={programs.load} />
-      </Notice>
+      <Notice
+        title="Could not read your programs"
+        message={error.message}
+        onRetry={programs.load}
+      />
     );
   }
   if (!isEmpty) return null;

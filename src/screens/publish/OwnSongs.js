@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Notice from '../../components/export/Notice.js';
 import AppText from '../../components/shared/AppText.js';
+import Notice from '../../components/shared/Notice.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import OwnSong from './OwnSong.js';

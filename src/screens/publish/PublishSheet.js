@@ -1,8 +1,8 @@
 import isEqual from 'lodash/isEqual.js';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import Notice from '../../components/export/Notice.js';
 import SongDetailsForm from '../../components/publish/SongDetailsForm.js';
+import Notice from '../../components/shared/Notice.js';
 import PillButton from '../../components/shared/PillButton.js';
 import Sheet from '../../components/shared/Sheet.js';
 import { PALETTE } from '../../constants/palette.js';

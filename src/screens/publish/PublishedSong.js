@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import Notice from '../../components/export/Notice.js';
 import { VISIBILITIES } from '../../components/publish/SongDetailsForm.js';
 import AppText from '../../components/shared/AppText.js';
+import Notice from '../../components/shared/Notice.js';
 import PillButton from '../../components/shared/PillButton.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { useOpenLink } from './useOpenLink.js';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import Notice from '../../components/export/Notice.js';
 import TickBox from '../../components/publish/TickBox.js';
+import Notice from '../../components/shared/Notice.js';
 import PillButton from '../../components/shared/PillButton.js';
 import { PALETTE } from '../../constants/palette.js';
 import { useServices } from '../../contexts/ServicesContext.js';

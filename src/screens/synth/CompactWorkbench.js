@@ -61,8 +61,9 @@ function useLayout() {
 function Section({ name, layout, auditionKey }) {
   const knobSize = useKnobSize(layout.knobShares);
   if (name === 'Patch' && layout === TALL) return <FullPatchPanel knobSize={knobSize} />;
-  if (name === 'Patch')
+  if (name === 'Patch') {
     return <CompactPatchPanel rows={layout.jackRows} auditionKey={auditionKey} />;
+  }
   return (
     <>
       {layout.sections[name].map((plateIds) => (

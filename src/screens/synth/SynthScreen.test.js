@@ -1,11 +1,14 @@
 import { screen, within } from '@testing-library/react-native';
 import { touch, turn } from '../../../test/app/fingers.js';
-import { PHONE, press, TABLET } from '../../../test/app/renderApp.js';
+import {
+  PHONE,
+  press,
+  TABLET,
+  UPRIGHT_PHONE,
+  UPRIGHT_TABLET,
+} from '../../../test/app/renderApp.js';
 import { dragOnPanel, openSynth, TABLET_JACKS, touchKey } from '../../../test/app/synth.js';
 import { CONTROLS } from '../../constants/controls.js';
-
-const UPRIGHT_TABLET = { width: 820, height: 1180 };
-const UPRIGHT_PHONE = { width: 390, height: 844 };
 
 const KNOB_NAMES = Object.values(CONTROLS)
   .filter((control) => control !== CONTROLS.filterCircuit)

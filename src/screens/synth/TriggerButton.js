@@ -1,12 +1,12 @@
 import PushButton from '../../components/synth/PushButton.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useHolds } from './useHolds.js';
+import { useFingerHolds } from './useFingerHolds.js';
 import { useUnpatchedNotice } from './useUnpatchedNotice.js';
 
 export default function TriggerButton() {
   const { sound, haptics } = useServices();
   const noticeIfUnpatched = useUnpatchedNotice('buttonOut');
-  const { held, press, release, strike } = useHolds({
+  const { held, press, release, strike } = useFingerHolds({
     onStart() {
       sound.setButton(true);
       haptics.tap();

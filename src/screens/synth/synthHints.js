@@ -15,8 +15,7 @@ export const currentHint = ({ dismissedHints }) =>
   HINTS.find(({ id }) => !dismissedHints.includes(id));
 
 /** Doing what the hint says dismisses it. One that has not had its turn is kept. */
-export function followHint(settings, id) {
+export function markHintFollowed(settings, id) {
   const state = settings.getState();
-  if (currentHint(state)?.id !== id) return;
-  settings.setState({ dismissedHints: [...state.dismissedHints, id] });
+  if (currentHint(state)?.id === id) state.dismissHint(id);
 }

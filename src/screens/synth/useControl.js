@@ -1,7 +1,7 @@
 import { useProgramEdit, useProgramValue } from '../../contexts/ProgramContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { synthControl } from '../../model/synthControl.js';
-import { followHint } from './synthHints.js';
+import { markHintFollowed } from './synthHints.js';
 
 /** One of the program's controls, as the props that a knob takes. */
 export function useControl(id) {
@@ -13,6 +13,6 @@ export function useControl(id) {
     control,
     position,
     onChange: (wanted, drag) => edit(({ params }) => (params[id] = wanted), drag),
-    onRelease: () => followHint(settings, 'knobs'),
+    onRelease: () => markHintFollowed(settings, 'knobs'),
   };
 }

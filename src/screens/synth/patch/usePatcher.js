@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useProgramEdit, useProgramReader } from '../../../contexts/ProgramContext.js';
 import { useServices } from '../../../contexts/ServicesContext.js';
 import { useLetGo } from '../../../contexts/useLetGo.js';
-import { followHint } from '../synthHints.js';
+import { markHintFollowed } from '../synthHints.js';
 import { createPatcher } from './createPatcher.js';
 
 /** A patcher for the program in context, which a patch panel's jacks, help line and scope share. */
@@ -10,7 +10,7 @@ export function usePatcher() {
   const { haptics, createId, settings } = useServices();
   const read = useProgramReader();
   const edit = useProgramEdit();
-  const onPlugged = () => followHint(settings, 'patching');
+  const onPlugged = () => markHintFollowed(settings, 'patching');
   const [patcher] = useState(() => createPatcher({ read, edit, haptics, createId, onPlugged }));
   useLetGo(patcher.letGo);
   return patcher;

@@ -41,9 +41,10 @@ function createHolds({ onStart, onEnd }, onChange) {
 
 /**
  * Keeps what each finger holds, such as a note, so that `onEnd` gets just what `onStart` got, once
- * the last finger has left it. Both run before any render, and are taken from the first one.
+ * the last finger has left it. They are called before React renders, and only the first
+ * render's pair is used.
  */
-export function useHolds(listeners) {
+export function useFingerHolds(listeners) {
   const [held, setHeld] = useState([]);
   const [holds] = useState(() => createHolds(listeners, setHeld));
   useLetGo(holds.releaseAll);

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP, PALETTE, withOpacity } from '../../constants/palette.js';
-import AppText from '../shared/AppText.js';
-import Icon from '../shared/Icon.js';
-import PillButton from '../shared/PillButton.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import PillButton from './PillButton.js';
 
 /** A state that lasts, inside a sheet: a failure unless told otherwise. `children` are its buttons. */
 export default function Notice({
