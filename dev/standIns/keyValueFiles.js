@@ -23,8 +23,10 @@ export function createKeyValueFiles(store) {
   }
 
   async function addChunk(path, { size, chunkCount }, buffer) {
-    await store.set(chunkKey(path, chunkCount), new Uint8Array(buffer));
-    await store.set(fileKey(path), { size: size + buffer.byteLength, chunkCount: chunkCount + 1 });
+    await Promise.all([
+      store.set(chunkKey(path, chunkCount), new Uint8Array(buffer)),
+      store.set(fileKey(path), { size: size + buffer.byteLength, chunkCount: chunkCount + 1 }),
+    ]);
   }
 
   async function readBytes(path) {

@@ -1,18 +1,23 @@
+import { FILE_SAMPLE_RATE } from '../constants/studio.js';
 import { Bounce } from '../engine/Bounce.js';
 import { captureDrum } from '../engine/capture.js';
 import { encodeWav } from '../utils/wav.js';
 import { createChunk, firstFramesOf } from './chunk.js';
 import { toBase64 } from './toBase64.js';
 
+// Each chunk waits its turn on the app's thread and the disk. Short ones take longer over that than
+// over being rendered.
+const CHUNK_FRAMES = 2 * FILE_SAMPLE_RATE;
+
 /** Enough to keep rendering while the app writes, and few enough to keep memory flat. */
-export const CHUNKS_IN_FLIGHT = 8;
+export const CHUNKS_IN_FLIGHT = 3;
 
 /** Renders captures and bounces as fast as it can, and answers on `port`. */
 export class OfflineRenderer {
   #port;
   #samples = new Map();
   #bounces = new Map();
-  #chunk = createChunk();
+  #chunk = createChunk(CHUNK_FRAMES);
 
   #handlers = {
     setSample: ({ sampleUri, pcm }) => {

@@ -7,10 +7,10 @@ import { INIT_PROGRAM, programFromTemplate } from '../model/program.js';
 import { BYTES_PER_FRAME, decodeWav } from '../utils/wav.js';
 import { CHUNKS_IN_FLIGHT, OfflineRenderer } from './OfflineRenderer.js';
 
-const FOUR_SECOND_BOUNCE = {
+const TWELVE_SECOND_BOUNCE = {
   type: 'bounce',
   kind: 'patternBounce',
-  project: blankProject((draft) => (draft.tempo = 60)),
+  project: blankProject((draft) => (draft.tempo = 20)),
 };
 
 function startJob(message) {
@@ -45,7 +45,7 @@ test('a job that throws is refused with the reason', () => {
 });
 
 test('a bounce runs only a few chunks ahead of the app', () => {
-  const { send, posted } = startJob(FOUR_SECOND_BOUNCE);
+  const { send, posted } = startJob(TWELVE_SECOND_BOUNCE);
 
   send({ type: 'chunkTaken' });
 
@@ -53,17 +53,17 @@ test('a bounce runs only a few chunks ahead of the app', () => {
 });
 
 test('a bounce answers once, after exactly its length in chunks', () => {
-  const { send, posted } = startJob(FOUR_SECOND_BOUNCE);
+  const { send, posted } = startJob(TWELVE_SECOND_BOUNCE);
 
   for (let taken = 0; taken < posted('chunk').length; taken++) send({ type: 'chunkTaken' });
 
   const bytes = sumBy(posted('chunk'), ({ pcmBase64 }) => decode(pcmBase64).byteLength);
-  expect(bytes).toBe(4 * 44100 * BYTES_PER_FRAME);
+  expect(bytes).toBe(12 * 44100 * BYTES_PER_FRAME);
   expect(posted('answer')).toHaveLength(1);
 });
 
 test('a cancelled bounce renders no more', () => {
-  const { send, posted } = startJob(FOUR_SECOND_BOUNCE);
+  const { send, posted } = startJob(TWELVE_SECOND_BOUNCE);
 
   send({ type: 'cancel' });
   send({ type: 'chunkTaken' });

@@ -1,10 +1,14 @@
+import { FILE_SAMPLE_RATE } from '../constants/studio.js';
 import { writePcm } from '../utils/wav.js';
-import { CHUNK_FRAMES, createChunk, firstFramesOf } from './chunk.js';
+import { createChunk, firstFramesOf } from './chunk.js';
+
+// Short, so that a take which is cut off loses little.
+const CHUNK_FRAMES = FILE_SAMPLE_RATE / 4;
 
 /** Collects the live output into chunks. Posting copies a chunk, so one buffer serves for all. */
 export class Recorder {
   #port;
-  #chunk = createChunk();
+  #chunk = createChunk(CHUNK_FRAMES);
   #frames = 0;
   #takeNumber = null;
 

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { press, startApp } from '../../../test/app/renderApp.js';
+import { DRUM_PART_COUNT } from '../../constants/studio.js';
 import { SONG_TEMPLATES } from '../../model/templates/songs.js';
 
 async function openSheet() {
@@ -79,7 +80,7 @@ describe('while a project is being created', () => {
 
     await press('Night drive');
 
-    expect(capture).toHaveBeenCalledTimes(1);
+    expect(capture).toHaveBeenCalledTimes(DRUM_PART_COUNT);
   });
 
   test('the sheet stays open', async () => {

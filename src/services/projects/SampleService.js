@@ -25,10 +25,13 @@ export function createSampleService({ files, sound, createId }) {
     capture: (project, recipe) =>
       captureTo(newSampleUri(project.id, createId()), recipe, project.tempo),
 
+    /** Each file is written while the next is rendered. A failure waits until none is being written. */
     async captureAll({ recipes, tempo }) {
-      for (const [sampleUri, recipe] of Object.entries(recipes)) {
-        await captureTo(sampleUri, recipe, tempo);
-      }
+      const captures = Object.entries(recipes).map(([uri, recipe]) =>
+        captureTo(uri, recipe, tempo)
+      );
+      await Promise.allSettled(captures);
+      await Promise.all(captures);
     },
 
     /** A sample's file never changes, so it is decoded for its picture only once. */
