@@ -28,7 +28,12 @@ export const control = (page, role, name) => page.getByRole(role, { name, exact:
 export const button = (page, name) =>
   TAPPED_ROLES.map((role) => control(page, role, name)).reduce((one, other) => one.or(other));
 
-export const openTab = (page, name) => button(page.getByRole('tablist'), name).tap();
+export const whenBuilt = (page) => expect(page.getByTestId('being built')).toHaveCount(0);
+
+export async function openTab(page, name) {
+  await button(page.getByRole('tablist'), name).tap();
+  await whenBuilt(page);
+}
 
 /** Starts the app with one stored project, blank but for `edit`, and opens it. */
 export async function openProject(page, edit) {
@@ -42,6 +47,7 @@ export async function openProject(page, edit) {
   await page.goto('/');
   await button(page, `Open ${project.name}`).tap();
   await button(page, 'Play').waitFor();
+  await whenBuilt(page);
 }
 
 /** Lets autosave run, starts the app afresh and opens the latest project. */
@@ -52,4 +58,5 @@ export async function restart(page) {
     .first()
     .tap();
   await button(page, 'Play').waitFor();
+  await whenBuilt(page);
 }

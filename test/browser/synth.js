@@ -1,5 +1,5 @@
 // Playing and patching the synth in a browser test, at tablet or phone size.
-import { button } from './app.js';
+import { button, whenBuilt } from './app.js';
 import { pointOn } from './fingers.js';
 import { waitForSound } from './listen.js';
 
@@ -7,6 +7,7 @@ export const key = (page, noteName) => button(page, `Key ${noteName}`);
 
 /** A phone shows one section at a time, and a tablet all of them. */
 export async function showSection(page, name) {
+  await whenBuilt(page);
   if (await page.getByRole('radiogroup', { name: 'Synth section' }).isVisible()) {
     await button(page, name).tap();
   }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PALETTE, TOUCH_SIZE } from '../../constants/palette.js';
 import AppText from '../shared/AppText.js';
@@ -7,14 +8,14 @@ import Tappable from '../shared/Tappable.js';
 import { useIsNarrow } from '../shared/useIsNarrow.js';
 import { useSafePadding } from '../shared/useSafePadding.js';
 
-function Tab({ name, icon, isOn, isTight, onPress }) {
+const Tab = memo(function Tab({ name, icon, isOn, isTight, onSelect }) {
   const color = isOn ? PALETTE.purpleText : PALETTE.textMuted;
   return (
     <Tappable
       role="tab"
       name={name}
       isOn={isOn}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={[styles.tab, !isTight && styles.roomyTab]}
     >
       {isOn && <View style={styles.marker} />}
@@ -29,7 +30,7 @@ function Tab({ name, icon, isOn, isTight, onPress }) {
       </AppText>
     </Tappable>
   );
-}
+});
 
 /**
  * `tabs` are `{ name, icon }`, and `children` stand after them. The tabs close up to make room for
@@ -49,7 +50,7 @@ export default function TabBar({ tabs, currentName, problem, onSelect, children 
               icon={icon}
               isOn={name === currentName}
               isTight={isTight}
-              onPress={() => onSelect(name)}
+              onSelect={onSelect}
             />
           ))}
         </View>

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import Deferred from '../../components/shared/Deferred.js';
 import { useSafePadding } from '../../components/shared/useSafePadding.js';
 import { useIsCompact } from '../../components/shared/useIsCompact.js';
 import TabBar from '../../components/workspace/TabBar.js';
@@ -28,7 +29,11 @@ function BottomBar({ state, navigation }) {
 
 const renderTabBar = (props) => <BottomBar {...props} />;
 
-const renderTab = ({ children }) => <ProjectWhileShown>{children}</ProjectWhileShown>;
+const renderTab = ({ children }) => (
+  <ProjectWhileShown>
+    <Deferred>{children}</Deferred>
+  </ProjectWhileShown>
+);
 
 export default function WorkspaceTabs() {
   const { sound } = useServices();

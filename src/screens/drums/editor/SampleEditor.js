@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DiscardQuestion from '../../../components/drums/DiscardQuestion.js';
 import AppText from '../../../components/shared/AppText.js';
+import Deferred from '../../../components/shared/Deferred.js';
 import Overlay from '../../../components/shared/Overlay.js';
 import PillButton from '../../../components/shared/PillButton.js';
 import RoundButton from '../../../components/shared/RoundButton.js';
@@ -72,7 +73,9 @@ export default function SampleEditor({ row, onClose }) {
               header
             )}
           </View>
-          <RecipeSynth recipeStore={recipeStore} />
+          <Deferred>
+            <RecipeSynth recipeStore={recipeStore} />
+          </Deferred>
         </View>
       </SlidingWhenCramped>
     </Overlay>
