@@ -3,7 +3,7 @@ import { PALETTE, withOpacity } from '../../constants/palette.js';
 import { KEY_NAMES, noteName } from '../../utils/notes.js';
 import AppText from '../shared/AppText.js';
 import StepMarker from '../shared/StepMarker.js';
-import { useIsCompact } from '../shared/useIsCompact.js';
+import { useIsCompact } from '../shared/windowShape.js';
 import AxisCaption from './AxisCaption.js';
 
 const MOST_LANES_WITH_OCTAVES = { phone: 13, tablet: 19 };

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/palette.js';
 import Faceplate from '../shared/Faceplate.js';
-import { useIsCompact } from '../shared/useIsCompact.js';
+import { useIsCompact } from '../shared/windowShape.js';
 
 /** Holds a pad under its settings. A phone gives the plate's own room to the pad. */
 export default function PadPlate({ title, children }) {

@@ -8,7 +8,7 @@ import { housing } from '../shared/housing.js';
 import Icon from '../shared/Icon.js';
 import RoundButton from '../shared/RoundButton.js';
 import Tappable from '../shared/Tappable.js';
-import { useIsNarrow } from '../shared/useIsNarrow.js';
+import { useIsNarrow } from '../shared/windowShape.js';
 
 const PROBLEMS = {
   damaged: 'Damaged, so it cannot be opened. It has been left as it is.',

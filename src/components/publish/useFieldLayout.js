@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/palette.js';
-import { useIsCompact } from '../shared/useIsCompact.js';
+import { useIsCompact } from '../shared/windowShape.js';
 
 const stacked = StyleSheet.create({ fields: { gap: GAP.sm }, field: {} });
 const oneRow = StyleSheet.create({

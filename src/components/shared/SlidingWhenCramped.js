@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { NARROWEST_LANDSCAPE, useIsNarrow } from './useIsNarrow.js';
+import { NARROWEST_LANDSCAPE, useIsNarrow } from './windowShape.js';
 
 /** In a window too small for any layout, the controls keep their size and slide sideways. */
 export default function SlidingWhenCramped({ children }) {

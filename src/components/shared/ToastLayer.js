@@ -4,7 +4,7 @@ import { FadeInUp, FadeOut, LayoutAnimationConfig } from 'react-native-reanimate
 import { Toaster } from 'sonner-native';
 import { create } from 'zustand';
 import { CORNER, PALETTE } from '../../constants/palette.js';
-import { useIsNarrow } from './useIsNarrow.js';
+import { useIsNarrow } from './windowShape.js';
 
 const BELOW_TOP_BAR = 56;
 const BELOW_STACKED_TOP_BAR = 104;

@@ -5,8 +5,8 @@ import AppText from '../shared/AppText.js';
 import Icon from '../shared/Icon.js';
 import ProblemBanner from '../shared/ProblemBanner.js';
 import Tappable from '../shared/Tappable.js';
-import { useIsNarrow } from '../shared/useIsNarrow.js';
 import { useSafePadding } from '../shared/useSafePadding.js';
+import { useIsNarrow } from '../shared/windowShape.js';
 
 const Tab = memo(function Tab({ name, icon, isOn, isTight, onSelect }) {
   const color = isOn ? PALETTE.purpleText : PALETTE.textMuted;

@@ -1,8 +1,6 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
-import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
-import { useIsUpright } from '../../components/shared/useIsUpright.js';
+import { useIsCompact, useIsNarrow, useIsUpright } from '../../components/shared/windowShape.js';
 import { GAP } from '../../constants/palette.js';
 import SampleEditor from './editor/SampleEditor.js';
 import PartRows from './PartRows.js';

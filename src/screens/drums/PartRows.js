@@ -5,7 +5,7 @@ import SilentLane from '../../components/drums/SilentLane.js';
 import StepNumbers from '../../components/drums/StepNumbers.js';
 import AppText from '../../components/shared/AppText.js';
 import Faceplate from '../../components/shared/Faceplate.js';
-import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
+import { useIsNarrow } from '../../components/shared/windowShape.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { DRUM_PART_COUNT } from '../../constants/studio.js';
 import { partName } from '../../model/drumParts.js';

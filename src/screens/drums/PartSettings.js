@@ -3,7 +3,7 @@ import Faceplate from '../../components/shared/Faceplate.js';
 import PillButton from '../../components/shared/PillButton.js';
 import StepOrderPills from '../../components/shared/StepOrderPills.js';
 import ValueRotary from '../../components/shared/ValueRotary.js';
-import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
+import { useIsNarrow } from '../../components/shared/windowShape.js';
 import { DRUM_NOTE, DRUM_VOLUME, PAN } from '../../constants/mixControls.js';
 import { GAP } from '../../constants/palette.js';
 import { partName } from '../../model/drumParts.js';

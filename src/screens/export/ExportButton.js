@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import PillButton from '../../components/shared/PillButton.js';
 import RoundButton from '../../components/shared/RoundButton.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsCompact } from '../../components/shared/windowShape.js';
 import ExportSheet from './ExportSheet.js';
 
 export default function ExportButton() {

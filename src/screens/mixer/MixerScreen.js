@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Faceplate from '../../components/shared/Faceplate.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
-import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
-import { useIsShort } from '../../components/shared/useIsShort.js';
+import { useIsCompact, useIsNarrow, useIsShort } from '../../components/shared/windowShape.js';
 import { GAP } from '../../constants/palette.js';
 import MasterEffect from './MasterEffect.js';
 import MasterLevel from './MasterLevel.js';

@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import range from 'lodash/range.js';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
+import { useIsNarrow } from '../../components/shared/windowShape.js';
 import { GAP } from '../../constants/palette.js';
 import { MIXER_STRIP_NAMES } from '../../constants/studio.js';
 import MixerStrip from './MixerStrip.js';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import RotaryControl from '../../components/shared/RotaryControl.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsCompact } from '../../components/shared/windowShape.js';
 import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { usePadTarget } from './usePadTarget.js';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import ChoicePill from '../../components/shared/ChoicePill.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsCompact } from '../../components/shared/windowShape.js';
 import { CONTROLS } from '../../constants/controls.js';
 import { GAP } from '../../constants/palette.js';
 import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';

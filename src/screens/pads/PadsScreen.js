@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import PadPlate from '../../components/pads/PadPlate.js';
-import { useIsUpright } from '../../components/shared/useIsUpright.js';
+import { useIsUpright } from '../../components/shared/windowShape.js';
 import { GAP } from '../../constants/palette.js';
 import ParameterPad from './ParameterPad.js';
 import PerformancePad from './PerformancePad.js';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import ChoicePill from '../../components/shared/ChoicePill.js';
 import PillGroup from '../../components/shared/PillGroup.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsCompact } from '../../components/shared/windowShape.js';
 import { CORNER, GAP } from '../../constants/palette.js';
 import { SCALES } from '../../constants/scales.js';
 import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import RoundButton from '../../components/shared/RoundButton.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsCompact } from '../../components/shared/windowShape.js';
 import { GAP } from '../../constants/palette.js';
 import AxisSettings from './AxisSettings.js';
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import PillButton from '../../components/shared/PillButton.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsCompact } from '../../components/shared/windowShape.js';
 import { GAP } from '../../constants/palette.js';
 import { useProgramValue } from '../../contexts/ProgramContext.js';
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/shared/AppText.js';
 import Faceplate from '../../components/shared/Faceplate.js';
 import HelpLine from '../../components/shared/HelpLine.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsCompact } from '../../components/shared/windowShape.js';
 import { GAP } from '../../constants/palette.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { channelName, editedChannel } from '../../model/sequencerChannel.js';

@@ -1,7 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import StepGrid from '../../components/sequencer/StepGrid.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
-import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
+import { useIsCompact, useIsNarrow } from '../../components/shared/windowShape.js';
 import { TOUCH_SIZE } from '../../constants/palette.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { channelName, editedChannel } from '../../model/sequencerChannel.js';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/shared/AppText.js';
 import Faceplate from '../../components/shared/Faceplate.js';
-import { useIsShort } from '../../components/shared/useIsShort.js';
 import { useMeasuredSize } from '../../components/shared/useMeasuredSize.js';
+import { useIsShort } from '../../components/shared/windowShape.js';
 import { GAP } from '../../constants/palette.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';
 import { songLength } from '../../model/songLength.js';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import StepMarker from '../../components/shared/StepMarker.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsCompact } from '../../components/shared/windowShape.js';
 import Scrubber from '../../components/song/Scrubber.js';
 import SongMap from '../../components/song/SongMap.js';
 import { GAP, TOUCH_SIZE } from '../../constants/palette.js';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Faceplate from '../../components/shared/Faceplate.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsCompact } from '../../components/shared/windowShape.js';
 import MasterLevel from '../mixer/MasterLevel.js';
 import MixerStrips from '../mixer/MixerStrips.js';
 import OutputMeter from '../mixer/OutputMeter.js';

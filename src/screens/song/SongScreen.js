@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import HelpLine from '../../components/shared/HelpLine.js';
 import PillButton from '../../components/shared/PillButton.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
-import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
-import { useIsShort } from '../../components/shared/useIsShort.js';
-import { useIsUpright } from '../../components/shared/useIsUpright.js';
+import {
+  useIsCompact,
+  useIsNarrow,
+  useIsShort,
+  useIsUpright,
+} from '../../components/shared/windowShape.js';
 import { GAP } from '../../constants/palette.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';
 import MasterLevel from '../mixer/MasterLevel.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Faceplate from '../../components/shared/Faceplate.js';
-import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
+import { useIsNarrow } from '../../components/shared/windowShape.js';
 import { useKnobSize } from '../../components/synth/useKnobSize.js';
 import { GAP } from '../../constants/palette.js';
 import { FRONT_PANEL_ROWS, NARROW_JACK_ROWS, WIDE_JACK_ROWS } from '../../constants/panels.js';

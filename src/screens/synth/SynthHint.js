@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsCompact } from '../../components/shared/windowShape.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import Hint from '../Hint.js';
 import { currentHint } from './synthHints.js';

@@ -1,4 +1,4 @@
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsCompact } from '../../components/shared/windowShape.js';
 import CompactWorkbench from './CompactWorkbench.js';
 import FullWorkbench from './FullWorkbench.js';
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import AppText from '../../components/shared/AppText.js';
 import Sheet from '../../components/shared/Sheet.js';
-import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
+import { useIsNarrow } from '../../components/shared/windowShape.js';
 import PatternButton from '../../components/workspace/PatternButton.js';
 import { PATTERN_COUNT } from '../../constants/studio.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/shared/AppText.js';
 import NameSheet from '../../components/shared/NameSheet.js';
 import Tappable from '../../components/shared/Tappable.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsCompact } from '../../components/shared/windowShape.js';
 import { TOUCH_SIZE } from '../../constants/palette.js';
 import { useProjectEdit, useProjectValue } from '../../contexts/OpenProjectContext.js';
 

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import RoundButton from '../../components/shared/RoundButton.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
-import { useIsNarrow } from '../../components/shared/useIsNarrow.js';
 import { useSafePadding } from '../../components/shared/useSafePadding.js';
+import { useIsCompact, useIsNarrow } from '../../components/shared/windowShape.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { useProjectStore } from '../../contexts/OpenProjectContext.js';
 import ExportButton from '../export/ExportButton.js';

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import Deferred from '../../components/shared/Deferred.js';
 import { useSafePadding } from '../../components/shared/useSafePadding.js';
-import { useIsCompact } from '../../components/shared/useIsCompact.js';
+import { useIsCompact } from '../../components/shared/windowShape.js';
 import TabBar from '../../components/workspace/TabBar.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { ProjectWhileShown } from '../../contexts/OpenProjectContext.js';

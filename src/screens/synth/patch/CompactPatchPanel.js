@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import Tappable from '../../../components/shared/Tappable.js';
-import { useIsNarrow } from '../../../components/shared/useIsNarrow.js';
+import { useIsNarrow } from '../../../components/shared/windowShape.js';
 import PatchHelpDisplay from '../../../components/synth/PatchHelpDisplay.js';
 import { GAP, PALETTE, TOUCH_SIZE } from '../../../constants/palette.js';
 import JackBoard from './JackBoard.js';
