@@ -5,14 +5,14 @@ import { templateProgram } from '../../src/model/templates/sounds.js';
 import { decodeWav, PCM_FULL_SCALE } from '../../src/utils/wav.js';
 import { pitchHz } from '../audio/hear.js';
 import { peak } from '../audio/measure.js';
-import { button, expect, openProject, restart, test } from './app.js';
+import { button, control, expect, openProject, restart, test } from './app.js';
 import { pointOn } from './fingers.js';
 import { heard } from './listen.js';
 import { holdKey } from './synth.js';
 
 async function saveProgram(page, name) {
   await button(page, 'Save').tap();
-  await page.getByLabel('Name').fill(name);
+  await control(page, 'textbox', 'Name').fill(name);
   await button(page, 'Save program').tap();
   await button(page, `Program: ${name}`).tap();
 }
