@@ -5,8 +5,14 @@ import { LiveSession } from './LiveSession.js';
 // Until the JIT has compiled them, the first blocks take several times their budget.
 warmUp(sampleRate);
 
+function createLiveEngine() {
+  const engine = new Engine(sampleRate);
+  engine.buildEveryEffect();
+  return engine;
+}
+
 class EngineProcessor extends AudioWorkletProcessor {
-  #session = new LiveSession(new Engine(sampleRate), sampleRate, this.port);
+  #session = new LiveSession(createLiveEngine(), sampleRate, this.port);
 
   constructor() {
     super();

@@ -25,6 +25,15 @@ export class Engine {
     return this.studio.isRinging;
   }
 
+  /**
+   * For the audio thread, where choosing an effect must allocate nothing. A capture would take nearly
+   * twice as long for the 35 MB.
+   */
+  buildEveryEffect() {
+    this.studio.mixer.rack.buildEveryEffect();
+    for (const { insert } of this.ensemble.layers) insert.rack.buildEveryEffect();
+  }
+
   /** Takes the whole project after each edit, and compares its parts by identity. Null closes it. */
   setProject(project) {
     const isAnother = project?.id !== this.project?.id;

@@ -1,8 +1,9 @@
-import { EFFECTS } from '../../constants/effects.js';
+import memoize from 'lodash/memoize.js';
+import { EFFECT_TYPES, EFFECTS } from '../../constants/effects.js';
 import { createBlock } from '../block.js';
 import { BlockRamp } from '../dsp/BlockRamp.js';
 import { SeededRandom } from '../dsp/SeededRandom.js';
-import { createEffects } from './registry.js';
+import { EFFECT_BUILDERS } from './registry.js';
 
 // -100 dBFS, which a 16-bit file rounds to zero.
 const QUIET_LEVEL = 1e-5;
@@ -17,12 +18,12 @@ const FAINT_NOISE = createBlock().map(() => 1e-12 * random.nextSigned());
 const NOTHING_REPLACED = createBlock();
 
 /**
- * Plays the effect that a slot names. It owns one of each, so that a change allocates nothing:
- * the old effect fades out, and then the new one fades in. It sleeps once sound and tail are over.
+ * Plays the effect that a slot names. At a change the old effect fades out, and then the new one
+ * fades in. It sleeps once sound and tail are over.
  */
 export class EffectRack {
   constructor(sampleRate) {
-    this.effects = createEffects(sampleRate);
+    this.effectOf = memoize((type) => EFFECT_BUILDERS[type](sampleRate));
     this.settleFrames = Math.round(SETTLE_SECONDS * sampleRate);
     this.fade = new BlockRamp(sampleRate);
     this.bpm = STARTING_BPM;
@@ -38,6 +39,11 @@ export class EffectRack {
     this.wetRight = createBlock();
     /** For each frame, how much of the dry signal the wet one takes the place of, 0 to 1. */
     this.replacedShares = NOTHING_REPLACED;
+  }
+
+  /** Otherwise each is built when it is first chosen. */
+  buildEveryEffect() {
+    for (const type of EFFECT_TYPES) this.effectOf(type);
   }
 
   setSlot({ type, params, bypass }) {
@@ -83,14 +89,14 @@ export class EffectRack {
 
   retune() {
     const type = this.wantedType;
-    if (type) this.effects[type].tune(knobValues(type, this.params), this.bpm);
+    if (type) this.effectOf(type).tune(knobValues(type, this.params), this.bpm);
     this.fade.moveTo(type && type === this.playingType ? 1 : 0);
   }
 
   startWantedEffect() {
     const type = this.wantedType;
     this.playingType = type;
-    this.effect = type ? this.effects[type] : null;
+    this.effect = type ? this.effectOf(type) : null;
     if (!type) return;
     this.effect.reset();
     this.fade.moveTo(1);

@@ -10,28 +10,26 @@ import { TalkingModulator } from './TalkingModulator.js';
 import { Tube } from './Tube.js';
 
 /**
- * One of each effect in constants/effects.js, by its id. Every effect has:
+ * Builds each effect of constants/effects.js, by its id. Every effect has:
  *
  *   tune(values, bpm)             sets its knobs, by id and in real units, without a click
  *   process(left, right, frames)  replaces a block with the effect's output
  *   reset()                       forgets all sound and finishes every knob movement, cheaply
  *   memoryFrames                  how long it can stay quiet and still hold something of the past
  */
-export function createEffects(sampleRate) {
-  return {
-    shortDelay: new Delay(sampleRate, FREE_TIMING),
-    syncDelay: new Delay(sampleRate, SYNCED_TIMING),
-    reverb1: new Reverb(sampleRate, HALL),
-    reverb2: new Reverb(sampleRate, PLATE),
-    chorusFlanger: new ChorusFlanger(sampleRate),
-    equalizer: new Equalizer(sampleRate),
-    compressor: new Compressor(sampleRate),
-    tube: new Tube(sampleRate),
-    lowpass: new ResonantFilter(sampleRate, LOW_PASS),
-    highpass: new ResonantFilter(sampleRate, HIGH_PASS),
-    bandpass: new ResonantFilter(sampleRate, BAND_PASS),
-    talkingModulator: new TalkingModulator(sampleRate),
-    decimator: new Decimator(sampleRate),
-    grainShifter: new GrainShifter(sampleRate),
-  };
-}
+export const EFFECT_BUILDERS = {
+  shortDelay: (sampleRate) => new Delay(sampleRate, FREE_TIMING),
+  syncDelay: (sampleRate) => new Delay(sampleRate, SYNCED_TIMING),
+  reverb1: (sampleRate) => new Reverb(sampleRate, HALL),
+  reverb2: (sampleRate) => new Reverb(sampleRate, PLATE),
+  chorusFlanger: (sampleRate) => new ChorusFlanger(sampleRate),
+  equalizer: (sampleRate) => new Equalizer(sampleRate),
+  compressor: (sampleRate) => new Compressor(sampleRate),
+  tube: (sampleRate) => new Tube(sampleRate),
+  lowpass: (sampleRate) => new ResonantFilter(sampleRate, LOW_PASS),
+  highpass: (sampleRate) => new ResonantFilter(sampleRate, HIGH_PASS),
+  bandpass: (sampleRate) => new ResonantFilter(sampleRate, BAND_PASS),
+  talkingModulator: (sampleRate) => new TalkingModulator(sampleRate),
+  decimator: (sampleRate) => new Decimator(sampleRate),
+  grainShifter: (sampleRate) => new GrainShifter(sampleRate),
+};
