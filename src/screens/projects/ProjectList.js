@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import ProjectCard from '../../components/projects/ProjectCard.js';
 import ConfirmSheet from '../../components/shared/ConfirmSheet.js';
+import Deferred from '../../components/shared/Deferred.js';
 import NameSheet from '../../components/shared/NameSheet.js';
 import { useSafePadding } from '../../components/shared/useSafePadding.js';
 import { GAP } from '../../constants/palette.js';
@@ -47,13 +48,15 @@ export default function ProjectList({ summaries, onOpen }) {
 
   return (
     <>
-      <FlatList
-        data={summaries}
-        renderItem={renderCard}
-        windowSize={3}
-        maxToRenderPerBatch={4}
-        contentContainerStyle={[styles.list, { paddingBottom }]}
-      />
+      <Deferred>
+        <FlatList
+          data={summaries}
+          renderItem={renderCard}
+          windowSize={3}
+          maxToRenderPerBatch={4}
+          contentContainerStyle={[styles.list, { paddingBottom }]}
+        />
+      </Deferred>
       {toRename && (
         <NameSheet
           title="Rename project"
