@@ -51,6 +51,7 @@ function findLayoutFaults() {
 }
 
 async function expectTidy(page, place) {
+  await expect(page.getByTestId('being built')).toHaveCount(0);
   await expect.poll(() => page.evaluate(findLayoutFaults), place).toEqual([]);
 }
 

@@ -14,7 +14,11 @@ export function useSoundingProject() {
     createStore(() => ({ ...projectStore.getState(), isPlaying: false, patternIndex: null }))
   );
 
-  useEffect(() => projectStore.subscribe((state) => store.setState(state)), [projectStore, store]);
+  useEffect(() => {
+    // The tab is built in slices, so the project may have changed since the store was made.
+    store.setState(projectStore.getState());
+    return projectStore.subscribe((state) => store.setState(state));
+  }, [projectStore, store]);
 
   const handlePosition = useCallback(
     ({ isPlaying, patternIndex }) => {
