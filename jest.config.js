@@ -26,6 +26,8 @@ const onPlatform = (platform) => ({
 
 export default {
   testTimeout: 60000,
+  // Each screen test file loads the whole app, and a process that runs them all passes 2 GB.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       displayName: 'node',
