@@ -10,7 +10,7 @@
 // The end node is guessed as `endRise`, its height above the capacitor's foot, which moves smoothly
 // even when the input jumps. Each guess continues the trend of earlier steps.
 //
-// Two things in the solvers are there for speed, and docs/circuit.md says what each bought:
+// Two things in the solvers are there for speed, and docs/performance.md says what each bought:
 // - Each solver is one long function that keeps its state in local variables.
 // - What a step looks up in the limiter's curve never waits for the last step's fix, so the
 //   processor can work on both steps at once. That is why `endRise` is guessed two steps ahead.
