@@ -3,7 +3,8 @@ import { Studio } from './Studio.js';
 
 /**
  * Plays a project. Playback, bounces, drum captures and tests all use this one class.
- * Whatever it is told takes effect at its next block of 128 frames.
+ * Whatever it is told takes effect at its next block of 128 frames. The `read…` methods run on the
+ * audio thread, so each refills the object that it gave last time: copy a reading to keep it.
  */
 export class Engine {
   constructor(sampleRate) {

@@ -15,3 +15,12 @@ test('a busy song allocates nothing from block to block', () => {
 test('plugging in a pattern’s cables allocates nothing', () => {
   expect(garbage.bytesPerCableChange).toBeLessThan(BOXED_NUMBER_BYTES);
 });
+
+// The next two hold the line at what V8 boxes today. docs/performance.md has the profile.
+test('a sequencer step allocates under 1.5 KB', () => {
+  expect(garbage.bytesPerStep).toBeLessThan(1500);
+});
+
+test('a report of position, meter, lights and scope allocates under 300 bytes', () => {
+  expect(garbage.bytesPerReport).toBeLessThan(300);
+});

@@ -1,9 +1,10 @@
 // Bounces a busy song with all three voices sounding and the scope on, and prints the bytes that
-// a step, a block and a change of cables allocate once the JIT has settled. Jest's sandbox changes
-// what is allocated, so tests start this in a process of its own.
+// a step, a block, a report to the screens and a change of cables allocate once the JIT has settled.
+// Jest's sandbox changes what is allocated, so tests start this in a process of its own.
 import { Session } from 'node:inspector/promises';
 import { produce } from 'immer';
 import sumBy from 'lodash/sumBy.js';
+import { FeedReporter } from '../../src/audioPage/FeedReporter.js';
 import { FILE_SAMPLE_RATE, MIN_TEMPO } from '../../src/constants/studio.js';
 import { BLOCK_FRAMES } from '../../src/engine/block.js';
 import { Bounce } from '../../src/engine/Bounce.js';
@@ -14,6 +15,8 @@ import { SAMPLES } from './compose.js';
 const WARM_UP_BLOCKS = 5000;
 const COUNTED_BLOCKS = 2000;
 const CABLE_CHANGES = 5000;
+// As many as are sent during the warm-up blocks.
+const REPORTS = 400;
 
 const project = produce(BUSY_SONG, (draft) => {
   draft.arrangement.forEach((bar, index) => (bar.patternIndex = 1 + (index % 2)));
@@ -35,6 +38,13 @@ function changeCables(count) {
   for (let change = 0; change < count; change++) {
     voice.setCables(project.program.cables, SEQUENCER_CABLES[change % 2]);
   }
+}
+
+// A real port copies each report, which is the browser's work and is not counted.
+const reporter = new FeedReporter(bounce.engine, FILE_SAMPLE_RATE, { postMessage() {} });
+reporter.setWatched(['position', 'meter', 'lights', 'scope']);
+function sendReports(count) {
+  for (let report = 0; report < count; report++) reporter.advance(FILE_SAMPLE_RATE);
 }
 
 const bytesOf = ({ selfSize, children }) => selfSize + sumBy(children, bytesOf);
@@ -66,4 +76,6 @@ renderBlocks(WARM_UP_BLOCKS);
 const bytesPerBlock = await bytesEach(renderBlocks, COUNTED_BLOCKS);
 changeCables(CABLE_CHANGES);
 const bytesPerCableChange = await bytesEach(changeCables, CABLE_CHANGES);
-console.log(JSON.stringify({ bytesPerStep, bytesPerBlock, bytesPerCableChange }));
+sendReports(REPORTS);
+const bytesPerReport = await bytesEach(sendReports, REPORTS);
+console.log(JSON.stringify({ bytesPerStep, bytesPerBlock, bytesPerCableChange, bytesPerReport }));

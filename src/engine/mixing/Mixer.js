@@ -25,6 +25,7 @@ export class Mixer {
     this.rightNeedle = new VuNeedle(sampleRate);
     // Whether any strip had a signal in the last block, even a muted one.
     this.hasInput = false;
+    this.meter = { left: 0, right: 0, isOverloaded: false };
   }
 
   /** The master effect is ringing, or holds an echo that is still to come. */
@@ -89,11 +90,11 @@ export class Mixer {
 
   /** The needles as gains, where 1 is 0 VU, and the overload light. */
   readMeter() {
-    return {
-      left: this.leftNeedle.position,
-      right: this.rightNeedle.position,
-      isOverloaded: this.limiter.isOverloaded,
-    };
+    const { meter } = this;
+    meter.left = this.leftNeedle.position;
+    meter.right = this.rightNeedle.position;
+    meter.isOverloaded = this.limiter.isOverloaded;
+    return meter;
   }
 
   endBlock() {

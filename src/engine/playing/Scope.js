@@ -1,6 +1,7 @@
 import { JACKS } from '../../constants/jacks.js';
 import { BLOCK_FRAMES } from '../block.js';
-import { Trace } from './Trace.js';
+import { FLOAT_ZERO } from '../dsp/floatZero.js';
+import { SCOPE_POINTS, Trace } from './Trace.js';
 
 // Just above the LFO's fastest rate.
 const LOWEST_AUDIO_HERTZ = 25;
@@ -16,6 +17,7 @@ export class Scope {
     this.framesToSlowValue = 0;
     this.jackId = null;
     this.isEmpty = true;
+    this.picture = { jackId: null, points: new Float64Array(SCOPE_POINTS), seconds: FLOAT_ZERO };
   }
 
   setJack(jackId) {
@@ -39,18 +41,22 @@ export class Scope {
 
   /** Null until a jack has been recorded. */
   read() {
-    return this.isEmpty ? null : { jackId: this.jackId, ...this.draw() };
+    if (this.isEmpty) return null;
+    this.picture.jackId = this.jackId;
+    this.draw();
+    return this.picture;
   }
 
   draw() {
-    const { fast, slow } = this;
+    const { fast, slow, picture } = this;
     const fastCycles = fast.findCycles();
     if (JACKS[this.jackId].signal === 'audio' || fastCycles?.hertz > LOWEST_AUDIO_HERTZ) {
       if (fastCycles) fast.fitTo(fastCycles);
-      return fast.draw(fastCycles);
+      fast.draw(fastCycles, picture);
+      return;
     }
     const slowCycles = slow.findCycles();
     if (slowCycles) slow.fitTo(slowCycles);
-    return slow.draw(slowCycles?.hertz > FASTEST_SCROLLING_HERTZ ? slowCycles : null);
+    slow.draw(slowCycles?.hertz > FASTEST_SCROLLING_HERTZ ? slowCycles : null, picture);
   }
 }

@@ -17,7 +17,7 @@ function probe(jackId, set = {}, compose = () => {}) {
 
 function pictureAfter(rig, seconds) {
   rig.listen(seconds);
-  return rig.engine.readScope();
+  return structuredClone(rig.engine.readScope());
 }
 
 test('there is no picture without a probe', () => {

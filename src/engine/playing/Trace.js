@@ -1,4 +1,6 @@
-const SCOPE_POINTS = 96;
+import { FLOAT_ZERO } from '../dsp/floatZero.js';
+
+export const SCOPE_POINTS = 96;
 
 // A stride is the number of recorded values from one point of the picture to the next.
 const MIN_STRIDE = 1 / 4;
@@ -21,6 +23,9 @@ export class Trace {
     this.volts = new Float32Array(LENGTH);
     this.oldest = 0;
     this.stride = FIRST_STRIDE;
+    // A cycle takes at least two values: its trough and its crest.
+    const starts = new Float64Array(LENGTH / 2);
+    this.cycles = { starts, count: 0, period: FLOAT_ZERO, hertz: FLOAT_ZERO };
   }
 
   clear(volts) {
@@ -42,6 +47,8 @@ export class Trace {
 
   /** The times at which a cycle rose to its crest, and the mean time between them. */
   findCycles() {
+    const { cycles } = this;
+    const { starts } = cycles;
     let lowest = Infinity;
     let highest = -Infinity;
     for (let time = LENGTH / 2; time < LENGTH; time++) {
@@ -50,23 +57,22 @@ export class Trace {
     }
     const trough = lowest + TROUGH_SHARE * (highest - lowest);
     const crest = lowest + CREST_SHARE * (highest - lowest);
-    const starts = [];
+    let count = 0;
     let isArmed = false;
     for (let time = 0; time < LENGTH; time++) {
       const volts = this.voltsAt(time);
       if (volts < trough) isArmed = true;
       if (!isArmed || volts <= crest) continue;
       isArmed = false;
-      starts.push(time - (volts - crest) / (volts - this.voltsAt(time - 1)));
+      starts[count++] = time - (volts - crest) / (volts - this.voltsAt(time - 1));
     }
-    if (starts.length < 2) return null;
-    const recent = starts.slice(-2 * MOST_CYCLES);
-    const period = (recent.at(-1) - recent[0]) / (recent.length - 1);
-    return { starts, period, hertz: this.valuesPerSecond / period };
-  }
-
-  get seconds() {
-    return (this.stride * SCOPE_POINTS) / this.valuesPerSecond;
+    if (count < 2) return null;
+    const last = count - 1;
+    const firstRecent = Math.max(0, count - 2 * MOST_CYCLES);
+    cycles.count = count;
+    cycles.period = (starts[last] - starts[firstRecent]) / (last - firstRecent);
+    cycles.hertz = this.valuesPerSecond / cycles.period;
+    return cycles;
   }
 
   fitTo({ period }) {
@@ -76,19 +82,22 @@ export class Trace {
     this.stride = Math.min(Math.max(stride, MIN_STRIDE), MAX_STRIDE);
   }
 
-  /** A picture that stands still on one of `cycles`, or that scrolls if there are none. */
-  draw(cycles) {
+  /** Fills `picture`, which stands still on one of `cycles`, or scrolls if there are none. */
+  draw(cycles, picture) {
     const { stride } = this;
     const span = stride * SCOPE_POINTS;
     const latestStart = LENGTH - 1 - span;
-    const isFresh = (time) => time <= latestStart && time > latestStart - span;
     // Scrolling by whole strides keeps each point on the same recorded value, so none flickers.
-    const start = cycles?.starts.findLast(isFresh) ?? latestStart - (this.oldest % stride);
-    const points = Array.from({ length: SCOPE_POINTS }, (_, point) => {
+    let start = latestStart - (this.oldest % stride);
+    for (let cycle = 0; cycle < (cycles?.count ?? 0); cycle++) {
+      const time = cycles.starts[cycle];
+      if (time <= latestStart && time > latestStart - span) start = time;
+    }
+    for (let point = 0; point < SCOPE_POINTS; point++) {
       const time = start + point * stride;
       const before = this.voltsAt(Math.floor(time));
-      return before + (time % 1) * (this.voltsAt(Math.ceil(time)) - before);
-    });
-    return { points, seconds: this.seconds };
+      picture.points[point] = before + (time % 1) * (this.voltsAt(Math.ceil(time)) - before);
+    }
+    picture.seconds = span / this.valuesPerSecond;
   }
 }

@@ -28,7 +28,6 @@ export class StepClock {
     this.anchorSteps = 0;
     this.step = 0;
     this.tick = TICKS.start;
-    this.framesToTick = 0;
   }
 
   /** Steps since the start, with their fraction and without swing. */
@@ -48,13 +47,11 @@ export class StepClock {
       this.stepFrames = stepFrames;
     }
     this.swingSteps = Math.min(swingPercent, MAX_SWING_PERCENT) / 100 / 2;
-    this.scheduleTick();
   }
 
   /** `frames` must not pass `framesToTick`. */
   advance(frames) {
     this.frame += frames;
-    this.framesToTick -= frames;
   }
 
   /** Moves on from the tick that was due. */
@@ -65,16 +62,15 @@ export class StepClock {
     } else {
       this.tick++;
     }
-    this.scheduleTick();
   }
 
-  scheduleTick() {
+  get framesToTick() {
     const isEnd = this.tick === TICKS.end;
     const step = isEnd ? this.step + 1 : this.step;
     const start = step % 2 === 1 ? step + this.swingSteps : step;
     const steps = this.tick === TICKS.middle ? start + 0.5 : start;
     const frame = this.anchorFrame + Math.round((steps - this.anchorSteps) * this.stepFrames);
     // Less swing can move a tick into the past. It then happens at once.
-    this.framesToTick = Math.max(0, frame - (isEnd ? STEP_GAP_FRAMES : 0) - this.frame);
+    return Math.max(0, frame - (isEnd ? STEP_GAP_FRAMES : 0) - this.frame);
   }
 }

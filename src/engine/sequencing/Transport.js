@@ -22,6 +22,14 @@ export class Transport {
     this.stepLimit = Infinity;
     // 'stopped', 'starting' (Play waits for the cue) or 'running'.
     this.state = 'stopped';
+    this.reading = {
+      isPlaying: false,
+      bar: null,
+      patternIndex: null,
+      step: null,
+      channelSteps: Array(SEQUENCER_CHANNEL_COUNT).fill(null),
+      partSteps: Array(DRUM_PART_COUNT).fill(null),
+    };
   }
 
   get isPlaying() {
@@ -115,15 +123,17 @@ export class Transport {
   }
 
   readPosition() {
-    const { position } = this;
-    const rows = (length, stepOf) => Array.from({ length }, (_, index) => stepOf(index));
-    return {
-      isPlaying: this.isPlaying,
-      bar: position.bar,
-      patternIndex: position.patternIndex,
-      step: this.state === 'running' ? position.clockStep % STEPS_PER_BAR : null,
-      channelSteps: rows(SEQUENCER_CHANNEL_COUNT, (index) => position.channelStep(index)),
-      partSteps: rows(DRUM_PART_COUNT, (index) => position.partStep(index)),
-    };
+    const { position, reading } = this;
+    reading.isPlaying = this.isPlaying;
+    reading.bar = position.bar;
+    reading.patternIndex = position.patternIndex;
+    reading.step = this.state === 'running' ? position.clockStep % STEPS_PER_BAR : null;
+    for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) {
+      reading.channelSteps[index] = position.channelStep(index);
+    }
+    for (let index = 0; index < DRUM_PART_COUNT; index++) {
+      reading.partSteps[index] = position.partStep(index);
+    }
+    return reading;
   }
 }

@@ -38,6 +38,7 @@ class Lamp {
 export class Lights {
   constructor(signalsByJackId) {
     this.lamps = LAMPS.map((lamp) => new Lamp(lamp, signalsByJackId[lamp.jackId]));
+    this.reading = Object.fromEntries(LAMPS.map(({ jackId }) => [jackId, 0]));
   }
 
   watch() {
@@ -45,9 +46,10 @@ export class Lights {
   }
 
   take() {
-    const lights = Object.fromEntries(this.lamps.map((lamp) => [lamp.jackId, lamp.brightness]));
+    const { lamps, reading } = this;
+    for (let at = 0; at < lamps.length; at++) reading[lamps[at].jackId] = lamps[at].brightness;
     this.reset();
-    return lights;
+    return reading;
   }
 
   reset() {
