@@ -1,3 +1,4 @@
+import debounce from 'lodash/debounce.js';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -26,9 +27,13 @@ function usePlayingPattern() {
 
   useEffect(() => {
     if (!isPlaying) return undefined;
-    const unwatch = sound.watch('position', ({ patternIndex }) => setIndex(patternIndex));
+    // React Native ranks a web view's message as urgent as a tap, so state set in its handler would
+    // make a tab that is being built in slices start again. State set from a timer waits its turn.
+    const setIndexSoon = debounce(setIndex);
+    const unwatch = sound.watch('position', ({ patternIndex }) => setIndexSoon(patternIndex));
     return () => {
       unwatch();
+      setIndexSoon.cancel();
       setIndex(null);
     };
   }, [sound, isPlaying]);
