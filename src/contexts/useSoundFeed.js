@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useServices } from './ServicesContext.js';
 
@@ -15,7 +15,16 @@ export function useSoundFeed(feed, listener) {
 /** A shared value that follows `select(report)` with no render. `select` must stay the same too. */
 export function useFeedValue(feed, select, initial = null) {
   const value = useSharedValue(initial);
-  const handleReport = useCallback((report) => value.set(select(report)), [value, select]);
+  // On a device each `set` is a job for the UI thread, and each `get` may wait for that thread.
+  const latestRef = useRef(initial);
+  const handleReport = useCallback(
+    (report) => {
+      const selected = select(report);
+      if (selected !== latestRef.current) value.set(selected);
+      latestRef.current = selected;
+    },
+    [value, select]
+  );
   useSoundFeed(feed, handleReport);
   return value;
 }

@@ -25,19 +25,18 @@ const STROKE = { fill: 'none', strokeWidth: 6, strokeLinecap: 'round' };
 
 const dotAt = (position) => `M ${pointAt(position, ARC_RADIUS - 1)} h 0.1`;
 
-/** An arc that fills as the knob turns or, for a rotary switch, a dot at each of its stops. */
-function ringOf({ choices, isCentred, toPosition }, position) {
-  if (choices && choices.length <= MOST_CHOICES_OF_A_SWITCH) {
-    const stops = choices.map((choice) => dotAt(toPosition(choice)));
-    return {
-      track: { d: stops.join(' '), stroke: PALETTE.borderStrong },
-      lit: { d: stops[Math.round(position * (stops.length - 1))], strokeWidth: 9 },
-    };
-  }
-  return {
-    track: { d: TRACK, stroke: PALETTE.border },
-    lit: { d: arcBetween(isCentred ? 0.5 : 0, position) },
-  };
+const isSwitch = ({ choices }) => choices?.length <= MOST_CHOICES_OF_A_SWITCH;
+
+/** The arc that a knob fills as it turns or, for a rotary switch, a dot at each of its stops. */
+const Track = memo(function Track({ range }) {
+  if (!isSwitch(range)) return <Path {...STROKE} d={TRACK} stroke={PALETTE.border} />;
+  const stops = range.choices.map((choice) => dotAt(range.toPosition(choice)));
+  return <Path {...STROKE} d={stops.join(' ')} stroke={PALETTE.borderStrong} />;
+});
+
+function litPartOf(range, position) {
+  if (!isSwitch(range)) return { d: arcBetween(range.isCentred ? 0.5 : 0, position) };
+  return { d: dotAt(range.toPosition(range.toValue(position))), strokeWidth: 9 };
 }
 
 const Cap = memo(function Cap() {
@@ -57,12 +56,11 @@ const Cap = memo(function Cap() {
 
 /** The picture of a knob. `children` are SVG, drawn on its cap within 18 units of the origin. */
 export default function RotaryDial({ position, range, size, color, children }) {
-  const { track, lit } = ringOf(range, position);
   const pointer = `M ${pointAt(position, children ? 27 : 14)} L ${pointAt(position, 30)}`;
   return (
     <Svg width={size} height={size} viewBox="-50 -50 100 100" style={styles.dial}>
-      <Path {...STROKE} {...track} />
-      <Path {...STROKE} {...lit} stroke={color} />
+      <Track range={range} />
+      <Path {...STROKE} {...litPartOf(range, position)} stroke={color} />
       <Cap />
       <Path d={pointer} stroke={PALETTE.text} {...STROKE} />
       {children}

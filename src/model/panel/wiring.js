@@ -52,3 +52,7 @@ export const idleInputs = (wiring) =>
 /** The depth knobs that those cables wait for. */
 export const awaitedKnobs = (program, pattern) =>
   idleInputs(wiringOf(program, pattern)).flatMap((id) => JACKS[id].depthControls);
+
+/** Each depth knob asks at every turn of any knob, so one that is off zero is answered quickly. */
+export const isKnobAwaited = (controlId, program, pattern) =>
+  program.params[controlId] === 0 && awaitedKnobs(program, pattern).includes(controlId);

@@ -4,7 +4,7 @@ import { JACKS } from '../../constants/jacks.js';
 import { PALETTE } from '../../constants/palette.js';
 import { useProgramValue } from '../../contexts/ProgramContext.js';
 import { colorOf } from '../../model/cables.js';
-import { allCables, awaitedKnobs, cableInto, inputScaledBy } from '../../model/panel/wiring.js';
+import { allCables, cableInto, inputScaledBy, isKnobAwaited } from '../../model/panel/wiring.js';
 import { useControl } from './useControl.js';
 
 const AWAITED_MARK = (
@@ -27,9 +27,7 @@ export default function DepthKnob({ id, ...look }) {
   const cable = useProgramValue((program, pattern) =>
     cableInto(allCables(program, pattern), input)
   );
-  const isAwaited = useProgramValue((program, pattern) =>
-    awaitedKnobs(program, pattern).includes(id)
-  );
+  const isAwaited = useProgramValue((program, pattern) => isKnobAwaited(id, program, pattern));
   if (!cable) return <RotaryControl control={control} {...knob} {...look} />;
 
   const source = JACKS[cable.fromJack].name;
