@@ -1,5 +1,5 @@
 // Measures the app's filters and prints a table. test/circuit/method.js gives the format.
-import { CIRCUITS } from '../src/engine/synth/filters/FilterPair.js';
+import { CIRCUITS } from '../src/engine/synth/filters/Board.js';
 import { measureModel } from '../test/circuit/measureModel.js';
 import { formatTable, readCases } from '../test/circuit/method.js';
 

@@ -2,8 +2,10 @@
 import ceil from 'lodash/ceil.js';
 import round from 'lodash/round.js';
 import { BLOCK_FRAMES, createBlock } from '../../src/engine/block.js';
+import { CIRCUITS } from '../../src/engine/synth/filters/Board.js';
 import { cutoffOctaves } from '../../src/engine/synth/filters/Cutoff.js';
-import { CIRCUITS } from '../../src/engine/synth/filters/FilterPair.js';
+import { Oversampler } from '../../src/engine/synth/filters/Oversampler.js';
+import { FEWEST_STEPS, stepsNeeded } from '../../src/engine/synth/filters/stepZones.js';
 import { RATE, decibels, sine } from '../audio/measure.js';
 import {
   CYCLES_MEASURED,
@@ -19,22 +21,38 @@ import {
   zeroCrossingHertz,
 } from './method.js';
 
-const STEP_RATE = 2 * RATE;
+// The rate of the audio path, which the filters take their input from and give their output to.
+const PATH_RATE = 2 * RATE;
 const SMALL_SIGNAL_VOLTS = 1e-5;
 
 // Tenths of a second are whole numbers of frames.
 const secondsFor = (hertz) => SETTLE_SECONDS + ceil(CYCLES_MEASURED / hertz, 1);
 
-function settledOutput(circuit, { filter: kind, cutoffHz, peak }, signal) {
-  const filter = new CIRCUITS[circuit](RATE, kind);
-  const octaves = createBlock().fill(cutoffOctaves(cutoffHz));
+function createFilter(circuit, { filter: kind, peak }, steps) {
+  const filter = new CIRCUITS[circuit](RATE, steps, kind);
   filter.setPeak(peak);
   filter.reset();
+  return filter;
+}
+
+/** The steps a frame that the app takes at a case's settings, for a signal at the audio jack. */
+function stepsPlayedWith(circuit, testCase) {
+  const filter = createFilter(circuit, testCase, FEWEST_STEPS);
+  filter.process(createBlock(), createBlock().fill(cutoffOctaves(testCase.cutoffHz)), 1);
+  return stepsNeeded(circuit, filter, 0);
+}
+
+function settledOutput(circuit, testCase, signal) {
+  const filter = createFilter(circuit, testCase, testCase.steps);
+  const oversampler = new Oversampler(testCase.steps);
+  const octaves = createBlock().fill(cutoffOctaves(testCase.cutoffHz));
   for (let start = 0; start < signal.length; start += 2 * BLOCK_FRAMES) {
     const block = signal.subarray(start, start + 2 * BLOCK_FRAMES);
-    filter.process(block, octaves, block.length / 2);
+    const frames = block.length / 2;
+    filter.process(oversampler.raise(block, frames), octaves, frames);
+    oversampler.lower(block, frames);
   }
-  return signal.subarray(SETTLE_SECONDS * STEP_RATE);
+  return signal.subarray(SETTLE_SECONDS * PATH_RATE);
 }
 
 /** The peak volts of one partial. The Hann window makes a part cycle at the end harmless. */
@@ -43,7 +61,7 @@ function partialVolts(samples, hertz) {
   let quadrature = 0;
   samples.forEach((volts, at) => {
     const windowed = volts * (1 - Math.cos((2 * Math.PI * at) / samples.length));
-    const radians = (2 * Math.PI * hertz * at) / STEP_RATE;
+    const radians = (2 * Math.PI * hertz * at) / PATH_RATE;
     inPhase += windowed * Math.cos(radians);
     quadrature += windowed * Math.sin(radians);
   });
@@ -51,7 +69,7 @@ function partialVolts(samples, hertz) {
 }
 
 const filteredSine = (circuit, testCase, hertz, volts) =>
-  settledOutput(circuit, testCase, sine(hertz, secondsFor(hertz), volts, STEP_RATE));
+  settledOutput(circuit, testCase, sine(hertz, secondsFor(hertz), volts, PATH_RATE));
 
 function response(circuit, testCase) {
   const gainAt = (hertz) =>
@@ -68,19 +86,19 @@ function harmonics(circuit, testCase) {
 
 /** One triangular pulse, half a cutoff period long, and then silence. */
 function kick(cutoffHz) {
-  const quarterSteps = STEP_RATE / cutoffHz / 4;
-  const silence = new Float64Array(Math.round(secondsFor(cutoffHz / 2) * STEP_RATE));
-  return silence.map((_, at) => KICK_VOLTS * Math.max(0, 1 - Math.abs(at / quarterSteps - 1)));
+  const quarterSamples = PATH_RATE / cutoffHz / 4;
+  const silence = new Float64Array(Math.round(secondsFor(cutoffHz / 2) * PATH_RATE));
+  return silence.map((_, at) => KICK_VOLTS * Math.max(0, 1 - Math.abs(at / quarterSamples - 1)));
 }
 
 function oscillation(circuit, testCase) {
   const output = settledOutput(circuit, testCase, kick(testCase.cutoffHz));
   if (rmsAboutMean(output) < SILENCE_VOLTS) return SILENT;
-  const hertz = zeroCrossingHertz(Array.from(output, (volts, at) => [at / STEP_RATE, volts]));
-  const wholeCycleSteps = output.length - (output.length % (STEP_RATE / hertz));
-  return reportOscillation(hertz, rmsAboutMean(output.subarray(0, Math.round(wholeCycleSteps))));
+  const hertz = zeroCrossingHertz(Array.from(output, (volts, at) => [at / PATH_RATE, volts]));
+  const wholeCycleSamples = output.length - (output.length % (PATH_RATE / hertz));
+  return reportOscillation(hertz, rmsAboutMean(output.subarray(0, Math.round(wholeCycleSamples))));
 }
 
 /** What the `early` or `late` filter gives for a case, in the form of the case's `expected`. */
-export const measureModel = (circuit, testCase) =>
-  forKind({ response, harmonics, oscillation }, testCase)(circuit, testCase);
+export const measureModel = (circuit, testCase, steps = stepsPlayedWith(circuit, testCase)) =>
+  forKind({ response, harmonics, oscillation }, testCase)(circuit, { ...testCase, steps });

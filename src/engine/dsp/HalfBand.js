@@ -18,6 +18,11 @@ export class HalfBand {
     this.memory.fill(0);
   }
 
+  /** As if the first of `samples` had always been its input. */
+  settleOn(samples) {
+    for (let at = 0; at < this.memory.length; at++) this.memory[at] = samples[0];
+  }
+
   upsample(input, doubled, frames) {
     this.resample(input, doubled, frames, true);
   }

@@ -1,7 +1,6 @@
 import clamp from 'lodash/clamp.js';
 import memoize from 'lodash/memoize.js';
 import { BLOCK_FRAMES } from '../../block.js';
-import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { Curve } from './Curve.js';
 
 const CENTRE_HZ = 500;
@@ -26,16 +25,17 @@ const paceCurveFor = memoize((stepRate) => {
   return new Curve((octaves) => paceOf(hertzAt(octaves), stepRate), 2 * REACH_OCTAVES);
 });
 
-/** Turns each frame's cutoff, in octaves from the centre, into a pace for each of its two steps. */
+/** Turns each frame's cutoff, in octaves from the centre, into a pace for each of its steps. */
 export class Cutoff {
-  constructor(stepRate) {
-    this.curve = paceCurveFor(stepRate);
-    this.paces = new Float64Array(2 * BLOCK_FRAMES);
+  constructor(sampleRate, stepsPerFrame) {
+    this.stepsPerFrame = stepsPerFrame;
+    this.curve = paceCurveFor(stepsPerFrame * sampleRate);
+    this.paces = new Float64Array(stepsPerFrame * BLOCK_FRAMES);
     this.reset();
   }
 
   reset() {
-    this.lastPace = FLOAT_ZERO;
+    this.lastPace = NaN;
     this.lastOctaves = NaN;
     this.isSteady = false;
   }
@@ -60,14 +60,18 @@ export class Cutoff {
   }
 
   lookUp(octaves, frames) {
-    const { curve, paces } = this;
+    const { curve, paces, stepsPerFrame } = this;
     const { slopes, intercepts } = curve;
+    const framesPerStep = 1 / stepsPerFrame;
     let { lastPace } = this;
-    for (let frame = 0; frame < frames; frame++) {
+    for (let frame = 0, step = 0; frame < frames; frame++) {
       const segment = curve.segmentAt(octaves[frame]);
       const pace = intercepts[segment] + slopes[segment] * octaves[frame];
-      paces[2 * frame] = (lastPace + pace) / 2;
-      paces[2 * frame + 1] = pace;
+      const rise = Number.isNaN(lastPace) ? 0 : framesPerStep * (pace - lastPace);
+      for (let left = stepsPerFrame; left > 0; left -= 2) {
+        paces[step++] = pace - (left - 1) * rise;
+        paces[step++] = pace - (left - 2) * rise;
+      }
       lastPace = pace;
     }
     this.lastPace = lastPace;

@@ -35,8 +35,10 @@ const limiterFor = memoize((stepGain) =>
  * second, and the PEAK pot returns that output to the foot of the first. newton.js has the method.
  */
 export class EarlyFilter extends Filter {
-  constructor(sampleRate, kind) {
-    super(sampleRate, kind);
+  memory = new Float64Array(12);
+
+  constructor(sampleRate, stepsPerFrame, kind) {
+    super(sampleRate, stepsPerFrame, kind);
     const { stepRate } = this;
     this.wiring = WIRING[kind];
     this.returnNetwork = new ReturnNetwork(stepRate, this.pot);
@@ -68,15 +70,6 @@ export class EarlyFilter extends Filter {
     return (wiring.topShare + wiring.footShare) * settledGain;
   }
 
-  discharge() {
-    // Guesses for the coming steps.
-    this.mid = this.lastMid = this.endRise = this.nextEndRise = this.opAmpGuess = FLOAT_ZERO;
-    // The capacitors that shape the tone, the one inside the op-amp included.
-    this.midHeld = this.endHeld = this.leadHeld = this.opAmpHeld = FLOAT_ZERO;
-    // The two that block DC: in the limiter's leg, and after it. The leg's charges a step late.
-    this.legVolts = this.lastSwing = this.couplingVolts = FLOAT_ZERO;
-  }
-
   process(signal, octaves, frames) {
     const { fromOctaves, toOctaves, toPeak } = EASING;
     // The block's lowest cutoff decides, so that audio-rate modulation does not shake the pot.
@@ -101,8 +94,22 @@ export class EarlyFilter extends Filter {
     const { returnNow, returnNext, returnDecay } = this.returnNetwork;
     const { topShare, footShare } = this.wiring;
     const { paces } = this.cutoff;
-    let { mid, lastMid, endRise, nextEndRise, opAmpGuess } = this;
-    let { midHeld, endHeld, leadHeld, opAmpHeld, lastSwing, legVolts, couplingVolts } = this;
+    const { memory } = this;
+    // Guesses for the coming steps.
+    let mid = memory[0];
+    let lastMid = memory[1];
+    let endRise = memory[2];
+    let nextEndRise = memory[3];
+    let opAmpGuess = memory[4];
+    // The capacitors that shape the tone, the one inside the op-amp included.
+    let midHeld = memory[5];
+    let endHeld = memory[6];
+    let leadHeld = memory[7];
+    let opAmpHeld = memory[8];
+    // The two that block DC: in the limiter's leg, and after it. The leg's charges a step late.
+    let lastSwing = memory[9];
+    let legVolts = memory[10];
+    let couplingVolts = memory[11];
 
     for (let step = firstStep; step < stopStep; step++) {
       const drive = drivePerPace * paces[step];
@@ -170,18 +177,18 @@ export class EarlyFilter extends Filter {
       nextEndRise = endHeld + 3 * endTrend;
     }
 
-    this.mid = mid;
-    this.lastMid = lastMid;
-    this.endRise = endRise;
-    this.nextEndRise = nextEndRise;
-    this.opAmpGuess = opAmpGuess;
-    this.midHeld = midHeld;
-    this.endHeld = endHeld;
-    this.leadHeld = leadHeld;
-    this.opAmpHeld = opAmpHeld;
-    this.lastSwing = lastSwing;
-    this.legVolts = legVolts;
-    this.couplingVolts = couplingVolts;
+    memory[0] = mid;
+    memory[1] = lastMid;
+    memory[2] = endRise;
+    memory[3] = nextEndRise;
+    memory[4] = opAmpGuess;
+    memory[5] = midHeld;
+    memory[6] = endHeld;
+    memory[7] = leadHeld;
+    memory[8] = opAmpHeld;
+    memory[9] = lastSwing;
+    memory[10] = legVolts;
+    memory[11] = couplingVolts;
     return true;
   }
 }

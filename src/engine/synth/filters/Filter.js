@@ -8,23 +8,25 @@ const PEAK_POT = { trackOhms: 10e3, taperOhms: 2.2e3 };
 // A turning pot moves on this often, which is fine enough not to be heard as steps.
 const POT_FRAMES = 4;
 
-// Solved in steps, a low-pass falls away faster than its circuit: by up to 0.76 dB at 10 kHz when
-// closed, and hardly at all when open. Adding this share of each change in its input splits that.
+// Solved in two steps a frame, a low-pass falls away faster than its circuit: by up to 0.76 dB at
+// 10 kHz when closed, and hardly at all when open. Adding this share of each change in its input
+// splits that. With more steps, the error and the lift shrink alike.
 const TREBLE_LIFT = 1 / 8;
 
 /**
- * One `highpass` or `lowpass` and its controls. It takes two steps for each frame.
+ * One `highpass` or `lowpass` and its controls. It takes an even number of steps for each frame.
  * A circuit extends it with:
- * - `discharge()`, to empty its capacitors;
+ * - `memory`, the volts that it carries from one step to the next;
  * - `followPot()`, to work out its PEAK network from the ohms above and below the wiper;
  * - `solve(signal, firstStep, stopStep)`, to replace input volts by output volts times
  *   `makeUpGain`. It returns false if a step would not settle.
  */
 export class Filter {
-  constructor(sampleRate, kind) {
+  constructor(sampleRate, stepsPerFrame, kind) {
     this.isLowpass = kind === 'lowpass';
-    this.stepRate = 2 * sampleRate;
-    this.cutoff = new Cutoff(this.stepRate);
+    this.stepsPerFrame = stepsPerFrame;
+    this.stepRate = stepsPerFrame * sampleRate;
+    this.cutoff = new Cutoff(sampleRate, stepsPerFrame);
     this.peak = new Ramp(sampleRate, 0);
     // Whatever follows the pot is NaN until `reset`. V8 takes a field that has only had one value
     // for a constant, and would throw the compiled solver away at the knob's first turn.
@@ -44,12 +46,22 @@ export class Filter {
     this.peak.moveTo(this.peakKnob);
     this.peak.jumpToTarget();
     this.turnPot();
-    this.discharge();
+    this.memory.fill(0);
   }
 
-  /** Filters `2 * frames` samples in place. `octaves` is each frame's cutoff: see `cutoffOctaves`. */
+  takeOverFrom(other) {
+    this.lastInput = other.lastInput;
+    this.cutoff.reset();
+    this.peak.moveTo(other.peak.value);
+    this.peak.jumpToTarget();
+    this.turnPot();
+    this.memory.set(other.memory);
+  }
+
+  /** Filters a sample for each step, in place. `octaves` is each frame's `cutoffOctaves`. */
   process(signal, octaves, frames) {
-    if (this.isLowpass) this.liftTreble(signal, frames);
+    const { stepsPerFrame } = this;
+    if (this.isLowpass) this.liftTreble(signal, stepsPerFrame * frames);
     this.cutoff.follow(octaves, frames);
     this.peak.moveTo(Math.min(this.peakKnob, this.highestPeak));
     let start = 0;
@@ -57,15 +69,15 @@ export class Filter {
       const stop = Math.min(start + POT_FRAMES, frames);
       this.peak.advance(stop - start);
       this.turnPot();
-      this.solveOrRestart(signal, 2 * start, 2 * stop);
+      this.solveOrRestart(signal, stepsPerFrame * start, stepsPerFrame * stop);
       start = stop;
     }
-    this.solveOrRestart(signal, 2 * start, 2 * frames);
+    this.solveOrRestart(signal, stepsPerFrame * start, stepsPerFrame * frames);
   }
 
-  liftTreble(signal, frames) {
+  liftTreble(signal, steps) {
     let { lastInput } = this;
-    for (let step = 0; step < 2 * frames; step += 2) {
+    for (let step = 0; step < steps; step += 2) {
       const first = signal[step];
       const second = signal[step + 1];
       signal[step] = first + TREBLE_LIFT * (first - lastInput);
@@ -86,6 +98,6 @@ export class Filter {
     if (this.solve(signal, firstStep, stopStep)) return;
     // A moment's silence and a fresh start, where carrying on could kill the filter for good.
     signal.fill(0, firstStep, stopStep);
-    this.discharge();
+    this.memory.fill(0);
   }
 }

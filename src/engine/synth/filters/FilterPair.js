@@ -1,64 +1,59 @@
 import { BLOCK_FRAMES } from '../../block.js';
-import { Ramp } from '../../dsp/Ramp.js';
-import { EarlyFilter } from './EarlyFilter.js';
-import { LateFilter } from './LateFilter.js';
+import { copyValues } from '../../dsp/copyValues.js';
+import { Board } from './Board.js';
+import { FEWEST_STEPS, STEP_COUNTS, stepsNeeded } from './stepZones.js';
 
-export const CIRCUITS = { early: EarlyFilter, late: LateFilter };
+const CIRCUIT_FADE_SECONDS = 0.02;
 
-// The early limiters squash one full oscillator to this share, and the late ones leave it alone.
-const LATE_LEVEL = 0.87;
+// Two boards whistle a few cents apart, so over a longer fade they would drift and cancel.
+const STEPS_FADE_SECONDS = 0.004;
 
-/** One circuit's high-pass and low-pass in series, with a passband gain of `level`. */
-class Board {
-  constructor(Circuit, sampleRate, level) {
-    this.highpass = new Circuit(sampleRate, 'highpass');
-    this.lowpass = new Circuit(sampleRate, 'lowpass');
-    this.lowpass.makeUpGain = level / (this.highpass.passbandGain * this.lowpass.passbandGain);
-  }
+// More steps are kept this long after they were last needed, so that fast modulation does not
+// change boards all the time.
+const LINGER_SECONDS = 0.06;
 
-  setPeaks(highpassPeak, lowpassPeak) {
-    this.highpass.setPeak(highpassPeak);
-    this.lowpass.setPeak(lowpassPeak);
-  }
-
-  reset() {
-    this.highpass.reset();
-    this.lowpass.reset();
-  }
-
-  process(signal, highpassOctaves, lowpassOctaves, frames) {
-    this.highpass.process(signal, highpassOctaves, frames);
-    this.lowpass.process(signal, lowpassOctaves, frames);
-  }
-}
-
-/** The high-pass and then the low-pass, in either circuit, at twice the voice's sample rate. */
+/**
+ * The high-pass and then the low-pass. It has a board for each circuit and number of steps, plays
+ * one at a time, and fades from one to the next.
+ */
 export class FilterPair {
+  circuit = 'early';
+  /** The pitch of what is being filtered, in whole hertz, or 0 if it has none. */
+  pitchHz = 0;
+  /** More steps come with a little more delay, which would retune a loop of cables. */
+  isInLoop = false;
+  lastBoardSignal = new Float64Array(2 * BLOCK_FRAMES);
+
   constructor(sampleRate) {
-    this.early = new Board(CIRCUITS.early, sampleRate, 1);
-    this.late = new Board(CIRCUITS.late, sampleRate, LATE_LEVEL);
-    this.lateShare = new Ramp(sampleRate, 0);
-    this.lateSignal = new Float64Array(2 * BLOCK_FRAMES);
+    const boardsOf = (circuit) => STEP_COUNTS.map((steps) => new Board(circuit, sampleRate, steps));
+    this.boardsByCircuit = { early: boardsOf('early'), late: boardsOf('late') };
+    this.boards = Object.values(this.boardsByCircuit).flat();
+    this.circuitFadeFrames = Math.round(CIRCUIT_FADE_SECONDS * sampleRate);
+    this.stepsFadeFrames = Math.round(STEPS_FADE_SECONDS * sampleRate);
+    this.lingerFrames = Math.round(LINGER_SECONDS * sampleRate);
+    this.reset();
   }
 
   /** Fades over to the `early` or `late` circuit. */
   setCircuit(circuit) {
-    // A circuit that is not heard is not run, so its charge is out of date.
-    if (this.lateShare.value === 0) this.late.reset();
-    if (this.lateShare.value === 1) this.early.reset();
-    this.lateShare.moveTo(circuit === 'late' ? 1 : 0);
+    this.circuit = circuit;
   }
 
-  /** Each is the turn of a PEAK pot, from 0 to 1. */
-  setPeaks(highpassPeak, lowpassPeak) {
-    this.early.setPeaks(highpassPeak, lowpassPeak);
-    this.late.setPeaks(highpassPeak, lowpassPeak);
+  /** Turns the PEAK pot of the `highpass` or the `lowpass`, from 0 to 1. */
+  setPeak(kind, peak) {
+    for (let at = 0; at < this.boards.length; at++) this.boards[at][kind].setPeak(peak);
   }
 
   reset() {
-    this.lateShare.jumpToTarget();
-    this.early.reset();
-    this.late.reset();
+    this.steps = FEWEST_STEPS;
+    this.lingerFramesLeft = 0;
+    this.fadeFrames = this.fadeFramesLeft = 0;
+    this.board = this.lastBoard = this.wantedBoard;
+    this.board.reset();
+  }
+
+  get wantedBoard() {
+    return this.boardsByCircuit[this.circuit][STEP_COUNTS.indexOf(this.steps)];
   }
 
   /**
@@ -66,25 +61,54 @@ export class FilterPair {
    * cutoff for every frame, as `cutoffOctaves` gives it, which may lie beyond the knob's range.
    */
   process(signal, highpassOctaves, lowpassOctaves, frames) {
-    const { early, late, lateShare, lateSignal } = this;
-    if (!lateShare.isMoving) {
-      const board = lateShare.value === 1 ? late : early;
-      board.process(signal, highpassOctaves, lowpassOctaves, frames);
-      return;
+    if (this.fadeFramesLeft === 0) this.changeBoardIfDue();
+    const { board, lastBoard, lastBoardSignal } = this;
+    const isFading = this.fadeFramesLeft > 0;
+    if (isFading) {
+      copyValues(signal, 0, lastBoardSignal, 0, 2 * frames);
+      lastBoard.process(lastBoardSignal, highpassOctaves, lowpassOctaves, frames);
     }
-    for (let step = 0; step < 2 * frames; step++) lateSignal[step] = signal[step];
-    early.process(signal, highpassOctaves, lowpassOctaves, frames);
-    late.process(lateSignal, highpassOctaves, lowpassOctaves, frames);
-    this.blendInLate(signal, frames);
+    board.process(signal, highpassOctaves, lowpassOctaves, frames);
+    if (isFading) this.blendInLastBoard(signal, frames);
+    this.chooseSteps(frames);
   }
 
-  blendInLate(signal, frames) {
-    const { lateShare, lateSignal } = this;
-    const startShare = lateShare.value;
-    lateShare.advance(frames);
-    const sharePerStep = (lateShare.value - startShare) / (2 * frames);
-    for (let step = 0; step < 2 * frames; step++) {
-      signal[step] += (startShare + sharePerStep * step) * (lateSignal[step] - signal[step]);
+  changeBoardIfDue() {
+    const { board } = this;
+    const isSameCircuit = board.circuit === this.circuit;
+    if (isSameCircuit && board.stepsPerFrame === this.steps) return;
+    this.lastBoard = board;
+    this.board = this.wantedBoard;
+    if (isSameCircuit) this.board.takeOverFrom(board);
+    else this.board.reset();
+    this.fadeFrames = isSameCircuit ? this.stepsFadeFrames : this.circuitFadeFrames;
+    this.fadeFramesLeft = this.fadeFrames;
+  }
+
+  blendInLastBoard(signal, frames) {
+    const { lastBoardSignal, fadeFrames, fadeFramesLeft } = this;
+    const fadingFrames = Math.min(frames, fadeFramesLeft);
+    for (let at = 0; at < 2 * fadingFrames; at++) {
+      const left = (fadeFramesLeft - at / 2) / fadeFrames;
+      // An S-curve, because the corners of a straight fade are faint clicks beside a pure tone.
+      signal[at] += left * left * (3 - 2 * left) * (lastBoardSignal[at] - signal[at]);
     }
+    this.fadeFramesLeft -= fadingFrames;
+  }
+
+  chooseSteps(frames) {
+    const steps = this.isInLoop ? FEWEST_STEPS : this.stepsForBothFilters();
+    this.lingerFramesLeft -= frames;
+    if (steps < this.steps && this.lingerFramesLeft > 0) return;
+    this.steps = steps;
+    this.lingerFramesLeft = this.lingerFrames;
+  }
+
+  stepsForBothFilters() {
+    const { circuit, highpass, lowpass } = this.board;
+    return Math.max(
+      stepsNeeded(circuit, highpass, this.pitchHz),
+      stepsNeeded(circuit, lowpass, this.pitchHz)
+    );
   }
 }

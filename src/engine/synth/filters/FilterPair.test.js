@@ -18,9 +18,15 @@ const OSCILLATOR_VOLTS = 0.9;
 function createPair(circuit, { highpassPeak = 0, lowpassPeak = 0, rate = RATE } = {}) {
   const pair = new FilterPair(rate);
   pair.setCircuit(circuit);
-  pair.setPeaks(highpassPeak, lowpassPeak);
+  pair.setPeak('highpass', highpassPeak);
+  pair.setPeak('lowpass', lowpassPeak);
   pair.reset();
   return pair;
+}
+
+function setBothPeaks(pair, peak) {
+  pair.setPeak('highpass', peak);
+  pair.setPeak('lowpass', peak);
 }
 
 /** A cutoff is a number of hertz, or a function from the frame to one. */
@@ -104,7 +110,7 @@ describe.each(['early', 'late'])('the %s circuit', (circuit) => {
 
   test.each([
     ['gives way to the other circuit', (pair) => pair.setCircuit(otherCircuit)],
-    ['takes a jump of both peaks', (pair) => pair.setPeaks(0.7, 0.7)],
+    ['takes a jump of both peaks', (pair) => setBothPeaks(pair, 0.7)],
   ])('%s without a click', (_, change) => {
     const pair = createPair(circuit);
     const input = tone(202.5, OSCILLATOR_VOLTS);
@@ -138,7 +144,7 @@ describe.each(['early', 'late'])('the %s circuit', (circuit) => {
       const levelDb = (pair) => rmsDb(lastHalf(play(pair, tone(440, 0.5, 0.6), { highpass: 100 })));
       const pair = createPair(circuit, { ...singing, rate });
       play(pair, square, { highpass: cutoff, lowpass: cutoff });
-      pair.setPeaks(0, 0);
+      setBothPeaks(pair, 0);
       expect(levelDb(pair)).toBeCloseTo(levelDb(createPair(circuit, { rate })), 1);
     });
   });

@@ -26,8 +26,10 @@ const sharedTanh = once(() => new Curve(Math.tanh, TANH_REACH));
  * newton.js has the method.
  */
 export class LateFilter extends Filter {
-  constructor(sampleRate, kind) {
-    super(sampleRate, kind);
+  memory = new Float64Array(7);
+
+  constructor(sampleRate, stepsPerFrame, kind) {
+    super(sampleRate, stepsPerFrame, kind);
     this.wiring = WIRING[kind];
     this.firstPerVolt = this.wiring.firstPadShare / (2 * THERMAL_VOLTS);
     this.secondPerVolt = PAD_SHARE / (2 * THERMAL_VOLTS);
@@ -44,11 +46,6 @@ export class LateFilter extends Filter {
     return this.wiring.footShare - this.wiring.topShare;
   }
 
-  discharge() {
-    this.mid = this.lastMid = this.endRise = this.nextEndRise = FLOAT_ZERO;
-    this.midHeld = this.endHeld = this.couplingVolts = FLOAT_ZERO;
-  }
-
   followPot() {
     const aboveOhms = PEAK_SERIES_OHMS + this.pot.aboveOhms;
     const { belowOhms } = this.pot;
@@ -62,7 +59,14 @@ export class LateFilter extends Filter {
     const { wiperShare, couplingCharging, makeUpGain } = this;
     const { topShare, footShare } = this.wiring;
     const { paces } = this.cutoff;
-    let { mid, lastMid, endRise, nextEndRise, midHeld, endHeld, couplingVolts } = this;
+    const { memory } = this;
+    let mid = memory[0];
+    let lastMid = memory[1];
+    let endRise = memory[2];
+    let nextEndRise = memory[3];
+    let midHeld = memory[4];
+    let endHeld = memory[5];
+    let couplingVolts = memory[6];
 
     for (let step = firstStep; step < stopStep; step++) {
       const slewVolts = slewVoltsPerPace * paces[step];
@@ -121,13 +125,13 @@ export class LateFilter extends Filter {
       nextEndRise = endHeld + 3 * endTrend;
     }
 
-    this.mid = mid;
-    this.lastMid = lastMid;
-    this.endRise = endRise;
-    this.nextEndRise = nextEndRise;
-    this.midHeld = midHeld;
-    this.endHeld = endHeld;
-    this.couplingVolts = couplingVolts;
+    memory[0] = mid;
+    memory[1] = lastMid;
+    memory[2] = endRise;
+    memory[3] = nextEndRise;
+    memory[4] = midHeld;
+    memory[5] = endHeld;
+    memory[6] = couplingVolts;
     return true;
   }
 }

@@ -1,4 +1,3 @@
-import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { FilterPair } from '../filters/FilterPair.js';
 import { Signal } from '../patching/Signal.js';
 import { RAIL_VOLTS } from '../volts.js';
@@ -8,21 +7,16 @@ const withinRails = (volts) => Math.min(Math.max(volts, -RAIL_VOLTS), RAIL_VOLTS
 /** Adds the audio jack to the oscillators, and runs them through both filters. */
 export class FilterSection {
   outputs = { filtered: new Signal(2) };
-  highpassPeak = FLOAT_ZERO;
-  lowpassPeak = FLOAT_ZERO;
 
-  constructor(panel, { oscillators, audio, highpassOctaves, lowpassOctaves }) {
+  /** `speeds` are those of the oscillators' cores. */
+  constructor(panel, { oscillators, audio, highpassOctaves, lowpassOctaves }, speeds) {
     this.inputs = { oscillators, audio, highpassOctaves, lowpassOctaves };
+    this.speeds = speeds;
+    this.sampleRate = panel.sampleRate;
     this.filters = new FilterPair(panel.sampleRate);
     panel.watch('filterCircuit', (circuit) => this.filters.setCircuit(circuit));
-    panel.watch('highpassPeak', (peak) => this.setPeaks(peak, this.lowpassPeak));
-    panel.watch('lowpassPeak', (peak) => this.setPeaks(this.highpassPeak, peak));
-  }
-
-  setPeaks(highpassPeak, lowpassPeak) {
-    this.highpassPeak = highpassPeak;
-    this.lowpassPeak = lowpassPeak;
-    this.filters.setPeaks(highpassPeak, lowpassPeak);
+    panel.watch('highpassPeak', (peak) => this.filters.setPeak('highpass', peak));
+    panel.watch('lowpassPeak', (peak) => this.filters.setPeak('lowpass', peak));
   }
 
   reset() {
@@ -33,8 +27,20 @@ export class FilterSection {
     const { highpassOctaves, lowpassOctaves } = this.inputs;
     const { filtered } = this.outputs;
     this.mix(frames);
+    this.filters.pitchHz = this.highestPitchHz();
+    this.filters.isInLoop = filtered.slot.isSliced;
     this.filters.process(filtered.values, highpassOctaves.read(), lowpassOctaves.read(), frames);
     filtered.finish(false);
+  }
+
+  /** Of the oscillators that have just run. Asking the others would make them run. */
+  highestPitchHz() {
+    const { speeds } = this;
+    let speed = 0;
+    for (let at = 0; at < speeds.length; at++) {
+      if (speeds[at].slot.hasRendered) speed = Math.max(speed, speeds[at].values[0]);
+    }
+    return Math.ceil(speed * this.sampleRate);
   }
 
   mix(frames) {

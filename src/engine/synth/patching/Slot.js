@@ -22,6 +22,11 @@ export class Slot {
     return this.renderedTick === this.span.tick;
   }
 
+  /** It hears a loop of cables. */
+  get isSliced() {
+    return this.span === this.rack.slice;
+  }
+
   /** How many frames into this module's outputs the module that is reading them starts. */
   get readerOffset() {
     return this.rack.reader.start - this.span.start;

@@ -12,7 +12,7 @@ import { wireDepthKnobs } from './modulators.js';
 // The headphone amplifier turns the wave upside down, so a cable back from it is negative feedback.
 const PHONES_GAIN = Signal.constant(-5.74);
 
-export function wireFilters(parts, { osc1, osc2 }, envelope2) {
+export function wireFilters(parts, { osc1, osc2, speeds }, envelope2) {
   const { rack, panel, bay, nextSeed } = parts;
   const cutoffOf = (filter) =>
     wireDepthKnobs(parts, filter, {
@@ -25,7 +25,7 @@ export function wireFilters(parts, { osc1, osc2 }, envelope2) {
     highpassOctaves: cutoffOf('highpass'),
     lowpassOctaves: cutoffOf('lowpass'),
   };
-  return rack.add(new FilterSection(panel, inputs)).filtered;
+  return rack.add(new FilterSection(panel, inputs, speeds)).filtered;
 }
 
 export function wireAmplifier({ rack, panel, bay }, filtered, envelope2) {

@@ -23,7 +23,7 @@ const NOISE_GAIN = Signal.constant(OSCILLATOR_VOLTS / WHITE_NOISE_VOLTS);
 const CORE_1 = { octaveId: 'osc1Octave', startPhase: 0 };
 const CORE_2 = { octaveId: 'osc2Octave', startPhase: 4 / 5 };
 
-/** Returns each oscillator's chosen wave, at the audio path's rate. */
+/** Returns each oscillator's chosen wave, at the audio path's rate, and the speeds of both. */
 export function wireOscillators(parts, envelope1) {
   const { rack, panel, bay } = parts;
   const [core1, core2] = wireCores(parts, envelope1);
@@ -51,7 +51,7 @@ export function wireOscillators(parts, envelope1) {
     osc1Out: rack.add(new Downsampler({ doubled: osc1 })).signal,
     osc2Out: rack.add(new Downsampler({ doubled: osc2 })).signal,
   });
-  return { osc1, osc2 };
+  return { osc1, osc2, speeds: [core1.speed, core2.speed] };
 }
 
 function wireCores(parts, envelope1) {
