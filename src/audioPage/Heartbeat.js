@@ -12,6 +12,7 @@ export class Heartbeat {
   #isBeatMeasured = false;
   #blockStartMs = 0;
   #busyMs = 0;
+  #beat = { type: 'heartbeat', load: null };
 
   constructor(sampleRate, port) {
     this.#port = port;
@@ -27,8 +28,8 @@ export class Heartbeat {
     this.#framesToBeat -= frames;
     if (this.#framesToBeat > 0) return;
 
-    const load = this.#isBeatMeasured ? (this.#busyMs * BEATS_PER_SECOND) / 1000 : null;
-    this.#port.postMessage({ type: 'heartbeat', load });
+    this.#beat.load = this.#isBeatMeasured ? (this.#busyMs * BEATS_PER_SECOND) / 1000 : null;
+    this.#port.postMessage(this.#beat);
     this.#framesToBeat += this.#framesPerBeat;
     this.#isBeatMeasured = this.isMeasuringLoad;
     this.#busyMs = 0;

@@ -1,42 +1,47 @@
 import { FILE_SAMPLE_RATE } from '../constants/studio.js';
+import { BLOCK_FRAMES } from '../engine/block.js';
 import { writePcm } from '../utils/wav.js';
 import { createChunk, firstFramesOf } from './chunk.js';
 
-// Short, so that a take which is cut off loses little.
-const CHUNK_FRAMES = FILE_SAMPLE_RATE / 4;
+// A quarter of a second in whole blocks: short, so that a take which is cut off loses little.
+const CHUNK_FRAMES = BLOCK_FRAMES * Math.floor(FILE_SAMPLE_RATE / 4 / BLOCK_FRAMES);
 
-/** Collects the live output into chunks. Posting copies a chunk, so one buffer serves for all. */
+/** Collects the live output into chunks. Posting copies a message, so one serves for all. */
 export class Recorder {
   #port;
   #chunk = createChunk(CHUNK_FRAMES);
   #frames = 0;
-  #takeNumber = null;
+  #isRecording = false;
+  #message = { type: 'recorded', takeNumber: null, pcm: null, isLast: false };
 
   constructor(port) {
     this.#port = port;
   }
 
   start(takeNumber) {
-    this.#takeNumber = takeNumber;
+    this.#message.takeNumber = takeNumber;
     this.#frames = 0;
+    this.#isRecording = true;
   }
 
   add(left, right) {
-    if (this.#takeNumber === null) return;
-    if (this.#frames + left.length > CHUNK_FRAMES) this.#postChunk(false);
+    if (!this.#isRecording) return;
+    if (this.#frames + left.length > CHUNK_FRAMES) this.#postChunk();
     writePcm(left, right, left.length, this.#chunk, this.#frames);
     this.#frames += left.length;
   }
 
   stop() {
-    if (this.#takeNumber === null) return;
-    this.#postChunk(true);
-    this.#takeNumber = null;
+    if (!this.#isRecording) return;
+    this.#isRecording = false;
+    this.#postChunk();
   }
 
-  #postChunk(isLast) {
-    const pcm = firstFramesOf(this.#chunk, this.#frames);
-    this.#port.postMessage({ type: 'recorded', takeNumber: this.#takeNumber, pcm, isLast });
+  #postChunk() {
+    const isFull = this.#frames === CHUNK_FRAMES;
+    this.#message.pcm = isFull ? this.#chunk : firstFramesOf(this.#chunk, this.#frames);
+    this.#message.isLast = !this.#isRecording;
+    this.#port.postMessage(this.#message);
     this.#frames = 0;
   }
 }
