@@ -72,7 +72,6 @@ export class Engine {
   noteOn(player, note, velocity = 1) {
     if (this.project === null) return;
     this.endSilence();
-    this.transport.shareBeatWith(this.ensemble[player]);
     this.ensemble.players[player].press(note, velocity);
   }
 

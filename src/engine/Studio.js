@@ -1,6 +1,7 @@
 import { BLOCK_FRAMES, createBlock } from './block.js';
 import { copyFrames } from './dsp/copyValues.js';
 import { Mixer } from './mixing/Mixer.js';
+import { CENTRE } from './mixing/pan.js';
 import { DrumKit } from './playing/DrumKit.js';
 import { Ensemble } from './playing/Ensemble.js';
 import { Scope } from './playing/Scope.js';
@@ -29,7 +30,7 @@ export class Studio {
 
   /** Fades the output, and then cuts all that was sounding. */
   fadeOut() {
-    this.fade.moveTo(0, 0);
+    this.fade.fadeOut();
     this.isFadingOut = true;
   }
 
@@ -38,7 +39,7 @@ export class Studio {
     this.ensemble.reset();
     this.drums.reset();
     this.mixer.reset();
-    this.fade.moveTo(1, 0);
+    this.fade.moveTo(1, CENTRE);
     this.fade.jumpToTarget();
     this.isFadingOut = false;
   }

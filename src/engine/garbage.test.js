@@ -1,26 +1,15 @@
+import { BUSY_SONG } from '../../test/audio/busySong.js';
+import { EVERY_KNOB_SONG } from '../../test/audio/everyKnobSong.js';
 import { measureGarbage } from '../../test/audio/garbage.js';
 
-// The smallest thing that V8 allocates.
-const BOXED_NUMBER_BYTES = 16;
-
-let garbage;
-beforeAll(() => {
-  garbage = measureGarbage();
+test('a busy song allocates nothing', () => {
+  expect(measureGarbage(BUSY_SONG, { leadInSeconds: 20, seconds: 10 })).toBe(0);
 });
 
-test('a busy song allocates nothing from block to block', () => {
-  expect(garbage.bytesPerBlock).toBeLessThan(BOXED_NUMBER_BYTES);
+test('sequencing any control or cable allocates nothing', () => {
+  expect(measureGarbage(EVERY_KNOB_SONG, { leadInSeconds: 26, seconds: 13 })).toBe(0);
 });
 
-test('plugging in a pattern’s cables allocates nothing', () => {
-  expect(garbage.bytesPerCableChange).toBeLessThan(BOXED_NUMBER_BYTES);
-});
-
-// The next two hold the line at what V8 boxes today. docs/performance.md has the profile.
-test('a sequencer step allocates under 1.5 KB', () => {
-  expect(garbage.bytesPerStep).toBeLessThan(1500);
-});
-
-test('a report of position, meter, lights and scope allocates under 300 bytes', () => {
-  expect(garbage.bytesPerReport).toBeLessThan(300);
+test('the count does see what is allocated before the JIT has settled', () => {
+  expect(measureGarbage(BUSY_SONG, { leadInSeconds: 1, seconds: 1 })).toBeGreaterThan(0);
 });

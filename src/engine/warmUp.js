@@ -8,7 +8,7 @@ import { scratchProject } from './offline.js';
 
 const SAMPLE_URI = 'saw';
 
-// Between them, every wave, both filter circuits, every module of the panel, and a feedback loop.
+// Between them, every wave and module, both filter circuits, a high whistle and a feedback loop.
 const PATCHES = [
   { set: { osc2Level: 1, lowpassCutoff: 800, lowpassEnvDepth: 2, env2Sustain: 0.5 } },
   {
@@ -27,7 +27,14 @@ const PATCHES = [
     ],
   },
   {
-    set: { osc1Wave: 'triangle', osc2Wave: 'square', osc2Level: 1, highpassEnvDepth: 2, drift: 1 },
+    set: {
+      osc1Wave: 'triangle',
+      osc2Wave: 'square',
+      osc2Level: 1,
+      highpassEnvDepth: 2,
+      filterCircuit: 'late',
+      drift: 1,
+    },
     cables: [
       ['pinkOut', 'holdSignalIn'],
       ['lfoPulseOut', 'holdClockIn'],
@@ -36,7 +43,14 @@ const PATCHES = [
     lfoSync: '1/16',
   },
   {
-    set: { osc1Wave: 'noise', osc2Wave: 'pulse', osc2Level: 1, lowpassPeak: 1, pitchLfoDepth: 1 },
+    set: {
+      osc1Wave: 'noise',
+      osc2Wave: 'pulse',
+      osc2Level: 1,
+      lowpassCutoff: 9000,
+      lowpassPeak: 1,
+      pitchLfoDepth: 1,
+    },
     cables: [
       ['drumsOut', 'processorIn'],
       ['processorPitchOut', 'osc2PitchIn'],
@@ -50,7 +64,8 @@ function busyProject() {
   const [{ channels, parts }] = project.patterns;
   channels[0].switches = channels[0].switches.map((_, step) => STEP_SWITCHES[(step + 1) % 3]);
   channels[1].destination = 'param:highpassPeak';
-  parts.forEach((part, index) => {
+  // The first two parts rest, so that the JIT sees that as well.
+  parts.slice(2).forEach((part, index) => {
     part.steps.fill(true);
     part.sampleUri = SAMPLE_URI;
     part.note = DRUM_ROOT_NOTE + (index % 2);

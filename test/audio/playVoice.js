@@ -5,10 +5,12 @@ import { CONTROLS } from '../../src/constants/controls.js';
 import { programFromTemplate } from '../../src/model/program.js';
 import { RATE } from './measure.js';
 
+const setControl = (voice, id, position) => voice.applySetting(voice.prepareSetting(id, position));
+
 /** Sets the voice to a template (`set`, `cables`, `lfoSync`, `modKey`), as an edit would. */
 export function loadPatch(voice, template) {
   const { params, cables, modKey, tempoSync } = programFromTemplate(template);
-  for (const [id, position] of Object.entries(params)) voice.setControl(id, position);
+  for (const [id, position] of Object.entries(params)) setControl(voice, id, position);
   voice.setCables(cables);
   voice.setModKey(modKey);
   voice.setTempoSync(tempoSync);
@@ -35,7 +37,7 @@ export function createVoice(template = {}, { rate = RATE, seed = 1 } = {}) {
     return samples;
   }
 
-  const turn = (id, value) => voice.setControl(id, CONTROLS[id].range.toPosition(value));
+  const turn = (id, value) => setControl(voice, id, CONTROLS[id].range.toPosition(value));
 
   return { voice, record, turn };
 }

@@ -5,7 +5,7 @@ import { BLOCK_FRAMES, createBlock } from '../../src/engine/block.js';
 import { CIRCUITS } from '../../src/engine/synth/filters/Board.js';
 import { cutoffOctaves } from '../../src/engine/synth/filters/Cutoff.js';
 import { Oversampler } from '../../src/engine/synth/filters/Oversampler.js';
-import { FEWEST_STEPS, stepsNeeded } from '../../src/engine/synth/filters/stepZones.js';
+import { FEWEST_STEPS, stepsNeeded, ZONES } from '../../src/engine/synth/filters/stepZones.js';
 import { RATE, decibels, sine } from '../audio/measure.js';
 import {
   CYCLES_MEASURED,
@@ -39,7 +39,7 @@ function createFilter(circuit, { filter: kind, peak }, steps) {
 function stepsPlayedWith(circuit, testCase) {
   const filter = createFilter(circuit, testCase, FEWEST_STEPS);
   filter.process(createBlock(), createBlock().fill(cutoffOctaves(testCase.cutoffHz)), 1);
-  return stepsNeeded(circuit, filter, 0);
+  return stepsNeeded(filter, ZONES[circuit][testCase.filter], 0);
 }
 
 function settledOutput(circuit, testCase, signal) {

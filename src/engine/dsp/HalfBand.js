@@ -13,14 +13,15 @@ const ODD_3 = 0.8899643893558261;
 /** Carries one signal up to twice the sample rate, or one signal back down from it. */
 export class HalfBand {
   memory = new Float64Array(8);
+  isJoining = false;
 
   reset() {
     this.memory.fill(0);
   }
 
-  /** As if the first of `samples` had always been its input. */
-  settleOn(samples) {
-    for (let at = 0; at < this.memory.length; at++) this.memory[at] = samples[0];
+  /** Its next block starts as if that block's first sample had always been its input. */
+  joinMidWave() {
+    this.isJoining = true;
   }
 
   upsample(input, doubled, frames) {
@@ -33,6 +34,8 @@ export class HalfBand {
 
   resample(input, output, frames, isGoingUp) {
     const { memory } = this;
+    for (let at = 0; this.isJoining && at < memory.length; at++) memory[at] = input[0];
+    this.isJoining = false;
     // What each chain last took in (0), and what each of its sections last gave out (1 to 3).
     let even0 = memory[0];
     let even1 = memory[1];

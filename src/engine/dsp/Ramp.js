@@ -1,7 +1,11 @@
+import { KEEPS_BOX } from './boxed.js';
+
 const CLICK_FREE_SECONDS = 0.02;
 
 /** A value that moves to its target in a straight line, so that a change makes no click. */
 export class Ramp {
+  target = KEEPS_BOX;
+
   constructor(sampleRate, value, seconds = CLICK_FREE_SECONDS) {
     this.rampFrames = Math.round(seconds * sampleRate);
     this.framesLeft = 0;
@@ -11,6 +15,10 @@ export class Ramp {
 
   get isMoving() {
     return this.framesLeft > 0;
+  }
+
+  restsAt(value) {
+    return this.target === value && !this.isMoving;
   }
 
   moveTo(target) {

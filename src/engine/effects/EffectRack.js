@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize.js';
 import { EFFECT_TYPES, EFFECTS } from '../../constants/effects.js';
 import { createBlock } from '../block.js';
 import { BlockRamp } from '../dsp/BlockRamp.js';
@@ -23,7 +22,8 @@ const NOTHING_REPLACED = createBlock();
  */
 export class EffectRack {
   constructor(sampleRate) {
-    this.effectOf = memoize((type) => EFFECT_BUILDERS[type](sampleRate));
+    this.sampleRate = sampleRate;
+    this.effectsByType = {};
     this.settleFrames = Math.round(SETTLE_SECONDS * sampleRate);
     this.fade = new BlockRamp(sampleRate);
     this.bpm = STARTING_BPM;
@@ -39,6 +39,10 @@ export class EffectRack {
     this.wetRight = createBlock();
     /** For each frame, how much of the dry signal the wet one takes the place of, 0 to 1. */
     this.replacedShares = NOTHING_REPLACED;
+  }
+
+  effectOf(type) {
+    return (this.effectsByType[type] ??= EFFECT_BUILDERS[type](this.sampleRate));
   }
 
   /** Otherwise each is built when it is first chosen. */

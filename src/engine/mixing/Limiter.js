@@ -24,13 +24,10 @@ export class Limiter {
     return this.lightFramesLeft > 0;
   }
 
-  get isAtRest() {
-    return this.peak <= KNEE_LEVEL && !this.isOverloaded;
-  }
-
   reset() {
     this.peak = FLOAT_ZERO;
     this.lightFramesLeft = 0;
+    this.isAtRest = true;
   }
 
   process(left, right, frames) {
@@ -50,5 +47,6 @@ export class Limiter {
       right[frame] *= gain;
     }
     this.peak = peak;
+    this.isAtRest = peak <= KNEE_LEVEL && !this.isOverloaded;
   }
 }

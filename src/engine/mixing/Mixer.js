@@ -85,16 +85,15 @@ export class Mixer {
     this.limiter.process(left, right, frames);
     this.leftNeedle.follow(left, frames);
     this.rightNeedle.follow(right, frames);
+    this.meter.left = this.leftNeedle.position;
+    this.meter.right = this.rightNeedle.position;
     this.endBlock();
   }
 
   /** The needles as gains, where 1 is 0 VU, and the overload light. */
   readMeter() {
-    const { meter } = this;
-    meter.left = this.leftNeedle.position;
-    meter.right = this.rightNeedle.position;
-    meter.isOverloaded = this.limiter.isOverloaded;
-    return meter;
+    this.meter.isOverloaded = this.limiter.isOverloaded;
+    return this.meter;
   }
 
   endBlock() {

@@ -1,5 +1,5 @@
 import { BlockRamp } from '../dsp/BlockRamp.js';
-import { leftGain, rightGain } from './pan.js';
+import { panGains } from './pan.js';
 
 /** One channel's fader and pan. It adds its signal to `bus`, a pair of blocks. */
 export class Strip {
@@ -11,8 +11,9 @@ export class Strip {
   }
 
   set(level, pan) {
-    this.leftGain.moveTo(level * leftGain(pan));
-    this.rightGain.moveTo(level * rightGain(pan));
+    const { left, right } = panGains(pan);
+    this.leftGain.moveTo(level * left);
+    this.rightGain.moveTo(level * right);
   }
 
   jumpToTarget() {

@@ -17,13 +17,10 @@ export class VuNeedle {
     this.reset();
   }
 
-  get isAtRest() {
-    return this.position === 0;
-  }
-
   reset() {
     this.position = 0;
     this.velocity = 0;
+    this.isAtRest = true;
   }
 
   follow(signal, frames) {
@@ -35,5 +32,6 @@ export class VuNeedle {
     this.position += this.velocity * seconds;
     // A falling needle overshoots too, and comes to rest against its pin.
     if (this.position < 0) this.reset();
+    this.isAtRest = this.position === 0;
   }
 }

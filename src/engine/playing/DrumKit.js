@@ -1,5 +1,6 @@
 import { DRUM_PART_COUNT } from '../../constants/studio.js';
 import { createBlock } from '../block.js';
+import { drumKnobsOf } from './drumKnobsOf.js';
 import { DrumPart } from './DrumPart.js';
 
 const FIRST_DRUM_STRIP = 1;
@@ -7,12 +8,11 @@ const FIRST_DRUM_STRIP = 1;
 /** The six drum parts, their samples, and the bus that feeds the patch panel's drum jack. */
 export class DrumKit {
   constructor(sampleRate) {
-    this.parts = Array.from(
-      { length: DRUM_PART_COUNT },
-      (_, partIndex) => new DrumPart(sampleRate, partIndex)
-    );
+    this.sampleRate = sampleRate;
+    this.parts = Array.from({ length: DRUM_PART_COUNT }, () => new DrumPart(sampleRate));
     this.samples = new Map();
     this.patterns = [];
+    this.knobsBySlot = [];
     this.left = createBlock();
     this.right = createBlock();
     this.bus = createBlock();
@@ -25,19 +25,27 @@ export class DrumKit {
   }
 
   setPatterns(patterns) {
+    patterns.forEach((pattern, slot) => {
+      const isEdited = pattern?.parts !== this.patterns[slot]?.parts;
+      if (isEdited) this.knobsBySlot[slot] = pattern && drumKnobsOf(pattern, this.sampleRate);
+    });
     this.patterns = patterns;
-    for (const part of this.parts) {
-      if (part.isSounding) part.follow(patterns[part.patternIndex - 1]);
-    }
+    this.parts.forEach((part, partIndex) => {
+      if (part.isSounding) part.follow(this.knobsOf(part.patternIndex, partIndex));
+    });
+  }
+
+  knobsOf(patternIndex, partIndex) {
+    return this.knobsBySlot[patternIndex - 1]?.[partIndex];
   }
 
   /** A part with no sample, or whose sample is missing, stays silent. */
   hit(patternIndex, partIndex) {
-    const pattern = this.patterns[patternIndex - 1];
-    const pcm = this.samples.get(pattern?.parts[partIndex].sampleUri);
+    const knobs = this.knobsOf(patternIndex, partIndex);
+    const pcm = this.samples.get(knobs?.sampleUri);
     if (pcm === undefined) return;
     this.parts[partIndex].patternIndex = patternIndex;
-    this.parts[partIndex].hit(pcm, pattern);
+    this.parts[partIndex].hit(pcm, knobs);
     this.hasSound = true;
   }
 

@@ -1,7 +1,4 @@
-import { DRUM_ROOT_NOTE, FILE_SAMPLE_RATE } from '../../constants/studio.js';
-import { isPartHeard } from '../../model/pattern.js';
 import { createBlock } from '../block.js';
-import { semitonesToRatio } from '../dsp/conversions.js';
 import { SampleReader } from './SampleReader.js';
 import { StereoGain } from './StereoGain.js';
 
@@ -12,9 +9,7 @@ const isSounding = (hit) => !hit.reader.isFinished && !hit.gain.isOff;
 
 /** One row of the drum machine. A new hit fades the one before it out. */
 export class DrumPart {
-  constructor(sampleRate, partIndex) {
-    this.partIndex = partIndex;
-    this.rootSpeed = FILE_SAMPLE_RATE / sampleRate;
+  constructor(sampleRate) {
     this.hits = Array.from({ length: HIT_COUNT }, () => ({
       reader: new SampleReader(),
       gain: new StereoGain(sampleRate),
@@ -30,30 +25,26 @@ export class DrumPart {
     return this.hits.some(isSounding);
   }
 
-  hit(pcm, pattern) {
-    this.hits[this.latest].gain.moveTo(0, 0);
+  /** `knobs` is one part's entry from `drumKnobsOf`. */
+  hit(pcm, knobs) {
+    this.hits[this.latest].gain.fadeOut();
     this.latest = (this.latest + 1) % HIT_COUNT;
     const { reader, gain } = this.hits[this.latest];
-    const semitones = pattern.parts[this.partIndex].note - DRUM_ROOT_NOTE;
-    reader.start(pcm, this.rootSpeed * semitonesToRatio(semitones));
-    this.follow(pattern);
+    reader.start(pcm, knobs.speed);
+    this.follow(knobs);
     gain.jumpToTarget();
   }
 
-  /** Sets the latest hit's volume and pan from its pattern, or fades it if that is gone. */
-  follow(pattern) {
+  /** Sets the latest hit's volume and pan, or fades it if its pattern is gone. */
+  follow(knobs) {
     const { gain } = this.hits[this.latest];
-    if (pattern === null) {
-      gain.moveTo(0, 0);
-      return;
-    }
-    const { volume, pan } = pattern.parts[this.partIndex];
-    gain.moveTo(isPartHeard(pattern, this.partIndex) ? volume : 0, pan);
+    if (knobs) gain.moveTo(knobs.volume, knobs.pan);
+    else gain.fadeOut();
   }
 
   reset() {
     for (const { gain } of this.hits) {
-      gain.moveTo(0, 0);
+      gain.fadeOut();
       gain.jumpToTarget();
     }
   }

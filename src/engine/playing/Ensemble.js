@@ -5,7 +5,7 @@ import { HeldNotes } from './HeldNotes.js';
 import { Layer, NO_DRUMS } from './Layer.js';
 import { SequencedLayer } from './SequencedLayer.js';
 
-const KNOBS_AT_REST = new Float64Array(SEQUENCER_CHANNEL_COUNT);
+const FIRST_STEPS = Array(SEQUENCER_CHANNEL_COUNT).fill(0);
 
 /**
  * The three layers that play the project's sound, and which of them runs free. Methods that the
@@ -56,8 +56,8 @@ export class Ensemble {
     this.audition = program;
     this.projectLayers = program === null ? this.layers : [this.sequenced, this.pad];
     keyboard.setProgram(program ?? this.program);
-    keyboard.follow(NO_ROUTING, KNOBS_AT_REST);
-    KNOBS_AT_REST.forEach((_, channel) => keyboard.voice.setSequencerTrigger(channel, false));
+    keyboard.follow(NO_ROUTING, FIRST_STEPS);
+    FIRST_STEPS.forEach((_, channel) => keyboard.voice.setSequencerTrigger(channel, false));
     this.chooseFreeLayer();
   }
 
@@ -110,14 +110,14 @@ export class Ensemble {
     for (const layer of this.layers) layer.sleep();
   }
 
-  /** Takes the sequencer's knobs and where they go: `NO_ROUTING` when no pattern plays. */
-  follow(routing, knobs) {
+  /** Takes the step that each of a routing's channels is on: `NO_ROUTING` when no pattern plays. */
+  follow(routing, steps) {
     const wasResting = this.routing === NO_ROUTING;
     this.routing = routing;
     for (let index = 0; index < this.projectLayers.length; index++) {
       const layer = this.projectLayers[index];
       // The last sequenced note dies away as it sounded, not as the panel is set.
-      if (routing !== NO_ROUTING || layer !== this.sequenced) layer.follow(routing, knobs);
+      if (routing !== NO_ROUTING || layer !== this.sequenced) layer.follow(routing, steps);
     }
     this.wasKeyboardSequenced ||= this.keyboard.settings.hasSequencerCable;
     this.chooseFreeLayer();
@@ -144,9 +144,10 @@ export class Ensemble {
     }
   }
 
-  setBeat(beats) {
+  /** Sleeping voices too, so that one which wakes finds its synced LFO on the beat. */
+  fallInWith(clock) {
     for (let index = 0; index < this.layers.length; index++) {
-      this.layers[index].voice.setBeat(beats);
+      this.layers[index].voice.fallInWith(clock);
     }
   }
 

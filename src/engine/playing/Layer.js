@@ -1,6 +1,5 @@
 import { BLOCK_FRAMES, createBlock } from '../block.js';
 import { beatsToSeconds } from '../dsp/conversions.js';
-import { FLOAT_ZERO } from '../dsp/floatZero.js';
 import { InsertEffect } from '../effects/InsertEffect.js';
 import { Voice } from '../synth/Voice.js';
 import { VoiceGate } from './VoiceGate.js';
@@ -23,8 +22,8 @@ export class Layer {
   constructor(sampleRate, stripIndex) {
     this.stripIndex = stripIndex;
     this.voice = new Voice(sampleRate, stripIndex + 1);
-    this.settings = new VoiceSettings(sampleRate, this.voice);
-    this.gate = new VoiceGate(sampleRate, this.settings.envelopeFrames);
+    this.settings = new VoiceSettings(this.voice);
+    this.gate = new VoiceGate(sampleRate, this.voice.envelopeFrames);
     this.placement = new StereoGain(sampleRate);
     this.insert = new InsertEffect(sampleRate);
     this.left = createBlock();
@@ -34,7 +33,7 @@ export class Layer {
     this.settleSeconds = this.settleFrames / sampleRate;
     this.awakeFramesLeft = 0;
     this.litFramesLeft = 0;
-    this.lastVoiceSample = FLOAT_ZERO;
+    this.isQuiet = true;
   }
 
   get isHeard() {
@@ -67,8 +66,8 @@ export class Layer {
     this.wake();
   }
 
-  follow(routing, knobs) {
-    this.settings.follow(routing, knobs);
+  follow(routing, steps) {
+    this.settings.follow(routing, steps);
   }
 
   noteOn(note, velocity) {
@@ -79,7 +78,7 @@ export class Layer {
 
   noteOff() {
     if (!this.gate.isHeld) return;
-    const { env1Release, env2Hold, env2Release } = this.settings.envelopeFrames;
+    const { env1Release, env2Hold, env2Release } = this.voice.envelopeFrames;
     this.voice.noteOff();
     this.gate.release();
     this.wake(Math.max(env1Release, env2Hold + env2Release));
@@ -92,7 +91,7 @@ export class Layer {
   }
 
   skipFadesIfQuiet() {
-    if (Math.abs(this.lastVoiceSample) < INAUDIBLE_LEVEL) this.skipFades();
+    if (this.isQuiet) this.skipFades();
   }
 
   /** Leaves the voice as new, and asleep. The insert effect rings on. */
@@ -100,20 +99,22 @@ export class Layer {
     this.voice.reset();
     this.gate.reset();
     this.placement.jumpToTarget();
-    this.lastVoiceSample = 0;
+    this.isQuiet = true;
     this.sleep();
   }
 
   /** Sets a synced LFO back, so that it reaches the first beat just as the voice has settled. */
   countIn(tempo) {
-    this.voice.setBeat(-this.settleSeconds / beatsToSeconds(1, tempo));
+    this.voice.fallInWith({ beats: -this.settleSeconds / beatsToSeconds(1, tempo) });
   }
 
   runUnheard(blocks) {
-    for (let block = 0; block < blocks; block++) {
-      this.voice.render(this.left, NO_DRUMS, BLOCK_FRAMES);
-    }
-    this.lastVoiceSample = this.left[BLOCK_FRAMES - 1];
+    for (let block = 0; block < blocks; block++) this.runVoice(NO_DRUMS, BLOCK_FRAMES);
+  }
+
+  runVoice(drumBus, frames) {
+    this.voice.render(this.left, drumBus, frames);
+    this.isQuiet = Math.abs(this.left[frames - 1]) < INAUDIBLE_LEVEL;
   }
 
   /** Returns whether `left` and `right` hold any sound. */
@@ -121,8 +122,7 @@ export class Layer {
     const { left, right, isHeard } = this;
     if (!isHeard) this.skipFades();
     if (this.isAwake) {
-      this.voice.render(left, drumBus, frames);
-      this.lastVoiceSample = left[frames - 1];
+      this.runVoice(drumBus, frames);
       this.gate.process(left, frames);
       this.awakeFramesLeft = Math.max(0, this.awakeFramesLeft - frames);
     } else if (this.litFramesLeft > 0) {

@@ -1,4 +1,5 @@
 import { PCM_FULL_SCALE } from '../../utils/wav.js';
+import { KEEPS_BOX } from '../dsp/boxed.js';
 
 // Band-limited interpolation (J. O. Smith): each output is the sum of the samples around it,
 // weighted by a Blackman-windowed sinc that is read from a table.
@@ -27,6 +28,8 @@ const MOST_KEPT_FRAMES = 2 ** 15;
  * interpolated is kept, and playing it again at the same speed takes a twentieth of the time.
  */
 export class SampleReader {
+  speed = KEEPS_BOX;
+
   constructor() {
     this.kept = new Float32Array(2 * MOST_KEPT_FRAMES);
     this.start(NO_PCM, 1);

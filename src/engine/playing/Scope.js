@@ -12,8 +12,8 @@ const FASTEST_SCROLLING_HERTZ = 3;
 /** Shows one jack's voltage: a few cycles of audio, or the last seconds of a slow voltage. */
 export class Scope {
   constructor(sampleRate) {
-    this.fast = new Trace(sampleRate);
-    this.slow = new Trace(sampleRate / BLOCK_FRAMES);
+    this.fast = new Trace(sampleRate, LOWEST_AUDIO_HERTZ);
+    this.slow = new Trace(sampleRate / BLOCK_FRAMES, FASTEST_SCROLLING_HERTZ);
     this.framesToSlowValue = 0;
     this.jackId = null;
     this.isEmpty = true;
@@ -50,13 +50,11 @@ export class Scope {
   draw() {
     const { fast, slow, picture } = this;
     const fastCycles = fast.findCycles();
-    if (JACKS[this.jackId].signal === 'audio' || fastCycles?.hertz > LOWEST_AUDIO_HERTZ) {
-      if (fastCycles) fast.fitTo(fastCycles);
-      fast.draw(fastCycles, picture);
+    if (JACKS[this.jackId].signal === 'audio' || fastCycles?.areFast) {
+      fast.draw(fastCycles, fastCycles !== null, picture);
       return;
     }
     const slowCycles = slow.findCycles();
-    if (slowCycles) slow.fitTo(slowCycles);
-    slow.draw(slowCycles?.hertz > FASTEST_SCROLLING_HERTZ ? slowCycles : null, picture);
+    slow.draw(slowCycles, slowCycles !== null && slowCycles.areFast, picture);
   }
 }

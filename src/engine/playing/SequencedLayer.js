@@ -1,4 +1,4 @@
-import { STEP_RANGES } from '../../model/destinations.js';
+import { CENTRE } from '../mixing/pan.js';
 import { NO_CHANNEL } from '../sequencing/routing.js';
 import { Layer } from './Layer.js';
 
@@ -9,13 +9,14 @@ export class SequencedLayer extends Layer {
     return super.isAwake || (this.gate.isFree && this.settings.routing.hasNotes);
   }
 
-  follow(routing, knobs) {
+  follow(routing, steps) {
     const { noteChannel, volumeChannel, panChannel } = routing;
     if (noteChannel !== this.settings.routing.noteChannel) this.noteOff();
-    super.follow(routing, knobs);
+    super.follow(routing, steps);
+    const { knobs } = this.settings;
     this.placement.moveTo(
-      volumeChannel === NO_CHANNEL ? 1 : STEP_RANGES.volume.toValue(knobs[volumeChannel]),
-      panChannel === NO_CHANNEL ? 0 : STEP_RANGES.pan.toValue(knobs[panChannel])
+      volumeChannel === NO_CHANNEL ? 1 : knobs[volumeChannel].value,
+      panChannel === NO_CHANNEL ? CENTRE : knobs[panChannel].value
     );
   }
 }

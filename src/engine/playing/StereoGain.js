@@ -1,5 +1,4 @@
 import { Ramp } from '../dsp/Ramp.js';
-import { leftGain, rightGain } from '../mixing/pan.js';
 
 /** Long enough to make no click, and short enough to leave a step's attack alone. */
 export const QUICK_FADE_SECONDS = 0.005;
@@ -7,36 +6,45 @@ export const QUICK_FADE_SECONDS = 0.005;
 /** A volume and a pan that change without a click. */
 export class StereoGain {
   constructor(sampleRate) {
+    this.volume = new Ramp(sampleRate, 1, QUICK_FADE_SECONDS);
     this.left = new Ramp(sampleRate, 1, QUICK_FADE_SECONDS);
     this.right = new Ramp(sampleRate, 1, QUICK_FADE_SECONDS);
   }
 
   get isOff() {
-    const { left, right } = this;
-    return left.value === 0 && right.value === 0 && !left.isMoving && !right.isMoving;
+    return this.volume.restsAt(0);
   }
 
+  /** `pan` is as `panGains` gives it. */
   moveTo(volume, pan) {
-    this.left.moveTo(volume * leftGain(pan));
-    this.right.moveTo(volume * rightGain(pan));
+    this.volume.moveTo(volume);
+    this.left.moveTo(pan.left);
+    this.right.moveTo(pan.right);
+  }
+
+  fadeOut() {
+    this.volume.moveTo(0);
   }
 
   jumpToTarget() {
+    this.volume.jumpToTarget();
     this.left.jumpToTarget();
     this.right.jumpToTarget();
   }
 
-  process(left, right, frames) {
-    scaleByRamp(left, this.left, frames);
-    scaleByRamp(right, this.right, frames);
+  process(leftSignal, rightSignal, frames) {
+    const { volume, left, right } = this;
+    if (volume.restsAt(1) && left.restsAt(1) && right.restsAt(1)) return;
+    const leftFrom = volume.value * left.value;
+    const rightFrom = volume.value * right.value;
+    volume.advance(frames);
+    left.advance(frames);
+    right.advance(frames);
+    const leftSlope = (volume.value * left.value - leftFrom) / frames;
+    const rightSlope = (volume.value * right.value - rightFrom) / frames;
+    for (let frame = 0; frame < frames; frame++) {
+      leftSignal[frame] *= leftFrom + leftSlope * frame;
+      rightSignal[frame] *= rightFrom + rightSlope * frame;
+    }
   }
-}
-
-/** Multiplies `signal` by a ramp, and moves the ramp on. */
-export function scaleByRamp(signal, ramp, frames) {
-  const from = ramp.value;
-  if (from === 1 && !ramp.isMoving) return;
-  ramp.advance(frames);
-  const slope = (ramp.value - from) / frames;
-  for (let frame = 0; frame < frames; frame++) signal[frame] *= from + slope * frame;
 }

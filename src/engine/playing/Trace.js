@@ -18,14 +18,17 @@ const CREST_SHARE = 0.85;
 
 /** The recent history of a voltage, and a picture of it with an oscilloscope's trigger. */
 export class Trace {
-  constructor(valuesPerSecond) {
+  /** Cycles that come more often than `fastHertz` count as fast. */
+  constructor(valuesPerSecond, fastHertz) {
     this.valuesPerSecond = valuesPerSecond;
+    this.fastHertz = fastHertz;
+    this.trough = this.crest = FLOAT_ZERO;
     this.volts = new Float32Array(LENGTH);
     this.oldest = 0;
     this.stride = FIRST_STRIDE;
     // A cycle takes at least two values: its trough and its crest.
     const starts = new Float64Array(LENGTH / 2);
-    this.cycles = { starts, count: 0, period: FLOAT_ZERO, hertz: FLOAT_ZERO };
+    this.cycles = { starts, count: 0, stride: FLOAT_ZERO, areFast: false };
   }
 
   clear(volts) {
@@ -45,18 +48,22 @@ export class Trace {
     return this.volts[(this.oldest + time) % LENGTH];
   }
 
-  /** The times at which a cycle rose to its crest, and the mean time between them. */
-  findCycles() {
-    const { cycles } = this;
-    const { starts } = cycles;
+  findSwing() {
     let lowest = Infinity;
     let highest = -Infinity;
     for (let time = LENGTH / 2; time < LENGTH; time++) {
       lowest = Math.min(lowest, this.voltsAt(time));
       highest = Math.max(highest, this.voltsAt(time));
     }
-    const trough = lowest + TROUGH_SHARE * (highest - lowest);
-    const crest = lowest + CREST_SHARE * (highest - lowest);
+    this.trough = lowest + TROUGH_SHARE * (highest - lowest);
+    this.crest = lowest + CREST_SHARE * (highest - lowest);
+  }
+
+  /** The times at which a cycle rose to its crest, and the stride that would show a few cycles. */
+  findCycles() {
+    this.findSwing();
+    const { cycles, trough, crest } = this;
+    const { starts } = cycles;
     let count = 0;
     let isArmed = false;
     for (let time = 0; time < LENGTH; time++) {
@@ -69,27 +76,25 @@ export class Trace {
     if (count < 2) return null;
     const last = count - 1;
     const firstRecent = Math.max(0, count - 2 * MOST_CYCLES);
+    const period = (starts[last] - starts[firstRecent]) / (last - firstRecent);
+    const cyclesShown = (this.stride * SCOPE_POINTS) / period;
+    const fits = cyclesShown >= FEWEST_CYCLES && cyclesShown <= MOST_CYCLES;
+    const stride = fits ? this.stride : 2 ** Math.ceil(Math.log2((2 * period) / SCOPE_POINTS));
     cycles.count = count;
-    cycles.period = (starts[last] - starts[firstRecent]) / (last - firstRecent);
-    cycles.hertz = this.valuesPerSecond / cycles.period;
+    cycles.stride = Math.min(Math.max(stride, MIN_STRIDE), MAX_STRIDE);
+    cycles.areFast = this.valuesPerSecond / period > this.fastHertz;
     return cycles;
   }
 
-  fitTo({ period }) {
-    const cyclesShown = (this.stride * SCOPE_POINTS) / period;
-    if (cyclesShown >= FEWEST_CYCLES && cyclesShown <= MOST_CYCLES) return;
-    const stride = 2 ** Math.ceil(Math.log2((2 * period) / SCOPE_POINTS));
-    this.stride = Math.min(Math.max(stride, MIN_STRIDE), MAX_STRIDE);
-  }
-
-  /** Fills `picture`, which stands still on one of `cycles`, or scrolls if there are none. */
-  draw(cycles, picture) {
+  /** Fills `picture`, which `standsStill` on one of `cycles`, or else scrolls. */
+  draw(cycles, standsStill, picture) {
+    if (cycles) this.stride = cycles.stride;
     const { stride } = this;
     const span = stride * SCOPE_POINTS;
     const latestStart = LENGTH - 1 - span;
     // Scrolling by whole strides keeps each point on the same recorded value, so none flickers.
     let start = latestStart - (this.oldest % stride);
-    for (let cycle = 0; cycle < (cycles?.count ?? 0); cycle++) {
+    for (let cycle = 0; standsStill && cycle < cycles.count; cycle++) {
       const time = cycles.starts[cycle];
       if (time <= latestStart && time > latestStart - span) start = time;
     }

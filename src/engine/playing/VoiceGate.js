@@ -1,6 +1,6 @@
 import { FLOAT_ZERO } from '../dsp/floatZero.js';
 import { Ramp } from '../dsp/Ramp.js';
-import { QUICK_FADE_SECONDS, scaleByRamp } from './StereoGain.js';
+import { QUICK_FADE_SECONDS } from './StereoGain.js';
 
 /**
  * Lets a voice be heard while it runs free, holds a note or releases one. Three voices play one
@@ -13,16 +13,17 @@ export class VoiceGate {
     this.gain = new Ramp(sampleRate, 0, QUICK_FADE_SECONDS);
     this.isFree = false;
     this.isHeld = false;
+    this.isReleasing = false;
     this.framesSinceNote = 0;
     this.releaseShareLeft = FLOAT_ZERO;
   }
 
   get hasNote() {
-    return this.isHeld || this.releaseShareLeft > 0;
+    return this.isHeld || this.isReleasing;
   }
 
   get isShut() {
-    return this.gain.value === 0 && this.gain.target === 0;
+    return this.gain.restsAt(0);
   }
 
   setFree(isFree) {
@@ -37,13 +38,14 @@ export class VoiceGate {
 
   release() {
     this.isHeld = false;
+    this.isReleasing = true;
     this.framesSinceNote = 0;
     this.releaseShareLeft = 1;
   }
 
   endRelease() {
     this.isHeld = false;
-    this.releaseShareLeft = 0;
+    this.isReleasing = false;
     this.openOrShut();
   }
 
@@ -56,17 +58,23 @@ export class VoiceGate {
   }
 
   process(signal, frames) {
-    scaleByRamp(signal, this.gain, frames);
-    if (!this.isHeld && this.releaseShareLeft > 0) this.countRelease(frames);
-  }
+    if (!this.gain.restsAt(1)) this.fade(signal, frames);
+    if (this.isHeld || !this.isReleasing) return;
 
-  /** It keeps a share and not a time, because the knobs may be turned while the note dies away. */
-  countRelease(frames) {
+    // A share and not a time, because the knobs may be turned while the note dies away.
     const { env2Hold, env2Release } = this.envelopeFrames;
     this.framesSinceNote += frames;
     const framesPastHold = Math.max(0, this.framesSinceNote - env2Hold);
     this.releaseShareLeft -= Math.min(frames, framesPastHold) / env2Release;
     if (this.releaseShareLeft <= 0) this.endRelease();
+  }
+
+  fade(signal, frames) {
+    const { gain } = this;
+    const from = gain.value;
+    gain.advance(frames);
+    const slope = (gain.value - from) / frames;
+    for (let frame = 0; frame < frames; frame++) signal[frame] *= from + slope * frame;
   }
 
   openOrShut() {

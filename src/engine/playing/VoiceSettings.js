@@ -1,7 +1,7 @@
-import { CONTROL_IDS, CONTROLS } from '../../constants/controls.js';
+import mapValues from 'lodash/mapValues.js';
+import { CONTROL_IDS } from '../../constants/controls.js';
 import { SEQUENCER_CHANNEL_COUNT } from '../../constants/studio.js';
-import { STEP_RANGES } from '../../model/destinations.js';
-import { NO_CHANNEL, NO_ROUTING } from '../sequencing/routing.js';
+import { KNOB_AT_REST, NO_CHANNEL, NO_ROUTING } from '../sequencing/routing.js';
 
 const isFromSequencer = ({ fromJack }) => fromJack.startsWith('seq');
 
@@ -10,23 +10,23 @@ const isFromSequencer = ({ fromJack }) => fromJack.startsWith('seq');
  * which overrides the program.
  */
 export class VoiceSettings {
-  constructor(sampleRate, voice) {
-    this.sampleRate = sampleRate;
+  constructor(voice) {
     this.voice = voice;
     this.program = null;
-    this.padPositions = {};
+    this.programSettings = {};
+    this.padSettings = {};
     this.routing = NO_ROUTING;
     this.hasSequencerCable = false;
-    this.channelKnobs = new Float64Array(SEQUENCER_CHANNEL_COUNT);
-    // The times that tell how long the voice goes on after a note.
-    this.envelopeFrames = { env1Release: 0, env2Hold: 0, env2Release: 0 };
+    this.knobs = Array(SEQUENCER_CHANNEL_COUNT).fill(KNOB_AT_REST);
   }
 
   setProgram(program) {
     const before = this.program;
     this.program = program;
     for (const id of CONTROL_IDS) {
-      if (program.params[id] !== before?.params[id]) this.applyControl(id);
+      if (program.params[id] === before?.params[id]) continue;
+      this.programSettings[id] = this.voice.prepareSetting(id, program.params[id]);
+      this.applyControl(id);
     }
     if (program.cables !== before?.cables) this.applyCables();
     this.voice.setModKey(program.modKey);
@@ -34,18 +34,21 @@ export class VoiceSettings {
   }
 
   setPadPositions(positions) {
-    const touchedIds = Object.keys({ ...this.padPositions, ...positions });
-    this.padPositions = positions;
+    const { voice } = this;
+    const touchedIds = Object.keys({ ...this.padSettings, ...positions });
+    this.padSettings = mapValues(positions, (position, id) => voice.prepareSetting(id, position));
     for (const id of touchedIds) this.applyControl(id);
   }
 
-  /** Takes the sequencer's three knobs, and where they go. */
-  follow(routing, knobs) {
+  /** Takes the step that each of a routing's channels is on. */
+  follow(routing, steps) {
     const before = this.routing;
     this.routing = routing;
-    this.channelKnobs.set(knobs);
     for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) {
-      this.voice.setSequencerVolts(index, STEP_RANGES.cv.toValue(knobs[index]));
+      this.knobs[index] = routing.knobs[index][steps[index]];
+    }
+    for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) {
+      this.voice.setSequencerVolts(index, this.knobs[index].volts);
       const id = routing.controlIds[index];
       const idBefore = before.controlIds[index];
       if (id !== null) this.applyControl(id);
@@ -54,18 +57,11 @@ export class VoiceSettings {
     if (routing.cableKey !== before.cableKey) this.applyCables();
   }
 
-  positionOf(id) {
-    if (id in this.padPositions) return this.padPositions[id];
-    const channel = this.routing.controlIds.indexOf(id);
-    return channel === NO_CHANNEL ? this.program.params[id] : this.channelKnobs[channel];
-  }
-
   applyControl(id) {
-    const position = this.positionOf(id);
-    this.voice.setControl(id, position);
-    if (id in this.envelopeFrames) {
-      this.envelopeFrames[id] = Math.ceil(CONTROLS[id].range.toValue(position) * this.sampleRate);
-    }
+    const channel = this.routing.controlIds.indexOf(id);
+    const unlessTouched =
+      channel === NO_CHANNEL ? this.programSettings[id] : this.knobs[channel].value;
+    this.voice.applySetting(this.padSettings[id] ?? unlessTouched);
   }
 
   applyCables() {

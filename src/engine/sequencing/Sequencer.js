@@ -1,5 +1,4 @@
 import { PATTERN_COUNT, SEQUENCER_CHANNEL_COUNT } from '../../constants/studio.js';
-import { STEP_RANGES } from '../../model/destinations.js';
 import { NO_ROUTING, routingOf, switchAt } from './routing.js';
 
 /** Plays a pattern's three channels on the voices: their knobs, triggers, notes and ties. */
@@ -8,23 +7,25 @@ export class Sequencer {
     this.ensemble = ensemble;
     this.patterns = Array(PATTERN_COUNT).fill(null);
     this.routings = Array(PATTERN_COUNT).fill(NO_ROUTING);
-    this.knobs = new Float64Array(SEQUENCER_CHANNEL_COUNT);
+    this.steps = Array(SEQUENCER_CHANNEL_COUNT).fill(0);
     // The switch that holds each channel's trigger down, or 'off'.
     this.heldBy = Array(SEQUENCER_CHANNEL_COUNT).fill('off');
   }
 
   setPatterns(patterns) {
+    const { voice } = this.ensemble.sequenced;
     patterns.forEach((pattern, slot) => {
-      if (pattern !== this.patterns[slot]) this.routings[slot] = routingOf(pattern);
+      const isEdited = pattern?.channels !== this.patterns[slot]?.channels;
+      if (isEdited) this.routings[slot] = routingOf(pattern, voice);
     });
     this.patterns = patterns;
   }
 
   /** Sets the sequencer voice alone to the knobs at `position`, and plays nothing. */
   preset(position) {
-    this.knobs.fill(0);
-    const routing = this.readKnobs(position);
-    this.ensemble.sequenced.follow(routing, this.knobs);
+    this.steps.fill(0);
+    const routing = this.readSteps(position);
+    this.ensemble.sequenced.follow(routing, this.steps);
   }
 
   startStep(position) {
@@ -32,8 +33,8 @@ export class Sequencer {
       this.rest();
       return;
     }
-    const routing = this.readKnobs(position);
-    this.ensemble.follow(routing, this.knobs);
+    const routing = this.readSteps(position);
+    this.ensemble.follow(routing, this.steps);
     for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) {
       const stepSwitch = switchUnder(position, index);
       if (stepSwitch !== 'tie') this.release(index);
@@ -56,16 +57,15 @@ export class Sequencer {
 
   rest() {
     for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) this.release(index);
-    this.knobs.fill(0);
-    this.ensemble.follow(NO_ROUTING, this.knobs);
+    this.steps.fill(0);
+    this.ensemble.follow(NO_ROUTING, this.steps);
   }
 
-  /** Fills `knobs`, and returns where they go. A channel that rests keeps its last knob. */
-  readKnobs(position) {
+  /** Fills `steps`, and returns their routing. A channel that rests stays on its last step. */
+  readSteps(position) {
     if (position.pattern === null) return NO_ROUTING;
     for (let index = 0; index < SEQUENCER_CHANNEL_COUNT; index++) {
-      const step = position.channelStep(index);
-      if (step !== null) this.knobs[index] = position.pattern.channels[index].steps[step];
+      this.steps[index] = position.channelStep(index) ?? this.steps[index];
     }
     return this.routings[position.patternIndex - 1];
   }
@@ -75,7 +75,7 @@ export class Sequencer {
     this.heldBy[index] = stepSwitch;
     ensemble.setTrigger(index, true);
     if (index === ensemble.routing.noteChannel) {
-      ensemble.sequenced.noteOn(STEP_RANGES.note.toValue(this.knobs[index]), 1);
+      ensemble.sequenced.noteOn(ensemble.routing.knobs[index][this.steps[index]].value, 1);
     }
   }
 

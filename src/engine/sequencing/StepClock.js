@@ -1,4 +1,5 @@
 import { STEPS_PER_BEAT } from '../../constants/studio.js';
+import { FLOAT_ZERO } from '../dsp/floatZero.js';
 
 const MAX_SWING_PERCENT = 75;
 
@@ -24,25 +25,18 @@ export class StepClock {
 
   restart() {
     this.frame = 0;
+    // Since the start, with their fraction and without swing.
+    this.beats = FLOAT_ZERO;
     this.anchorFrame = 0;
     this.anchorSteps = 0;
     this.step = 0;
     this.tick = TICKS.start;
   }
 
-  /** Steps since the start, with their fraction and without swing. */
-  get elapsedSteps() {
-    return this.anchorSteps + (this.frame - this.anchorFrame) / this.stepFrames;
-  }
-
-  get beats() {
-    return this.elapsedSteps / STEPS_PER_BEAT;
-  }
-
   setTiming(tempo, swingPercent) {
     const stepFrames = framesPerStep(tempo, this.sampleRate);
     if (stepFrames !== this.stepFrames) {
-      this.anchorSteps = this.elapsedSteps;
+      this.anchorSteps = this.beats * STEPS_PER_BEAT;
       this.anchorFrame = this.frame;
       this.stepFrames = stepFrames;
     }
@@ -52,6 +46,8 @@ export class StepClock {
   /** `frames` must not pass `framesToTick`. */
   advance(frames) {
     this.frame += frames;
+    const steps = this.anchorSteps + (this.frame - this.anchorFrame) / this.stepFrames;
+    this.beats = steps / STEPS_PER_BEAT;
   }
 
   /** Moves on from the tick that was due. */

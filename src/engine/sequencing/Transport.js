@@ -1,5 +1,6 @@
 import { DRUM_PART_COUNT, SEQUENCER_CHANNEL_COUNT, STEPS_PER_BAR } from '../../constants/studio.js';
 import { songLength } from '../../model/songLength.js';
+import { KEEPS_BOX } from '../dsp/boxed.js';
 import { Cue } from './Cue.js';
 import { PlayPosition } from './PlayPosition.js';
 import { Sequencer } from './Sequencer.js';
@@ -19,7 +20,7 @@ export class Transport {
     this.nextStep = new PlayPosition();
     this.project = null;
     this.songBars = 0;
-    this.stepLimit = Infinity;
+    this.stepLimit = KEEPS_BOX;
     // 'stopped', 'starting' (Play waits for the cue) or 'running'.
     this.state = 'stopped';
     this.reading = {
@@ -82,16 +83,13 @@ export class Transport {
       this.playTick(clock.tick);
       clock.passTick();
     }
-    return this.state === 'running' ? Math.min(maxFrames, clock.framesToTick) : maxFrames;
+    if (this.state !== 'running') return maxFrames;
+    this.ensemble.fallInWith(clock);
+    return Math.min(maxFrames, clock.framesToTick);
   }
 
   advance(frames) {
     if (this.state === 'running') this.clock.advance(frames);
-  }
-
-  /** A layer that wakes between two steps needs the beat, for its synced LFO to fall in with it. */
-  shareBeatWith(layer) {
-    if (this.state === 'running') layer.voice.setBeat(this.clock.beats);
   }
 
   playTick(tick) {
@@ -112,7 +110,6 @@ export class Transport {
       this.stop();
       return;
     }
-    this.ensemble.setBeat(this.clock.beats);
     this.sequencer.startStep(position);
     for (let partIndex = 0; partIndex < DRUM_PART_COUNT; partIndex++) {
       const step = position.partStep(partIndex);

@@ -1,10 +1,12 @@
-/** MurmurHash3's finaliser, as a whole number below 2^24. */
-function scramble(count, seed) {
-  let bits = count ^ Math.imul(seed + 1, 0x9e3779b1);
-  bits = Math.imul(bits ^ (bits >>> 16), 0x85ebca6b);
-  bits = Math.imul(bits ^ (bits >>> 13), 0xc2b2ae35);
-  return bits >>> 8;
-}
+import { randomTable } from '../dsp/randomTable.js';
+
+// A prime, and twice the steps of the longest song. A hash would do without a table, but its 32-bit
+// numbers are too big for a web view to hold without allocating.
+const DICE_COUNT = 8191;
+const DICE = Uint16Array.from(randomTable(1, DICE_COUNT), (signed) => 2 ** 15 * (signed + 1));
+
+/** Each seed starts from its own place in the table. */
+const throwDice = (count, seed) => DICE[(DICE[seed % DICE_COUNT] + count) % DICE_COUNT];
 
 const STEP_ORDERS = {
   forward: (count, stepCount) => count % stepCount,
@@ -14,7 +16,7 @@ const STEP_ORDERS = {
     const along = count % roundTrip;
     return along < stepCount ? along : roundTrip - along;
   },
-  random: (count, stepCount, seed) => scramble(count, seed) % stepCount,
+  random: (count, stepCount, seed) => throwDice(count, seed) % stepCount,
   forwardSkipAlternate: (count, stepCount) => (2 * count) % stepCount,
   oneShot: (count, stepCount) => (count < stepCount ? count : null),
 };

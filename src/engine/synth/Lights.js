@@ -1,4 +1,6 @@
+import times from 'lodash/times.js';
 import { JACKS, OUTPUT_JACK_IDS } from '../../constants/jacks.js';
+import { boxed } from '../dsp/boxed.js';
 import { HIGH_VOLTS } from './volts.js';
 
 const TRIGGER_JACK_IDS = OUTPUT_JACK_IDS.filter((id) => JACKS[id].signal === 'trigger');
@@ -12,13 +14,17 @@ const LAMPS = [
 // The narrowest pulse that the LFO's knobs can make lasts 24 frames.
 const GLANCE_FRAMES = 24;
 
+// A lamp counts its level in whole numbers, so that taking a reading makes no new fraction.
+const FULL_LEVEL = 250;
+const BRIGHTNESSES = boxed(times(FULL_LEVEL + 1, (level) => level / FULL_LEVEL));
+
 class Lamp {
-  brightness = 0;
+  level = 0;
 
   constructor({ jackId, darkVolts, litVolts }, signal) {
     this.jackId = jackId;
     this.darkVolts = darkVolts;
-    this.brightnessPerVolt = 1 / (litVolts - darkVolts);
+    this.levelsPerVolt = FULL_LEVEL / (litVolts - darkVolts);
     this.signal = signal;
   }
 
@@ -28,8 +34,8 @@ class Lamp {
     if (!signal.isResting && !signal.slot.hasRendered) return;
     const count = signal.isSteady ? 1 : signal.slot.span.frames;
     for (let frame = 0; frame < count; frame += GLANCE_FRAMES) {
-      const brightness = (signal.values[frame] - this.darkVolts) * this.brightnessPerVolt;
-      if (brightness > this.brightness) this.brightness = brightness;
+      const level = Math.round((signal.values[frame] - this.darkVolts) * this.levelsPerVolt);
+      if (level > this.level) this.level = level;
     }
   }
 }
@@ -47,12 +53,13 @@ export class Lights {
 
   take() {
     const { lamps, reading } = this;
-    for (let at = 0; at < lamps.length; at++) reading[lamps[at].jackId] = lamps[at].brightness;
+    for (let at = 0; at < lamps.length; at++)
+      reading[lamps[at].jackId] = BRIGHTNESSES[lamps[at].level];
     this.reset();
     return reading;
   }
 
   reset() {
-    for (let at = 0; at < this.lamps.length; at++) this.lamps[at].brightness = 0;
+    for (let at = 0; at < this.lamps.length; at++) this.lamps[at].level = 0;
   }
 }

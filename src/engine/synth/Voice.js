@@ -1,11 +1,11 @@
 import { INIT_PROGRAM } from '../../model/program.js';
-import { noteToHertz } from '../../utils/notes.js';
 import { createBlock } from '../block.js';
+import { KEEPS_BOX } from '../dsp/boxed.js';
 import { decibelsToGain } from '../dsp/conversions.js';
 import { Lights } from './Lights.js';
 import { copyValues } from '../dsp/copyValues.js';
 import { LOOP_FRAMES } from './patching/Rack.js';
-import { HERTZ_PER_VOLT, HIGH_VOLTS } from './volts.js';
+import { HIGH_VOLTS } from './volts.js';
 import { buildInstrument } from './wiring/buildInstrument.js';
 
 // Puts the peaks of the Init sound near -9 dBFS.
@@ -30,7 +30,11 @@ export class Voice {
     this.envelope1Jack = inputJacksById.env1TriggerIn;
     this.gainJack = inputJacksById.gainIn;
     this.lights = new Lights(signals);
-    for (const [id, position] of Object.entries(INIT_PROGRAM.params)) this.setControl(id, position);
+    this.envelopeFrames = this.instrument.envelopeFrames;
+    this.velocity = KEEPS_BOX;
+    for (const [id, position] of Object.entries(INIT_PROGRAM.params)) {
+      this.applySetting(this.prepareSetting(id, position));
+    }
     this.reset();
   }
 
@@ -39,7 +43,7 @@ export class Voice {
     const { envelope1, envelope2, amplifier, outputStage } = this.instrument;
     // Envelope 1 must finish too, or the next note would start from where it was left.
     const isEnvelope1Done = envelope1.isIdle || this.envelope1Jack.hasCable;
-    const isShut = envelope2.isIdle && amplifier.gain === 0 && outputStage.isDrained;
+    const isShut = envelope2.isIdle && amplifier.isShut && outputStage.isDrained;
     return isShut && isEnvelope1Done && this.triggerJack.isResting && this.gainJack.isResting;
   }
 
@@ -53,9 +57,16 @@ export class Voice {
     return this.instrument.bay.hasLoop ? this.probedSlices : this.probed.values;
   }
 
-  /** `position` is 0 to 1, as a program stores it. */
-  setControl(id, position) {
-    this.instrument.panel.setControl(id, position);
+  /**
+   * Works out all that a control does at a `position` from 0 to 1, so that `applySetting` allocates
+   * nothing. The setting suits any voice of the same sample rate.
+   */
+  prepareSetting(controlId, position) {
+    return this.instrument.panel.prepareSetting(controlId, position);
+  }
+
+  applySetting(setting) {
+    this.instrument.panel.applySetting(setting);
   }
 
   /** Each of `sequencerCables` takes its input from any of `cables` that is there. */
@@ -68,16 +79,16 @@ export class Voice {
   }
 
   setTempoSync(isOn) {
-    this.instrument.lfo.setSynced(isOn);
+    this.instrument.lfo.isSynced = isOn;
   }
 
   setTempo(bpm) {
-    this.instrument.lfo.setTempo(bpm);
+    this.instrument.lfo.tempo = bpm;
   }
 
-  /** Says where the transport is now, for a synced LFO to follow. */
-  setBeat(beats) {
-    this.instrument.lfo.setBeat(beats);
+  /** Puts a synced LFO where it belongs after `clock.beats`. */
+  fallInWith(clock) {
+    this.instrument.lfo.fallInWith(clock);
   }
 
   /** Legato while a note is on. `velocity` is 0 to 1. */
@@ -85,10 +96,10 @@ export class Voice {
     const { panel, keyboard, lfo, amplifier } = this.instrument;
     if (!keyboard.key.isClosed) lfo.startPhrase();
     keyboard.key.set(true);
-    keyboard.glide.setKeyVolts(noteToHertz(note) / HERTZ_PER_VOLT);
-    this.setVelocity(velocity);
+    keyboard.glide.setNote(note);
+    if (velocity !== this.velocity) this.setVelocity(velocity);
     // Silence hides a jump, so the note can start on its own velocity and sequenced settings.
-    if (amplifier.gain === 0) panel.skipFades();
+    if (amplifier.isShut) panel.skipFades();
   }
 
   noteOff() {
@@ -97,6 +108,7 @@ export class Voice {
 
   setVelocity(velocity) {
     const { velocityVolts, velocityGain } = this.instrument.keyboard;
+    this.velocity = velocity;
     velocityVolts.set(velocity * HIGH_VOLTS);
     velocityGain.set(decibelsToGain((velocity - 1) * VELOCITY_RANGE_DB));
   }

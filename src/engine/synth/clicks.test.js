@@ -68,7 +68,7 @@ test('a softer legato note does not click', () => {
 test('a tremolo does not click when the transport moves the LFO', () => {
   const startTransport = ({ voice }) => {
     voice.setTempoSync(true);
-    voice.setBeat(0);
+    voice.fallInWith({ beats: 0 });
   };
   expect(stepRatio({ cables: [['lfoWaveOut', 'gainIn']] }, startTransport)).toBeLessThan(MAX_RATIO);
 });

@@ -1,6 +1,7 @@
 import { EarlyFilter } from './EarlyFilter.js';
 import { LateFilter } from './LateFilter.js';
 import { Oversampler } from './Oversampler.js';
+import { stepsNeeded, ZONES } from './stepZones.js';
 
 export const CIRCUITS = { early: EarlyFilter, late: LateFilter };
 
@@ -12,6 +13,7 @@ export class Board {
   constructor(circuit, sampleRate, stepsPerFrame) {
     this.circuit = circuit;
     this.stepsPerFrame = stepsPerFrame;
+    this.zones = ZONES[circuit];
     this.oversampler = new Oversampler(stepsPerFrame);
     this.highpass = new CIRCUITS[circuit](sampleRate, stepsPerFrame, 'highpass');
     this.lowpass = new CIRCUITS[circuit](sampleRate, stepsPerFrame, 'lowpass');
@@ -30,6 +32,13 @@ export class Board {
     this.oversampler.reset();
     this.highpass.takeOverFrom(other.highpass);
     this.lowpass.takeOverFrom(other.lowpass);
+  }
+
+  stepsNeededFor(pitchHz) {
+    return Math.max(
+      stepsNeeded(this.highpass, this.zones.highpass, pitchHz),
+      stepsNeeded(this.lowpass, this.zones.lowpass, pitchHz)
+    );
   }
 
   process(signal, highpassOctaves, lowpassOctaves, frames) {

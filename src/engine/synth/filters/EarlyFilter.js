@@ -1,5 +1,4 @@
 import memoize from 'lodash/memoize.js';
-import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import {
   COUPLING_FARADS,
   OP_AMP_GAIN,

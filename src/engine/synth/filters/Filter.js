@@ -27,13 +27,15 @@ export class Filter {
     this.stepsPerFrame = stepsPerFrame;
     this.stepRate = stepsPerFrame * sampleRate;
     this.cutoff = new Cutoff(sampleRate, stepsPerFrame);
-    this.peak = new Ramp(sampleRate, 0);
-    // Whatever follows the pot is NaN until `reset`. V8 takes a field that has only had one value
+    // In whole ohms from the foot of the track, since a Ramp would box each new fraction.
+    this.wiper = new Ramp(sampleRate, NaN);
+    // Whatever follows the pot is NaN until it plays. V8 takes a field that has only had one value
     // for a constant, and would throw the compiled solver away at the knob's first turn.
-    this.pot = { aboveOhms: NaN, belowOhms: NaN };
+    this.pot = { turn: NaN, aboveOhms: NaN, belowOhms: NaN };
     this.peakKnob = FLOAT_ZERO;
     this.highestPeak = Infinity;
     this.makeUpGain = 1;
+    this.lastInput = new Float64Array(1);
   }
 
   setPeak(peak) {
@@ -41,42 +43,39 @@ export class Filter {
   }
 
   reset() {
-    this.lastInput = FLOAT_ZERO;
+    this.hasStarted = false;
     this.cutoff.reset();
-    this.peak.moveTo(this.peakKnob);
-    this.peak.jumpToTarget();
-    this.turnPot();
+    this.lastInput.fill(0);
     this.memory.fill(0);
   }
 
   takeOverFrom(other) {
-    this.lastInput = other.lastInput;
-    this.cutoff.reset();
-    this.peak.moveTo(other.peak.value);
-    this.peak.jumpToTarget();
-    this.turnPot();
+    this.reset();
+    this.lastInput.set(other.lastInput);
     this.memory.set(other.memory);
   }
 
   /** Filters a sample for each step, in place. `octaves` is each frame's `cutoffOctaves`. */
   process(signal, octaves, frames) {
-    const { stepsPerFrame } = this;
+    const { stepsPerFrame, wiper } = this;
     if (this.isLowpass) this.liftTreble(signal, stepsPerFrame * frames);
     this.cutoff.follow(octaves, frames);
-    this.peak.moveTo(Math.min(this.peakKnob, this.highestPeak));
+    wiper.moveTo(Math.round(PEAK_POT.trackOhms * Math.min(this.peakKnob, this.highestPeak)));
     let start = 0;
-    while (start < frames && this.peak.isMoving) {
+    while (start < frames && wiper.isMoving) {
       const stop = Math.min(start + POT_FRAMES, frames);
-      this.peak.advance(stop - start);
+      if (this.hasStarted) wiper.advance(stop - start);
+      else wiper.jumpToTarget();
       this.turnPot();
       this.solveOrRestart(signal, stepsPerFrame * start, stepsPerFrame * stop);
       start = stop;
     }
     this.solveOrRestart(signal, stepsPerFrame * start, stepsPerFrame * frames);
+    this.hasStarted = true;
   }
 
   liftTreble(signal, steps) {
-    let { lastInput } = this;
+    let lastInput = this.lastInput[0];
     for (let step = 0; step < steps; step += 2) {
       const first = signal[step];
       const second = signal[step + 1];
@@ -84,13 +83,15 @@ export class Filter {
       signal[step + 1] = second + TREBLE_LIFT * (second - first);
       lastInput = second;
     }
-    this.lastInput = lastInput;
+    this.lastInput[0] = lastInput;
   }
 
   turnPot() {
     const { trackOhms, taperOhms } = PEAK_POT;
-    this.pot.aboveOhms = parallel(trackOhms * (1 - this.peak.value), taperOhms);
-    this.pot.belowOhms = trackOhms * this.peak.value;
+    const { pot, wiper } = this;
+    pot.turn = wiper.value / trackOhms;
+    pot.aboveOhms = parallel(trackOhms - wiper.value, taperOhms);
+    pot.belowOhms = wiper.value;
     this.followPot();
   }
 

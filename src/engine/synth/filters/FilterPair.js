@@ -1,7 +1,7 @@
 import { BLOCK_FRAMES } from '../../block.js';
 import { copyValues } from '../../dsp/copyValues.js';
 import { Board } from './Board.js';
-import { FEWEST_STEPS, STEP_COUNTS, stepsNeeded } from './stepZones.js';
+import { FEWEST_STEPS, STEP_COUNTS } from './stepZones.js';
 
 const CIRCUIT_FADE_SECONDS = 0.02;
 
@@ -97,18 +97,10 @@ export class FilterPair {
   }
 
   chooseSteps(frames) {
-    const steps = this.isInLoop ? FEWEST_STEPS : this.stepsForBothFilters();
+    const steps = this.isInLoop ? FEWEST_STEPS : this.board.stepsNeededFor(this.pitchHz);
     this.lingerFramesLeft -= frames;
     if (steps < this.steps && this.lingerFramesLeft > 0) return;
     this.steps = steps;
     this.lingerFramesLeft = this.lingerFrames;
-  }
-
-  stepsForBothFilters() {
-    const { circuit, highpass, lowpass } = this.board;
-    return Math.max(
-      stepsNeeded(circuit, highpass, this.pitchHz),
-      stepsNeeded(circuit, lowpass, this.pitchHz)
-    );
   }
 }

@@ -1,5 +1,4 @@
 import once from 'lodash/once.js';
-import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import {
   COUPLING_FARADS,
   OP_AMP_GAIN,

@@ -5,7 +5,6 @@ import { HalfBand } from '../../dsp/HalfBand.js';
 export class Oversampler {
   /** Each doubles the rate. */
   stages = [];
-  hasStarted = false;
 
   constructor(stepsPerFrame) {
     for (let perFrame = 2; perFrame < stepsPerFrame; perFrame *= 2) {
@@ -14,24 +13,22 @@ export class Oversampler {
     }
   }
 
+  /** A start from silence would be a jump, which a resonant filter rings on. */
   reset() {
-    this.hasStarted = false;
+    for (let at = 0; at < this.stages.length; at++) {
+      this.stages[at].up.joinMidWave();
+      this.stages[at].down.joinMidWave();
+    }
   }
 
   /** Returns the samples to filter in place. */
   raise(signal, frames) {
     let samples = signal;
     for (let at = 0; at < this.stages.length; at++) {
-      const { perFrame, doubled, up, down } = this.stages[at];
-      if (!this.hasStarted) {
-        // A start in mid-wave would be a jump, which a resonant filter rings on.
-        up.settleOn(samples);
-        down.reset();
-      }
+      const { perFrame, doubled, up } = this.stages[at];
       up.upsample(samples, doubled, perFrame * frames);
       samples = doubled;
     }
-    this.hasStarted = true;
     return samples;
   }
 

@@ -21,6 +21,7 @@ const MAX_CONTROL_VOLTS = 10;
 export class Amplifier {
   outputs = { amplified: new Signal(2) };
   gain = FLOAT_ZERO;
+  isShut = true;
 
   constructor({ audio, envelope, extraGain }) {
     this.inputs = { audio, envelope, extraGain };
@@ -28,6 +29,7 @@ export class Amplifier {
 
   reset() {
     this.gain = 0;
+    this.isShut = true;
   }
 
   render(frames) {
@@ -55,5 +57,6 @@ export class Amplifier {
       output[at + 1] = gain * second * (1 + second * (SQUARE + second * CUBE));
     }
     this.gain = gain;
+    this.isShut = gain === 0;
   }
 }

@@ -16,25 +16,18 @@ export class Envelope {
   decayShare = 1;
   releaseShare = 1;
 
-  constructor(sampleRate, { gate, sustain }, { aimVolts, peakVolts }) {
-    this.sampleRate = sampleRate;
+  /** `attackId`, `decayId` and `releaseId` name the controls of the three pots. */
+  constructor(panel, { gate, sustain }, { aimVolts, peakVolts, attackId, decayId, releaseId }) {
     this.inputs = { gate, sustain };
     this.aimVolts = aimVolts;
     this.peakVolts = peakVolts;
+    const timeConstants = -Math.log(1 - peakVolts / aimVolts);
+    const toPeak = (seconds) => lagShare(seconds / timeConstants, panel.sampleRate);
+    const toSettle = (seconds) => settlingShare(seconds, panel.sampleRate);
+    panel.watch(attackId, (share) => (this.attackShare = share), toPeak);
+    panel.watch(decayId, (share) => (this.decayShare = share), toSettle);
+    panel.watch(releaseId, (share) => (this.releaseShare = share), toSettle);
     this.reset();
-  }
-
-  setAttack(seconds) {
-    const timeConstants = -Math.log(1 - this.peakVolts / this.aimVolts);
-    this.attackShare = lagShare(seconds / timeConstants, this.sampleRate);
-  }
-
-  setDecay(seconds) {
-    this.decayShare = settlingShare(seconds, this.sampleRate);
-  }
-
-  setRelease(seconds) {
-    this.releaseShare = settlingShare(seconds, this.sampleRate);
   }
 
   reset() {

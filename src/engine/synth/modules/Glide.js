@@ -1,5 +1,12 @@
+import times from 'lodash/times.js';
+import { noteToHertz } from '../../../utils/notes.js';
+import { boxed } from '../../dsp/boxed.js';
 import { settlingShare } from '../../dsp/conversions.js';
 import { Signal } from '../patching/Signal.js';
+import { HERTZ_PER_VOLT } from '../volts.js';
+
+const MIDI_NOTE_COUNT = 128;
+const KEY_VOLTS = boxed(times(MIDI_NOTE_COUNT, (note) => noteToHertz(note) / HERTZ_PER_VOLT));
 
 // A fiftieth of a cent.
 const SETTLED_RATIO = 1e-5;
@@ -11,16 +18,15 @@ export class Glide {
   share = 1;
 
   constructor(panel) {
-    panel.watch('glide', (seconds) => {
-      this.share = settlingShare(seconds, panel.sampleRate);
-    });
+    const toShare = (seconds) => settlingShare(seconds, panel.sampleRate);
+    panel.watch('glide', (share) => (this.share = share), toShare);
     this.reset();
   }
 
   /** The first key has no earlier one to glide from. */
-  setKeyVolts(volts) {
-    this.keyVolts = volts;
-    if (!this.hasPlayed) this.volts = volts;
+  setNote(note) {
+    this.keyVolts = KEY_VOLTS[note];
+    if (!this.hasPlayed) this.volts = KEY_VOLTS[note];
     this.hasPlayed = true;
   }
 

@@ -27,6 +27,7 @@ export class Lfo {
   tempo = 120;
   isSynced = false;
   followsKey = false;
+  isRateModulated = false;
 
   constructor(panel, { rate }) {
     const riseShare = panel.smoothed('lfoShape', (shape) =>
@@ -35,26 +36,9 @@ export class Lfo {
     this.inputs = { rate, riseShare };
     this.sampleRate = panel.sampleRate;
     this.splice = new Splice(panel.sampleRate);
-    panel.watch('lfoRate', (hertz, position) => {
-      this.freeHertz = hertz;
-      this.cycleBeats = SYNCED_LFO_RATE.range.toValue(position).beats;
-      this.retune();
-    });
-  }
-
-  setSynced(isSynced) {
-    this.isSynced = isSynced;
-    this.retune();
-  }
-
-  setTempo(bpm) {
-    this.tempo = bpm;
-    this.retune();
-  }
-
-  retune() {
-    const hertz = this.isSynced ? this.tempo / 60 / this.cycleBeats : this.freeHertz;
-    this.cyclesPerFrame = hertz / this.sampleRate;
+    const toBeats = (_, position) => SYNCED_LFO_RATE.range.toValue(position).beats;
+    panel.watch('lfoRate', (hertz) => (this.freeHertz = hertz));
+    panel.watch('lfoRate', (beats) => (this.cycleBeats = beats), toBeats);
   }
 
   startPhrase() {
@@ -62,9 +46,9 @@ export class Lfo {
   }
 
   /** A voltage at the rate jack takes the LFO off the beat on purpose, so it is left there. */
-  setBeat(beats) {
-    if (!this.isSynced || this.followsKey || this.rateRatio.values[0] !== 1) return;
-    const cycles = beats / this.cycleBeats;
+  fallInWith(clock) {
+    if (!this.isSynced || this.followsKey || this.isRateModulated) return;
+    const cycles = clock.beats / this.cycleBeats;
     const phase = cycles - Math.ceil(cycles) + 1;
     const distance = Math.abs(phase - this.phase);
     if (Math.min(distance, 1 - distance) <= SYNC_SLACK_FRAMES * this.cyclesPerFrame) return;
@@ -74,13 +58,15 @@ export class Lfo {
 
   reset() {
     this.phase = 1;
-    this.rateRatio.values.fill(1);
+    this.isRateModulated = false;
     this.splice.reset();
   }
 
   render(frames) {
     const { riseShare } = this.inputs;
     const { wave, pulse } = this.outputs;
+    const hertz = this.isSynced ? this.tempo / 60 / this.cycleBeats : this.freeHertz;
+    this.cyclesPerFrame = hertz / this.sampleRate;
     this.readRateJack(frames);
     const controlFrames = this.rateRatio.isSteady && riseShare.isSteady ? 1 : frames;
     this.swing(this.rateRatio.values, riseShare.read(), controlFrames, frames);
@@ -119,5 +105,6 @@ export class Lfo {
     copyValues(volts, 0, this.rateRatio.values, 0, count);
     octavesToRatios(this.rateRatio.values, count);
     this.rateRatio.finish(rate.isSteady);
+    this.isRateModulated = !rate.isZero;
   }
 }

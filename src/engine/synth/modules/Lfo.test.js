@@ -77,21 +77,21 @@ describe('tempo sync', () => {
 
   test('starts each cycle on the transport’s beat', () => {
     const { voice, record } = createVoice({ lfoSync: '1/4' });
-    voice.setBeat(6.75);
+    voice.fallInWith({ beats: 6.75 });
     expect(firingTimes(record(0.3, PULSE))[0]).toBeCloseTo(0.125, 4);
   });
 
   test('gives way to the modulation key', () => {
     const { voice, record } = createVoice({ lfoSync: '1/4', modKey: true });
     voice.noteOn(60, 1);
-    voice.setBeat(6.75);
+    voice.fallInWith({ beats: 6.75 });
     expect(firingTimes(record(0.6, PULSE))[1]).toBeCloseTo(0.5, 4);
   });
 
   test('does not fire twice when the transport rounds the beat down', () => {
     const { voice, record } = createVoice({ lfoSync: '1/4' });
     record(2 / RATE);
-    voice.setBeat(1e-9);
+    voice.fallInWith({ beats: 1e-9 });
     expect(peak(record(0.1, PULSE))).toBe(0);
   });
 });

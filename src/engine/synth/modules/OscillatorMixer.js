@@ -1,5 +1,5 @@
+import { randomTable } from '../../dsp/randomTable.js';
 import { Signal } from '../patching/Signal.js';
-import { randomTable } from '../randomTable.js';
 
 // The circuit's own hiss, which a filter at full peak needs to start singing. A random nudge every
 // few samples is as white as one on each, and cheaper.

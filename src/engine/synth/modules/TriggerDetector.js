@@ -10,18 +10,9 @@ export class TriggerDetector {
   delayFrames = 0;
   holdFrames = 0;
 
-  constructor(sampleRate, { trigger }) {
-    this.sampleRate = sampleRate;
+  constructor({ trigger }) {
     this.inputs = { trigger };
     this.reset();
-  }
-
-  setDelay(seconds) {
-    this.delayFrames = Math.round(seconds * this.sampleRate);
-  }
-
-  setHold(seconds) {
-    this.holdFrames = Math.round(seconds * this.sampleRate);
   }
 
   reset() {

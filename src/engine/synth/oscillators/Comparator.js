@@ -3,6 +3,7 @@ import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 /** High while an oscillator's ramp is below `width`, a share of the cycle that may be moving. */
 export class Comparator {
   lastWidth = FLOAT_ZERO;
+  startedHigh = false;
 
   constructor({ phase, speed, width }) {
     this.phase = phase;
@@ -12,10 +13,6 @@ export class Comparator {
 
   reset() {
     this.lastWidth = 0;
-  }
-
-  startsHigh() {
-    return this.phase.read()[0] < this.lastWidth;
   }
 
   /** Lists this block's flips after the first `edgeCount` edges, and returns the new count. */
@@ -28,6 +25,7 @@ export class Comparator {
     let count = edgeCount;
     // How far the ramp is past the width. Both move in a straight line within a frame.
     let lead = phases[0] - this.lastWidth;
+    this.startedHigh = lead < 0;
     for (let frame = 0; frame < frames; frame++) {
       const endPhase = phases[frame] + speeds[frame];
       const restarts = endPhase >= 1;

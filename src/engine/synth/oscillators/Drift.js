@@ -1,6 +1,6 @@
 import { FLOAT_ZERO } from '../../dsp/floatZero.js';
+import { randomTable } from '../../dsp/randomTable.js';
 import { Signal } from '../patching/Signal.js';
-import { randomTable } from '../randomTable.js';
 
 const MAX_OCTAVES = 8 / 1200;
 const LEG_SECONDS = 0.9;

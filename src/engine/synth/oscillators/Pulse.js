@@ -23,12 +23,9 @@ export class Pulse extends WaveShaper {
 
   drawBlock(frames) {
     const { first, second } = this;
-    let startsHigh = first.startsHigh();
     let edgeCount = first.listFlips(this, 0, frames);
-    if (second) {
-      startsHigh = startsHigh !== second.startsHigh();
-      edgeCount = second.listFlips(this, edgeCount, frames);
-    }
+    if (second) edgeCount = second.listFlips(this, edgeCount, frames);
+    const startsHigh = second ? first.startedHigh !== second.startedHigh : first.startedHigh;
     sortEdges(this, edgeCount);
     this.drawLevels(startsHigh, edgeCount, frames);
     return edgeCount;

@@ -1,3 +1,4 @@
+import { KEEPS_BOX } from '../../dsp/boxed.js';
 import { octavesToRatios } from '../../dsp/octavesToRatios.js';
 import { Signal } from '../patching/Signal.js';
 import { HERTZ_PER_VOLT } from '../volts.js';
@@ -18,13 +19,13 @@ const MAX_CYCLES_PER_FRAME = 0.49;
 export class RampCore {
   outputs = { phase: new Signal(), speed: new Signal() };
   speedPerVolt = 0;
+  startPhase = KEEPS_BOX;
 
   constructor(panel, { key, modulation, detune, drift }, { octaveId, startPhase }) {
     this.inputs = { key, modulation, detune, drift };
     this.startPhase = startPhase;
-    panel.watch(octaveId, (feet) => {
-      this.speedPerVolt = (HERTZ_PER_VOLT * (WRITTEN_PITCH_FEET / feet)) / panel.sampleRate;
-    });
+    const toSpeed = (feet) => (HERTZ_PER_VOLT * (WRITTEN_PITCH_FEET / feet)) / panel.sampleRate;
+    panel.watch(octaveId, (speed) => (this.speedPerVolt = speed), toSpeed);
     this.reset();
   }
 

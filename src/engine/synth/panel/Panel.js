@@ -1,10 +1,11 @@
 import { CONTROL_IDS, CONTROLS } from '../../../constants/controls.js';
+import { boxed } from '../../dsp/boxed.js';
 import { Potentiometer } from './Potentiometer.js';
 import { TriggerSwitch } from './TriggerSwitch.js';
 
 /** Everything that is set from outside the circuit. Modules ask it for the controls they need. */
 export class Panel {
-  listeners = new Map(CONTROL_IDS.map((id) => [id, []]));
+  watchers = new Map(CONTROL_IDS.map((id) => [id, []]));
   signals = [];
   knobs = [];
   switches = [];
@@ -14,15 +15,18 @@ export class Panel {
     this.sampleRate = sampleRate;
   }
 
-  /** Calls `listener(value, position)` whenever the control is set. The value is in real units. */
-  watch(controlId, listener) {
-    this.listeners.get(controlId).push(listener);
+  /**
+   * Calls `listener` whenever the control is set, with its value in real units or with what
+   * `convert(value, position)` makes of that. All arithmetic belongs in `convert`: see boxed.js.
+   */
+  watch(controlId, listener, convert = (value) => value) {
+    this.watchers.get(controlId).push({ listener, convert });
   }
 
-  /** The control as a signal that never jumps, in real units or whatever `convert` makes of them. */
-  smoothed(controlId, convert = (value) => value) {
+  /** The same, as a signal that never jumps. */
+  smoothed(controlId, convert) {
     const knob = this.addKnob();
-    this.watch(controlId, (value) => knob.set(convert(value)));
+    this.watch(controlId, (value) => knob.set(value), convert);
     return knob.outputs.signal;
   }
 
@@ -43,10 +47,15 @@ export class Panel {
     return part;
   }
 
-  setControl(controlId, position) {
+  prepareSetting(controlId, position) {
     const value = CONTROLS[controlId].range.toValue(position);
-    const listeners = this.listeners.get(controlId);
-    for (let at = 0; at < listeners.length; at++) listeners[at](value, position);
+    const converted = this.watchers.get(controlId).map(({ convert }) => convert(value, position));
+    return { controlId, values: boxed(converted) };
+  }
+
+  applySetting({ controlId, values }) {
+    const watchers = this.watchers.get(controlId);
+    for (let at = 0; at < watchers.length; at++) watchers[at].listener(values[at]);
   }
 
   skipFades() {

@@ -17,7 +17,6 @@ export class Splice {
   }
 
   start() {
-    this.fromValue = this.lastValue;
     this.framesLeft = this.spliceFrames;
   }
 
@@ -28,6 +27,7 @@ export class Splice {
 
   /** Must see every block. It changes `values` only while fading. */
   process(values, frames) {
+    if (this.framesLeft === this.spliceFrames) this.fromValue = this.lastValue;
     for (let frame = 0; frame < frames && this.framesLeft > 0; frame++) {
       this.framesLeft--;
       values[frame] += ((this.fromValue - values[frame]) * this.framesLeft) / this.spliceFrames;

@@ -1,4 +1,5 @@
 import { lagShare } from '../../dsp/conversions.js';
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { Signal } from '../patching/Signal.js';
 import { HIGH_VOLTS } from '../volts.js';
 
@@ -13,7 +14,7 @@ const SILENT_VOLTS = 1e-4;
 /** A rectifier and a capacitor that follow loudness, and a comparator that fires on it. */
 export class EnvelopeFollower {
   outputs = { envelope: new Signal(), trigger: new Signal() };
-  thresholdVolts = 0;
+  thresholdVolts = FLOAT_ZERO;
 
   constructor(panel, { signal }) {
     this.inputs = { signal };

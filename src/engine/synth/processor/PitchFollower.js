@@ -1,4 +1,5 @@
 import { lagShare, semitonesToRatio } from '../../dsp/conversions.js';
+import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { Signal } from '../patching/Signal.js';
 import { HERTZ_PER_VOLT } from '../volts.js';
 
@@ -14,16 +15,14 @@ const SMOOTHING_SECONDS = 0.005;
 /** Times the cycles of a sound, and gives its pitch as a key voltage. Silence keeps the last. */
 export class PitchFollower {
   outputs = { pitch: new Signal() };
-  trimRatio = 1;
+  trimRatio = FLOAT_ZERO;
 
   constructor(panel, { signal }) {
     this.inputs = { signal };
     this.sampleRate = panel.sampleRate;
     this.share = lagShare(SMOOTHING_SECONDS, panel.sampleRate);
     this.dipKept = 1 - lagShare(DIP_MEMORY_SECONDS, panel.sampleRate);
-    panel.watch('processorPitchTrim', (semitones) => {
-      this.trimRatio = semitonesToRatio(semitones);
-    });
+    panel.watch('processorPitchTrim', (ratio) => (this.trimRatio = ratio), semitonesToRatio);
     this.reset();
   }
 

@@ -3,6 +3,7 @@ import { PatchBay } from '../patching/PatchBay.js';
 import { Rack } from '../patching/Rack.js';
 import { wireAmplifier, wireFilters } from './audioPath.js';
 import {
+  watchEnvelopeFrames,
   wireEnvelope1,
   wireEnvelope2,
   wireLfo,
@@ -47,6 +48,7 @@ export function buildInstrument(sampleRate, seed) {
     lfo,
     envelope1,
     envelope2,
+    envelopeFrames: watchEnvelopeFrames(parts),
     amplifier,
     outputStage,
   };

@@ -13,20 +13,31 @@ const HIGH = Signal.constant(HIGH_VOLTS);
 const LOGIC = { isLogic: true };
 
 // The hardware's voltages. An attack that aims far above its peak is nearly a straight line.
-const ENVELOPE_1 = { aimVolts: HIGH_VOLTS, peakVolts: 0.99 * HIGH_VOLTS };
-const ENVELOPE_2 = { aimVolts: 8.87, peakVolts: 5.2 };
+const ENVELOPE_1 = {
+  aimVolts: HIGH_VOLTS,
+  peakVolts: 0.99 * HIGH_VOLTS,
+  attackId: 'env1Attack',
+  decayId: 'env1Attack',
+  releaseId: 'env1Release',
+};
+const ENVELOPE_2 = {
+  aimVolts: 8.87,
+  peakVolts: 5.2,
+  attackId: 'env2Attack',
+  decayId: 'env2Decay',
+  releaseId: 'env2Release',
+};
 const FULL_SUSTAIN_VOLTS = 4.9;
+
+const toFrames = (sampleRate) => (seconds) => Math.round(seconds * sampleRate);
 
 /** Attack, decay, sustain and release, with a hold that lengthens the gate. */
 export function wireEnvelope2({ rack, panel, bay, sampleRate }) {
   const trigger = bay.addInput('triggerIn', bay.signals.keyTriggerOut, LOGIC);
-  const detector = new TriggerDetector(sampleRate, { trigger });
+  const detector = new TriggerDetector({ trigger });
   const sustain = panel.smoothed('env2Sustain', (share) => share * FULL_SUSTAIN_VOLTS);
-  const envelope = new Envelope(sampleRate, { ...rack.add(detector), sustain }, ENVELOPE_2);
-  panel.watch('env2Hold', (seconds) => detector.setHold(seconds));
-  panel.watch('env2Attack', (seconds) => envelope.setAttack(seconds));
-  panel.watch('env2Decay', (seconds) => envelope.setDecay(seconds));
-  panel.watch('env2Release', (seconds) => envelope.setRelease(seconds));
+  const envelope = new Envelope(panel, { ...rack.add(detector), sustain }, ENVELOPE_2);
+  panel.watch('env2Hold', (frames) => (detector.holdFrames = frames), toFrames(sampleRate));
   bay.addOutputs({ env2InvertedOut: rack.add(envelope).inverted });
   return envelope;
 }
@@ -34,17 +45,21 @@ export function wireEnvelope2({ rack, panel, bay, sampleRate }) {
 /** Delay, attack and release. It has no decay: past 99 % the attack's curve goes on to the top. */
 export function wireEnvelope1({ rack, panel, bay, sampleRate }) {
   const trigger = bay.addInput('env1TriggerIn', bay.signals.triggerIn, LOGIC);
-  const detector = new TriggerDetector(sampleRate, { trigger });
-  const envelope = new Envelope(sampleRate, { ...rack.add(detector), sustain: HIGH }, ENVELOPE_1);
-  panel.watch('env1Delay', (seconds) => detector.setDelay(seconds));
-  panel.watch('env1Attack', (seconds) => {
-    envelope.setAttack(seconds);
-    envelope.setDecay(seconds);
-  });
-  panel.watch('env1Release', (seconds) => envelope.setRelease(seconds));
+  const detector = new TriggerDetector({ trigger });
+  const envelope = new Envelope(panel, { ...rack.add(detector), sustain: HIGH }, ENVELOPE_1);
+  panel.watch('env1Delay', (frames) => (detector.delayFrames = frames), toFrames(sampleRate));
   const { level, inverted } = rack.add(envelope);
   bay.addOutputs({ env1Out: level, env1InvertedOut: inverted });
   return envelope;
+}
+
+/** The times that tell how long the voice goes on after a note, kept up to date. */
+export function watchEnvelopeFrames({ panel, sampleRate }) {
+  const envelopeFrames = { env1Release: 0, env2Hold: 0, env2Release: 0 };
+  for (const id of Object.keys(envelopeFrames)) {
+    panel.watch(id, (frames) => (envelopeFrames[id] = frames), toFrames(sampleRate));
+  }
+  return envelopeFrames;
 }
 
 export function wireLfo({ rack, panel, bay }) {
@@ -63,7 +78,7 @@ export function wireNoise({ rack, bay, sampleRate, nextSeed }) {
 export function wireTrackAndHold({ rack, bay, sampleRate }) {
   const signal = bay.addInput('holdSignalIn', NO_VOLTS);
   const trigger = bay.addInput('holdClockIn', HIGH, LOGIC);
-  const hold = rack.add(new TriggerDetector(sampleRate, { trigger })).gate;
+  const hold = rack.add(new TriggerDetector({ trigger })).gate;
   bay.addOutputs({ holdOut: rack.add(new TrackAndHold({ signal, hold })).held });
 }
 
