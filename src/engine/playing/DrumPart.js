@@ -1,4 +1,5 @@
 import { createBlock } from '../block.js';
+import { KeptHit } from './KeptHit.js';
 import { SampleReader } from './SampleReader.js';
 import { StereoGain } from './StereoGain.js';
 
@@ -10,8 +11,9 @@ const isSounding = (hit) => !hit.reader.isFinished && !hit.gain.isOff;
 /** One row of the drum machine. A new hit fades the one before it out. */
 export class DrumPart {
   constructor(sampleRate) {
+    const kept = new KeptHit();
     this.hits = Array.from({ length: HIT_COUNT }, () => ({
-      reader: new SampleReader(),
+      reader: new SampleReader(kept),
       gain: new StereoGain(sampleRate),
     }));
     this.latest = 0;

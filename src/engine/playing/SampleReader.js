@@ -20,18 +20,13 @@ const SINC = Float64Array.from({ length: ZERO_CROSSINGS * POINTS_PER_CROSSING + 
 
 const NO_PCM = new Int16Array(0);
 
-// About 0.7 s, which most drums do not outlast.
-const MOST_KEPT_FRAMES = 2 ** 15;
-
-/**
- * Reads stereo PCM at any speed, with no audible aliases or images. A drum repeats, so what is
- * interpolated is kept, and playing it again at the same speed takes a twentieth of the time.
- */
+/** Reads stereo PCM at any speed, with no audible aliases or images. */
 export class SampleReader {
   speed = KEEPS_BOX;
 
-  constructor() {
-    this.kept = new Float32Array(2 * MOST_KEPT_FRAMES);
+  /** A drum part's readers share one KeptHit. */
+  constructor(kept) {
+    this.kept = kept;
     this.start(NO_PCM, 1);
   }
 
@@ -41,41 +36,23 @@ export class SampleReader {
 
   /** `speed` is frames of `pcm` for each frame read. */
   start(pcm, speed) {
-    if (pcm !== this.pcm || speed !== this.speed) this.keptFrames = 0;
     this.pcm = pcm;
     this.speed = speed;
     this.framesRead = 0;
+    this.kept.makeRoomFor(this);
   }
 
   /** Reads silence past the end. */
   read(left, right, frames) {
-    const endFrame = this.framesRead + frames;
     if (this.speed === 1) {
       this.copy(left, right, frames);
-    } else if (endFrame <= this.keptFrames) {
-      this.recall(left, right, frames);
+    } else if (this.kept.has(this, frames)) {
+      this.kept.recall(this, left, right, frames);
     } else {
       this.interpolate(left, right, frames);
-      if (endFrame <= MOST_KEPT_FRAMES) this.keep(left, right, frames);
+      this.kept.keep(this, left, right, frames);
     }
-    this.framesRead = endFrame;
-  }
-
-  keep(left, right, frames) {
-    const { kept } = this;
-    for (let frame = 0, at = 2 * this.framesRead; frame < frames; frame++, at += 2) {
-      kept[at] = left[frame];
-      kept[at + 1] = right[frame];
-    }
-    this.keptFrames = this.framesRead + frames;
-  }
-
-  recall(left, right, frames) {
-    const { kept } = this;
-    for (let frame = 0, at = 2 * this.framesRead; frame < frames; frame++, at += 2) {
-      left[frame] = kept[at];
-      right[frame] = kept[at + 1];
-    }
+    this.framesRead += frames;
   }
 
   copy(left, right, frames) {
