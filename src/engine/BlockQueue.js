@@ -1,5 +1,4 @@
 import { BLOCK_FRAMES, createBlock } from './block.js';
-import { copyFrames } from './dsp/copyValues.js';
 
 /**
  * Serves any number of frames from whole blocks, so the samples do not depend on the size of the
@@ -21,8 +20,11 @@ export class BlockQueue {
         this.framesServed = 0;
       }
       const count = Math.min(frames - done, BLOCK_FRAMES - this.framesServed);
-      copyFrames(left, this.framesServed, outLeft, done, count);
-      copyFrames(right, this.framesServed, outRight, done, count);
+      // A loop turns samples into the device's 32-bit floats faster than `set` does.
+      for (let frame = 0, from = this.framesServed; frame < count; frame++, from++) {
+        outLeft[done + frame] = left[from];
+        outRight[done + frame] = right[from];
+      }
       this.framesServed += count;
       done += count;
     }
