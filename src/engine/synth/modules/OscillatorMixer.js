@@ -7,6 +7,10 @@ const HISS_VOLTS = 3e-5;
 const SAMPLES_PER_NUDGE = 16;
 const NUDGE_COUNT = 8192;
 
+// An oscillator starts the filter well enough, and resonance would lift the full hiss above the
+// aliases.
+const HISS_VOLTS_UNDER_A_TONE = 3e-6;
+
 /** Both oscillators through their level knobs. */
 export class OscillatorMixer {
   outputs = { mixed: new Signal(2) };
@@ -51,9 +55,11 @@ export class OscillatorMixer {
 
   addHiss(frames) {
     const volts = this.outputs.mixed.values;
+    const { osc1Level, osc2Level } = this.inputs;
+    const hissVolts = osc1Level.isZero && osc2Level.isZero ? HISS_VOLTS : HISS_VOLTS_UNDER_A_TONE;
     let at = this.nextNudgeAt;
     for (; at < 2 * frames; at += SAMPLES_PER_NUDGE) {
-      volts[at] += HISS_VOLTS * this.nudges[this.nextNudge];
+      volts[at] += hissVolts * this.nudges[this.nextNudge];
       this.nextNudge = (this.nextNudge + 1) % NUDGE_COUNT;
     }
     this.nextNudgeAt = at - 2 * frames;
