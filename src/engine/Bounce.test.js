@@ -7,6 +7,7 @@ import {
   setSound,
   writeDrum,
   writeKnobs,
+  writeNotes,
 } from '../../test/audio/compose.js';
 import { firstDifference } from '../../test/audio/hear.js';
 import { peak, RATE } from '../../test/audio/measure.js';
@@ -135,4 +136,14 @@ describe('a tail', () => {
   test('does not go on for a drone', () => {
     expect(bounceWithTail((project) => setSound(project, DRONE)).length / RATE).toBeCloseTo(2, 1);
   });
+});
+
+test('a bounce equals playback when the count-in is a whole number of LFO cycles', () => {
+  const song = blankProject((project) => {
+    project.tempo = 239;
+    setSound(project, { set: { pitchLfoDepth: 0.1 }, lfoSync: '1/8' });
+    writeNotes(patternOf(project), 'x-x.');
+    arrange(project, [1]);
+  });
+  expect(firstDifference(toPcm(openRig(song).play(1.1)), toPcm(renderBounce(song)))).toBeNull();
 });

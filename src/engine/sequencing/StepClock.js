@@ -27,6 +27,7 @@ export class StepClock {
     this.frame = 0;
     // Since the start, with their fraction and without swing.
     this.beats = FLOAT_ZERO;
+    this.isOnStep = false;
     this.anchorFrame = 0;
     this.anchorSteps = 0;
     this.step = 0;
@@ -46,12 +47,14 @@ export class StepClock {
   /** `frames` must not pass `framesToTick`. */
   advance(frames) {
     this.frame += frames;
+    this.isOnStep = false;
     const steps = this.anchorSteps + (this.frame - this.anchorFrame) / this.stepFrames;
     this.beats = steps / STEPS_PER_BEAT;
   }
 
   /** Moves on from the tick that was due. */
   passTick() {
+    if (this.tick === TICKS.start) this.isOnStep = true;
     if (this.tick === TICKS.end) {
       this.tick = TICKS.start;
       this.step++;

@@ -27,7 +27,8 @@ export class Lfo {
   tempo = 120;
   isSynced = false;
   followsKey = false;
-  isRateModulated = false;
+  hasRateVolts = false;
+  isOffBeat = false;
 
   constructor(panel, { rate }) {
     const riseShare = panel.smoothed('lfoShape', (shape) =>
@@ -45,9 +46,10 @@ export class Lfo {
     if (this.followsKey) this.phase = 1;
   }
 
-  /** A voltage at the rate jack takes the LFO off the beat on purpose, so it is left there. */
+  /** A voltage at the rate jack takes the LFO off the beat, until a step starts without one. */
   fallInWith(clock) {
-    if (!this.isSynced || this.followsKey || this.isRateModulated) return;
+    if (clock.isOnStep && !this.hasRateVolts) this.isOffBeat = false;
+    if (!this.isSynced || this.followsKey || this.isOffBeat) return;
     const cycles = clock.beats / this.cycleBeats;
     const phase = cycles - Math.ceil(cycles) + 1;
     const distance = Math.abs(phase - this.phase);
@@ -58,7 +60,8 @@ export class Lfo {
 
   reset() {
     this.phase = 1;
-    this.isRateModulated = false;
+    this.cyclesPerFrame = 0;
+    this.hasRateVolts = this.isOffBeat = false;
     this.splice.reset();
   }
 
@@ -105,6 +108,7 @@ export class Lfo {
     copyValues(volts, 0, this.rateRatio.values, 0, count);
     octavesToRatios(this.rateRatio.values, count);
     this.rateRatio.finish(rate.isSteady);
-    this.isRateModulated = !rate.isZero;
+    this.hasRateVolts = this.rateRatio.values[0] !== 1;
+    this.isOffBeat ||= this.hasRateVolts;
   }
 }

@@ -88,6 +88,19 @@ describe('tempo sync', () => {
     expect(firingTimes(record(0.6, PULSE))[1]).toBeCloseTo(0.5, 4);
   });
 
+  test.each([
+    ['returns to the beat at a step', true, 5],
+    ['stays off the beat between steps', false, 0],
+  ])('%s after a voltage at the rate jack', (_, isOnStep, pulseVolts) => {
+    const { voice, record } = createVoice({ lfoSync: '1/4', cables: [['seq1Out', 'lfoRateIn']] });
+    for (const volts of [1, 0]) {
+      voice.setSequencerVolts(0, volts);
+      record(0.01);
+    }
+    voice.fallInWith({ beats: 0.75, isOnStep });
+    expect(record(0.01, PULSE)[0]).toBe(pulseVolts);
+  });
+
   test('does not fire twice when the transport rounds the beat down', () => {
     const { voice, record } = createVoice({ lfoSync: '1/4' });
     record(2 / RATE);
