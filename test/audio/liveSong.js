@@ -27,7 +27,7 @@ const repeatedToTheEnd = produce((project) => {
 });
 
 /**
- * Starts a song on all that the audio thread runs, while it is recorded, every reading is watched,
+ * Starts a song on all that the audio thread runs, while it is recorded, its four readings are watched,
  * and a key and the pad are held. Returns a function that plays a whole number of seconds.
  */
 export function startLiveSong(song) {

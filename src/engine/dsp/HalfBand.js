@@ -34,8 +34,10 @@ export class HalfBand {
 
   resample(input, output, frames, isGoingUp) {
     const { memory } = this;
-    for (let at = 0; this.isJoining && at < memory.length; at++) memory[at] = input[0];
-    this.isJoining = false;
+    if (this.isJoining) {
+      for (let at = 0; at < memory.length; at++) memory[at] = input[0];
+      this.isJoining = false;
+    }
     // What each chain last took in (0), and what each of its sections last gave out (1 to 3).
     let even0 = memory[0];
     let even1 = memory[1];

@@ -6,5 +6,5 @@
 /** The first value of a field that must give back the box that it was given. */
 export const KEEPS_BOX = null;
 
-/** A copy of an object or array that gives its fractions back in their boxes. */
+/** A bare object with the same keys or indexes, which gives its fractions back in their boxes. */
 export const boxed = (values) => Object.assign(Object.create(null), values);

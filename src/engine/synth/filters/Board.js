@@ -21,6 +21,10 @@ export class Board {
     this.lowpass.makeUpGain = PASSBAND_GAINS[circuit] / circuitGain;
   }
 
+  get mayWhistle() {
+    return this.highpass.mayWhistle || this.lowpass.mayWhistle;
+  }
+
   reset() {
     this.oversampler.reset();
     this.highpass.reset();

@@ -37,6 +37,8 @@ export class Cutoff {
   reset() {
     this.lastPace = NaN;
     this.lastOctaves = NaN;
+    // The highest cutoff of the last block.
+    this.highestOctaves = NaN;
     this.isSteady = false;
   }
 
@@ -57,6 +59,7 @@ export class Cutoff {
 
   hold() {
     for (let step = 0; step < this.paces.length; step++) this.paces[step] = this.lastPace;
+    this.highestOctaves = this.lastOctaves;
   }
 
   lookUp(octaves, frames) {
@@ -64,17 +67,21 @@ export class Cutoff {
     const { slopes, intercepts } = curve;
     const framesPerStep = 1 / stepsPerFrame;
     let { lastPace } = this;
+    let highest = octaves[0];
     for (let frame = 0, step = 0; frame < frames; frame++) {
       const segment = curve.segmentAt(octaves[frame]);
       const pace = intercepts[segment] + slopes[segment] * octaves[frame];
       const rise = Number.isNaN(lastPace) ? 0 : framesPerStep * (pace - lastPace);
+      // Two steps a turn, so that the usual two need only one turn.
       for (let left = stepsPerFrame; left > 0; left -= 2) {
         paces[step++] = pace - (left - 1) * rise;
         paces[step++] = pace - (left - 2) * rise;
       }
       lastPace = pace;
+      if (octaves[frame] > highest) highest = octaves[frame];
     }
     this.lastPace = lastPace;
     this.lastOctaves = octaves[frames - 1];
+    this.highestOctaves = highest;
   }
 }

@@ -20,6 +20,9 @@ const LONGEST_FIX_VOLTS = 0.05;
 
 const LIMITER_REACH_VOLTS = 0.1;
 
+// The place in `memory` after the solver's own. It is kept for a filter that takes over.
+const LAST_OUTPUT = 12;
+
 // With the cutoff near the top, the real filter sings above hearing, and the harmonics of that
 // whistle would fold down here as a loud false tone. So the pot eases back to where it only rings.
 const EASING = { fromOctaves: cutoffOctaves(11000), toOctaves: cutoffOctaves(16000), toPeak: 0.6 };
@@ -34,7 +37,9 @@ const limiterFor = memoize((stepGain) =>
  * second, and the PEAK pot returns that output to the foot of the first. newton.js has the method.
  */
 export class EarlyFilter extends Filter {
-  memory = new Float64Array(12);
+  memory = new Float64Array(13);
+  /** The filter whose memory it has just taken over. */
+  predecessor = null;
 
   constructor(sampleRate, stepsPerFrame, kind) {
     super(sampleRate, stepsPerFrame, kind);
@@ -69,6 +74,11 @@ export class EarlyFilter extends Filter {
     return (wiring.topShare + wiring.footShare) * settledGain;
   }
 
+  takeOverFrom(other) {
+    super.takeOverFrom(other);
+    this.predecessor = other;
+  }
+
   process(signal, octaves, frames) {
     const { fromOctaves, toOctaves, toPeak } = EASING;
     // The block's lowest cutoff decides, so that audio-rate modulation does not shake the pot.
@@ -79,6 +89,7 @@ export class EarlyFilter extends Filter {
     const shareLeft = Math.max(0, (toOctaves - lowest) / (toOctaves - fromOctaves));
     this.highestPeak = toPeak + shareLeft * (1 - toPeak);
     super.process(signal, octaves, frames);
+    this.memory[LAST_OUTPUT] = signal[this.stepsPerFrame * frames - 1] / this.makeUpGain;
   }
 
   followPot() {
@@ -93,7 +104,7 @@ export class EarlyFilter extends Filter {
     const { returnNow, returnNext, returnDecay } = this.returnNetwork;
     const { topShare, footShare } = this.wiring;
     const { paces } = this.cutoff;
-    const { memory } = this;
+    const { memory, predecessor } = this;
     // Guesses for the coming steps.
     let mid = memory[0];
     let lastMid = memory[1];
@@ -109,6 +120,14 @@ export class EarlyFilter extends Filter {
     let lastSwing = memory[9];
     let legVolts = memory[10];
     let couplingVolts = memory[11];
+
+    if (predecessor) {
+      // The op-amp and the lead capacitor are quicker than a step, so what they hold depends on it.
+      opAmpGuess *= opAmpLag / predecessor.opAmpLag;
+      opAmpHeld *= opAmpLag / predecessor.opAmpLag;
+      leadHeld += (predecessor.returnNetwork.returnNow - returnNow) * memory[LAST_OUTPUT];
+      this.predecessor = null;
+    }
 
     for (let step = firstStep; step < stopStep; step++) {
       const drive = drivePerPace * paces[step];

@@ -2,6 +2,7 @@ import { FLOAT_ZERO } from '../../dsp/floatZero.js';
 import { Ramp } from '../../dsp/Ramp.js';
 import { parallel } from './components.js';
 import { Cutoff } from './Cutoff.js';
+import { WHISTLE_PEAK } from './stepZones.js';
 
 const PEAK_POT = { trackOhms: 10e3, taperOhms: 2.2e3 };
 
@@ -32,6 +33,7 @@ export class Filter {
     // Whatever follows the pot is NaN until it plays. V8 takes a field that has only had one value
     // for a constant, and would throw the compiled solver away at the knob's first turn.
     this.pot = { turn: NaN, aboveOhms: NaN, belowOhms: NaN };
+    this.mayWhistle = false;
     this.peakKnob = FLOAT_ZERO;
     this.highestPeak = Infinity;
     this.makeUpGain = 1;
@@ -92,6 +94,7 @@ export class Filter {
     pot.turn = wiper.value / trackOhms;
     pot.aboveOhms = parallel(trackOhms - wiper.value, taperOhms);
     pot.belowOhms = wiper.value;
+    this.mayWhistle = pot.turn >= WHISTLE_PEAK;
     this.followPot();
   }
 

@@ -3,14 +3,14 @@ import { copyValues } from '../../dsp/copyValues.js';
 import { Board } from './Board.js';
 import { FEWEST_STEPS, STEP_COUNTS } from './stepZones.js';
 
-const CIRCUIT_FADE_SECONDS = 0.02;
+const FADE_SECONDS = 0.02;
 
-// Two boards whistle a few cents apart, so over a longer fade they would drift and cancel.
-const STEPS_FADE_SECONDS = 0.004;
+// Two boards of one circuit whistle a few cents apart, so over a long fade they would cancel.
+const WHISTLE_FADE_SECONDS = 0.004;
 
-// More steps are kept this long after they were last needed, so that fast modulation does not
-// change boards all the time.
-const LINGER_SECONDS = 0.06;
+// A change of board is a faint blemish. More steps are kept this long after they were last needed,
+// so that an LFO does not make one in each cycle.
+const LINGER_SECONDS = 1;
 
 /**
  * The high-pass and then the low-pass. It has a board for each circuit and number of steps, plays
@@ -28,8 +28,8 @@ export class FilterPair {
     const boardsOf = (circuit) => STEP_COUNTS.map((steps) => new Board(circuit, sampleRate, steps));
     this.boardsByCircuit = { early: boardsOf('early'), late: boardsOf('late') };
     this.boards = Object.values(this.boardsByCircuit).flat();
-    this.circuitFadeFrames = Math.round(CIRCUIT_FADE_SECONDS * sampleRate);
-    this.stepsFadeFrames = Math.round(STEPS_FADE_SECONDS * sampleRate);
+    this.usualFadeFrames = Math.round(FADE_SECONDS * sampleRate);
+    this.whistleFadeFrames = Math.round(WHISTLE_FADE_SECONDS * sampleRate);
     this.lingerFrames = Math.round(LINGER_SECONDS * sampleRate);
     this.reset();
   }
@@ -81,7 +81,8 @@ export class FilterPair {
     this.board = this.wantedBoard;
     if (isSameCircuit) this.board.takeOverFrom(board);
     else this.board.reset();
-    this.fadeFrames = isSameCircuit ? this.stepsFadeFrames : this.circuitFadeFrames;
+    this.fadeFrames =
+      isSameCircuit && board.mayWhistle ? this.whistleFadeFrames : this.usualFadeFrames;
     this.fadeFramesLeft = this.fadeFrames;
   }
 

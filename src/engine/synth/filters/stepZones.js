@@ -8,7 +8,15 @@ import { cutoffOctaves } from './Cutoff.js';
 export const STEP_COUNTS = [2, 4, 8];
 export const [FEWEST_STEPS] = STEP_COUNTS;
 
-const [C3, C4, C5, D6] = [48, 60, 72, 86].map(noteToHertz);
+/** A filter may sing from here up. */
+export const WHISTLE_PEAK = 0.75;
+
+// Each lies half a semitone under its key, where neither drift nor light vibrato reaches.
+const [C3, C4, C5, D6] = [48, 60, 72, 86].map((note) => noteToHertz(note - 0.5));
+
+// A zone is left only this far below where it is entered, so that a wavering sound stays in it.
+const MARGIN_OCTAVES = 1 / 6;
+const MARGIN_RATIO = 2 ** MARGIN_OCTAVES;
 
 /**
  * The settings that need `steps`: those that reach all of its limits. It is a class because newer
@@ -25,8 +33,8 @@ class Zone {
 
 // A high whistle, and a very high note.
 const SHARED_ZONES = [
-  new Zone(8, { peak: 0.75, cutoffHz: 8500 }),
-  new Zone(4, { peak: 0.75, cutoffHz: 3500 }),
+  new Zone(8, { peak: WHISTLE_PEAK, cutoffHz: 8500 }),
+  new Zone(4, { peak: WHISTLE_PEAK, cutoffHz: 3500 }),
   new Zone(4, { pitchHz: D6 }),
 ];
 
@@ -51,14 +59,16 @@ export const ZONES = {
   },
 };
 
-/** The steps that a filter needs, as its controls stood in its last frame. */
+/** The steps that a filter needs, as its controls stood in its last block. */
 export function stepsNeeded(filter, zones, pitchHz) {
-  const peak = filter.pot.turn;
-  const octaves = filter.cutoff.lastOctaves;
   let steps = FEWEST_STEPS;
   for (let at = 0; at < zones.length; at++) {
     const zone = zones[at];
-    const isInside = peak >= zone.peak && octaves >= zone.octaves && pitchHz >= zone.pitchHz;
+    const hasMargin = filter.stepsPerFrame >= zone.steps;
+    const isInside =
+      filter.pot.turn >= zone.peak &&
+      filter.cutoff.highestOctaves + (hasMargin ? MARGIN_OCTAVES : 0) >= zone.octaves &&
+      pitchHz * (hasMargin ? MARGIN_RATIO : 1) >= zone.pitchHz;
     if (isInside) steps = Math.max(steps, zone.steps);
   }
   return steps;
