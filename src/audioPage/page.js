@@ -2,12 +2,13 @@
 // The page's main thread. It has no interface: it passes messages between the app, the worklet that
 // plays and the worker that bounces, and does the work that the audio thread has no time for.
 import { decode } from 'base64-arraybuffer';
+import { writePageMessage } from '../utils/pageMessages.js';
 import { decodeWav } from '../utils/wav.js';
 import { createRelay } from './createRelay.js';
 import { LiveOutput } from './LiveOutput.js';
 
 const urlOf = (source) => URL.createObjectURL(new Blob([source], { type: 'text/javascript' }));
-const tellApp = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
+const tellApp = (message) => window.ReactNativeWebView.postMessage(writePageMessage(message));
 
 const output = new LiveOutput(urlOf(WORKLET_SOURCE), createRelay(tellApp));
 

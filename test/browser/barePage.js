@@ -1,6 +1,7 @@
 // The audio page by itself, spoken to as react-native-webview does, with the test as the app.
 import { EventEmitter, once } from 'node:events';
 import pageHtml from '../../src/audioPage/page.generated.js';
+import { readPageMessage } from '../../src/utils/pageMessages.js';
 import { encodeWav } from '../../src/utils/wav.js';
 import { waitForSound } from './listen.js';
 
@@ -12,9 +13,12 @@ export const bytesOf = (...base64Parts) =>
 /** `target` is where messages arrive: 'window' on iOS and 'document' on Android. */
 export async function openBarePage(page, { project, samples = {}, target = 'window' }) {
   const messages = new EventEmitter();
-  await page.exposeFunction('tellTest', (message) => void messages.emit(message.type, message));
+  await page.exposeFunction('tellTest', (text) => {
+    const message = readPageMessage(text);
+    messages.emit(message.type, message);
+  });
   await page.addInitScript(() => {
-    window.ReactNativeWebView = { postMessage: (text) => window.tellTest(JSON.parse(text)) };
+    window.ReactNativeWebView = { postMessage: (text) => window.tellTest(text) };
   });
   await page.route(PAGE_URL, (route) =>
     route.fulfill({ contentType: 'text/html', body: pageHtml })

@@ -4,6 +4,7 @@ import { createAudioFocus } from '../../src/services/sound/audioFocus.js';
 import AudioPageView from '../../src/services/sound/AudioPageView.js';
 import { createSoundService } from '../../src/services/sound/SoundService.js';
 import { applyChanges } from '../../src/utils/changes.js';
+import { writePageMessage } from '../../src/utils/pageMessages.js';
 import { stopClock, waitMs } from '../app/clock.js';
 import { players } from './expoAudioDouble.js';
 import { webViews } from './webViewDouble.js';
@@ -19,7 +20,7 @@ export const page = {
   props: () => webViews.at(-1).props,
   count: () => webViews.length,
   say: (message) =>
-    act(() => page.props().onMessage({ nativeEvent: { data: JSON.stringify(message) } })),
+    act(() => page.props().onMessage({ nativeEvent: { data: writePageMessage(message) } })),
   die: () => act(() => page.props().onRenderProcessGone()),
   received: (type) => webViews.at(-1).received.filter((sent) => !type || sent.type === type),
   receivedTypes: () => page.received().map(({ type }) => type),

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import pageHtml from '../../audioPage/page.generated.js';
+import { readPageMessage } from '../../utils/pageMessages.js';
 
 /** The component that keeps the audio page mounted, and watched over while it is. */
 export function createHost({ PageView, link, supervisor }) {
@@ -13,7 +14,7 @@ export function createHost({ PageView, link, supervisor }) {
         key={pageNumber}
         ref={attach}
         html={pageHtml}
-        onMessage={(text) => link.receive(pageNumber, JSON.parse(text))}
+        onMessage={(text) => link.receive(pageNumber, readPageMessage(text))}
         onGone={() => link.receive(pageNumber, { type: 'died' })}
       />
     );
