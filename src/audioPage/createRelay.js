@@ -1,31 +1,27 @@
+import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
+import pickBy from 'lodash/pickBy.js';
 import { toBase64 } from './toBase64.js';
 
 // Finer than any display shows. Rounding shortens the message, and lets a fading value come to rest.
 const STEPS_PER_UNIT = 10000;
 
-function plainAndRounded(key, value) {
-  if (ArrayBuffer.isView(value)) return Array.from(value);
-  return typeof value === 'number' ? Math.round(value * STEPS_PER_UNIT) / STEPS_PER_UNIT : value;
+function plainAndRounded(value) {
+  if (typeof value === 'number') return Math.round(value * STEPS_PER_UNIT) / STEPS_PER_UNIT;
+  if (typeof value !== 'object' || value === null) return value;
+  return 'length' in value ? Array.from(value, plainAndRounded) : mapValues(value, plainAndRounded);
 }
 
 /** Passes the worklet's messages to the app: audio as base64, and readings only when they change. */
 export function createRelay(tellApp) {
-  const toldJsonByFeed = new Map();
+  let told = {};
 
   function relayReadings({ type, readings, hasNewWatchers }) {
-    if (hasNewWatchers) toldJsonByFeed.clear();
-    const changed = Object.entries(readings)
-      .filter(([, value]) => value !== null)
-      .map(([feed, value]) => [feed, JSON.stringify(value, plainAndRounded)])
-      .filter(([feed, json]) => json !== toldJsonByFeed.get(feed));
-    if (changed.length === 0) return;
-
-    const news = {};
-    for (const [feed, json] of changed) {
-      toldJsonByFeed.set(feed, json);
-      news[feed] = JSON.parse(json);
-    }
-    tellApp({ type, readings: news });
+    if (hasNewWatchers) told = {};
+    const isNews = (value, feed) => value !== null && !isEqual(value, told[feed]);
+    const news = pickBy(plainAndRounded(readings), isNews);
+    Object.assign(told, news);
+    if (Object.keys(news).length > 0) tellApp({ type, readings: news });
   }
 
   return ({ pcm, ...message }) => {
