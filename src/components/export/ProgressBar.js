@@ -1,8 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP, PALETTE } from '../../constants/palette.js';
 import { formatPercent } from '../../utils/units.js';
 import AppText from '../shared/AppText.js';
 import PillButton from '../shared/PillButton.js';
+
+const CancelButton = memo(PillButton);
 
 export default function ProgressBar({ label, percent, onCancel }) {
   return (
@@ -24,7 +27,7 @@ export default function ProgressBar({ label, percent, onCancel }) {
           <View style={[styles.fill, { width: `${percent}%` }]} />
         </View>
       </View>
-      <PillButton label="Cancel" onPress={onCancel} />
+      <CancelButton label="Cancel" onPress={onCancel} />
     </View>
   );
 }
