@@ -2,7 +2,10 @@
 import * as indexedDb from 'idb-keyval';
 import { createKeyValueFiles } from './keyValueFiles.js';
 
-const stored = createKeyValueFiles(indexedDb);
+const stored = createKeyValueFiles(indexedDb, {
+  encode: (bytes) => bytes.toBase64(),
+  decode: (text) => Uint8Array.fromBase64(text),
+});
 
 export const browserFiles = {
   ...stored,

@@ -1,12 +1,12 @@
-import { decode, encode } from 'base64-arraybuffer';
 import range from 'lodash/range.js';
 import uniq from 'lodash/uniq.js';
 
 /**
- * Stands in for the document folder, in a store with `get`, `set`, `del` and `keys`. A file is kept
- * as the chunks that were appended to it, so that appending costs the same at any length.
+ * Stands in for the document folder, in a store with `get`, `setMany`, `del` and `keys`. A file is
+ * kept as the chunks that were appended to it, so that appending costs the same at any length.
+ * `base64` has `encode` and `decode`, which should be native code, as they are on a device.
  */
-export function createKeyValueFiles(store) {
+export function createKeyValueFiles(store, base64) {
   const fileKey = (path) => `file:${path}`;
   const chunkKey = (path, index) => `chunk:${index}:${path}`;
 
@@ -22,10 +22,10 @@ export function createKeyValueFiles(store) {
     return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
   }
 
-  async function addChunk(path, { size, chunkCount }, buffer) {
-    await Promise.all([
-      store.set(chunkKey(path, chunkCount), new Uint8Array(buffer)),
-      store.set(fileKey(path), { size: size + buffer.byteLength, chunkCount: chunkCount + 1 }),
+  async function addChunk(path, { size, chunkCount }, bytes) {
+    await store.setMany([
+      [chunkKey(path, chunkCount), bytes],
+      [fileKey(path), { size: size + bytes.length, chunkCount: chunkCount + 1 }],
     ]);
   }
 
@@ -47,9 +47,9 @@ export function createKeyValueFiles(store) {
     await Promise.all(range(entry?.chunkCount ?? 0).map((at) => store.del(chunkKey(path, at))));
   }
 
-  async function write(path, buffer) {
+  async function write(path, bytes) {
     await remove(path);
-    await addChunk(path, { size: 0, chunkCount: 0 }, buffer);
+    await addChunk(path, { size: 0, chunkCount: 0 }, bytes);
   }
 
   return {
@@ -58,10 +58,10 @@ export function createKeyValueFiles(store) {
     exists: async (path) => (await store.get(fileKey(path))) !== undefined,
     size: async (path) => (await store.get(fileKey(path)))?.size ?? 0,
     list: async (folder) => uniq((await pathsUnder(folder)).map((path) => path.split('/')[0])),
-    readBase64: async (path) => encode((await readBytes(path)).buffer),
-    writeBase64: (path, text) => write(path, decode(text)),
-    appendBase64: async (path, text) => addChunk(path, await entryOf(path), decode(text)),
-    copy: async (from, to) => write(to, (await readBytes(from)).buffer),
+    readBase64: async (path) => base64.encode(await readBytes(path)),
+    writeBase64: (path, text) => write(path, base64.decode(text)),
+    appendBase64: async (path, text) => addChunk(path, await entryOf(path), base64.decode(text)),
+    copy: async (from, to) => write(to, await readBytes(from)),
     formPart: async (path, { name, type }) => new File([await readBytes(path)], name, { type }),
 
     async removeFolder(folder) {
@@ -71,7 +71,7 @@ export function createKeyValueFiles(store) {
     async overwriteStart(path, bytes) {
       const firstChunk = await store.get(chunkKey(path, 0));
       firstChunk.set(bytes);
-      await store.set(chunkKey(path, 0), firstChunk);
+      await store.setMany([[chunkKey(path, 0), firstChunk]]);
     },
   };
 }

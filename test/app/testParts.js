@@ -3,15 +3,21 @@ import { createKeyValueFiles } from '../../dev/standIns/keyValueFiles.js';
 
 const PLENTY_OF_BYTES = 10e9;
 
+const BASE64 = {
+  encode: (bytes) => Buffer.from(bytes).toString('base64'),
+  decode: (text) => new Uint8Array(Buffer.from(text, 'base64')),
+};
+
 function createMemoryFiles() {
   const entries = new Map();
+  const store = {
+    get: (key) => entries.get(key),
+    setMany: (pairs) => pairs.forEach(([key, value]) => entries.set(key, value)),
+    del: (key) => entries.delete(key),
+    keys: () => [...entries.keys()],
+  };
   return {
-    ...createKeyValueFiles({
-      get: (key) => entries.get(key),
-      set: (key, value) => entries.set(key, value),
-      del: (key) => entries.delete(key),
-      keys: () => [...entries.keys()],
-    }),
+    ...createKeyValueFiles(store, BASE64),
     freeBytes: async () => PLENTY_OF_BYTES,
     uriOf: async (path) => `memory://${path}`,
   };
