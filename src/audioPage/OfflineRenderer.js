@@ -6,11 +6,11 @@ import { createChunk, firstFramesOf } from './chunk.js';
 import { toBase64 } from './toBase64.js';
 
 // Each chunk waits its turn on the app's thread and the disk. Short ones take longer over that than
-// over being rendered.
+// over being rendered. The app joins chunks as base64, so their bytes must divide by three.
 const CHUNK_FRAMES = 2 * FILE_SAMPLE_RATE;
 
 /** Enough to keep rendering while the app writes, and few enough to keep memory flat. */
-export const CHUNKS_IN_FLIGHT = 3;
+export const CHUNKS_IN_FLIGHT = 5;
 
 /** Renders captures and bounces as fast as it can, and answers on `port`. */
 export class OfflineRenderer {

@@ -62,6 +62,16 @@ test('a bounce answers once, after exactly its length in chunks', () => {
   expect(posted('answer')).toHaveLength(1);
 });
 
+test("a bounce's chunks can be joined as base64", () => {
+  const texts = startJob(TWELVE_SECOND_BOUNCE)
+    .posted('chunk')
+    .map(({ pcmBase64 }) => pcmBase64);
+
+  const bytes = Buffer.concat(texts.map((text) => Buffer.from(text, 'base64')));
+
+  expect(texts.join('')).toBe(bytes.toString('base64'));
+});
+
 test('a cancelled bounce renders no more', () => {
   const { send, posted } = startJob(TWELVE_SECOND_BOUNCE);
 

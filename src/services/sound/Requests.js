@@ -6,7 +6,7 @@ export class Requests {
 
   constructor(link) {
     this.#link = link;
-    link.on('chunk', (chunk) => this.#inTurn(chunk.id, () => this.#handOver(chunk)));
+    link.on('chunk', (chunk) => this.#takeChunk(chunk));
     link.on('answer', ({ id, value }) => this.#inTurn(id, ({ resolve }) => resolve(value)));
     link.on('refusal', ({ id, reason }) => this.#open.get(id)?.reject(new Error(reason)));
     link.on('gone', () => this.rejectAll('The sound engine stopped before it had finished'));
@@ -16,7 +16,7 @@ export class Requests {
   async ask(message, { signal, onChunk } = {}) {
     if (signal?.aborted) throw cancellation();
     const id = ++this.#lastId;
-    const request = { onChunk, turn: Promise.resolve() };
+    const request = { onChunk, waitingChunks: [], turn: Promise.resolve() };
     const answer = new Promise((resolve, reject) => Object.assign(request, { resolve, reject }));
     const cancel = () => request.reject(cancellation());
     signal?.addEventListener('abort', cancel);
@@ -39,7 +39,7 @@ export class Requests {
     this.#open.forEach(({ reject }) => reject(new Error(reason)));
   }
 
-  // Chunks are handed over one at a time, because Android may reorder parallel writes to a file.
+  // One hand-over waits for the last, because Android may reorder parallel writes to a file.
   #inTurn(id, step) {
     const request = this.#open.get(id);
     if (!request) return;
@@ -48,9 +48,17 @@ export class Requests {
       .catch(request.reject);
   }
 
-  async #handOver({ id, pcmBase64, progress }) {
-    await this.#open.get(id).onChunk(pcmBase64, progress);
-    this.#link.send({ type: 'chunkTaken', id });
+  #takeChunk(chunk) {
+    this.#open.get(chunk.id)?.waitingChunks.push(chunk);
+    this.#inTurn(chunk.id, (request) => this.#handOver(request));
+  }
+
+  // All that arrived during one write goes into the next, so that a busy app can catch up.
+  async #handOver({ waitingChunks, onChunk }) {
+    const chunks = waitingChunks.splice(0);
+    if (chunks.length === 0) return;
+    await onChunk(chunks.map(({ pcmBase64 }) => pcmBase64).join(''), chunks.at(-1).progress);
+    for (const { id } of chunks) this.#link.send({ type: 'chunkTaken', id });
   }
 }
 

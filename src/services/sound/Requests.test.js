@@ -11,7 +11,8 @@ async function startBounce(options) {
   const outcome = jest.fn();
   sound.bounce({ kind: 'songBounce', ...options }).then(outcome, outcome);
   const [{ id }] = page.received('bounce');
-  const sendChunk = () => page.say({ type: 'chunk', id, pcmBase64: 'AAAA', progress: 0.5 });
+  const sendChunk = (pcmBase64 = 'AAAA', progress = 0.5) =>
+    page.say({ type: 'chunk', id, pcmBase64, progress });
   return { id, outcome, sendChunk };
 }
 
@@ -73,6 +74,22 @@ describe('a bounce', () => {
     await sendChunk();
 
     expect(onChunk.mock.calls).toEqual([['AAAA', 0.5]]);
+  });
+
+  test('joins the chunks that arrive during a write into the next', async () => {
+    const onChunk = takesASecond();
+    const { sendChunk } = await startBounce({ onChunk });
+    await sendChunk('AAAA', 0.1);
+    await sendChunk('BBBB', 0.2);
+    await sendChunk('CCCC', 0.3);
+
+    await waitMs(2000);
+
+    expect(onChunk.mock.calls).toEqual([
+      ['AAAA', 0.1],
+      ['BBBBCCCC', 0.3],
+    ]);
+    expect(page.received('chunkTaken')).toHaveLength(3);
   });
 
   test('ends only once its last chunk is written', async () => {
