@@ -1,17 +1,17 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FADES, GAP, PALETTE, withOpacity } from '../../constants/palette.js';
 import { BLACK_KEY_LENGTH } from '../../model/panel/keyLayout.js';
 import { noteName } from '../../utils/notes.js';
 import AppText from '../shared/AppText.js';
+import { fading } from '../shared/fading.js';
 import { spokenButton } from '../shared/spokenButton.js';
 
 const percent = (share) => `${share * 100}%`;
 
-function fadeOf(isBlack, isHeld) {
-  if (isBlack) return isHeld ? FADES.heldBlackKey : FADES.blackKey;
-  return isHeld ? FADES.heldWhiteKey : FADES.whiteKey;
+function topOf(isBlack, isHeld) {
+  if (isBlack) return [styles.blackTop, isHeld && styles.heldBlackTop];
+  return [styles.whiteTop, isHeld && styles.heldWhiteTop];
 }
 
 /** The picture of a key, at its `place` from layOutKeys. A screen reader can `onStrike(note)` it. */
@@ -25,16 +25,13 @@ export default memo(function PianoKey({ place, note, isHeld, isNamed, onStrike }
         { left: percent(left), width: percent(width) },
       ]}
     >
-      <LinearGradient
-        colors={fadeOf(isBlack, isHeld)}
-        style={[styles.top, isBlack && styles.blackTop, isHeld && styles.heldTop]}
-      >
+      <View style={[styles.top, topOf(isBlack, isHeld)]}>
         {isNamed && (
           <AppText kind="label" color={PALETTE.borderStrong}>
             {noteName(note)}
           </AppText>
         )}
-      </LinearGradient>
+      </View>
     </View>
   );
 });
@@ -65,8 +62,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingBottom: GAP.xs,
-    marginBottom: GAP.xs,
   },
-  blackTop: { marginHorizontal: 3, marginBottom: GAP.sm },
-  heldTop: { marginBottom: 1 },
+  whiteTop: { ...fading(FADES.whiteKey), marginBottom: GAP.xs },
+  blackTop: { ...fading(FADES.blackKey), marginHorizontal: 3, marginBottom: GAP.sm },
+  heldWhiteTop: { ...fading(FADES.heldWhiteKey), marginBottom: 1 },
+  heldBlackTop: { ...fading(FADES.heldBlackKey), marginBottom: 1 },
 });
