@@ -3,7 +3,7 @@ import { PALETTE, PART_COLORS, withOpacity } from '../../constants/palette.js';
 import { curveOf, hangCable } from '../../model/panel/cableCurve.js';
 import Cord from './Cord.js';
 import PanelLayer from './PanelLayer.js';
-import Plug from './Plug.js';
+import Plugs from './Plugs.js';
 
 // Wide enough to be seen around a fingertip.
 const HALO_RADIUS = 34;
@@ -20,8 +20,7 @@ export default function LooseLead({ layout, lead, point, targetJack }) {
       {targetJack && <View style={[styles.halo, { left: to.x, top: to.y }]} />}
       <PanelLayer size={layout}>
         <Cord curve={curve} {...look} />
-        <Plug at={from} {...look} />
-        <Plug at={to} {...look} />
+        <Plugs from={from} to={to} {...look} />
       </PanelLayer>
     </>
   );

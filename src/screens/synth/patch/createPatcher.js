@@ -62,7 +62,9 @@ export function createPatcher({ read, edit, haptics, createId, onPlugged }) {
     const lead = before.lead ?? startDrag(layout, finger);
     if (!lead) return;
     const targetJack = targetAt(layout, lead, finger);
-    if (targetJack && targetJack !== before.targetJack) haptics.tap();
+    // A plug that has snapped into a jack stands still, wherever the finger is.
+    if (targetJack && targetJack === before.targetJack) return;
+    if (targetJack) haptics.tap();
     store.setState({ lead, targetJack, point: { x: finger.x, y: finger.y } });
   }
 
