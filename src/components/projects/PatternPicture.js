@@ -1,4 +1,5 @@
 import range from 'lodash/range.js';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { GAP, PALETTE, PART_COLORS } from '../../constants/palette.js';
@@ -37,7 +38,7 @@ const UNLIT_STEPS = range(DRUM_PART_COUNT)
   .join('');
 
 /** One bar at a glance: its first channel's notes above its drum steps. */
-export default function PatternPicture({ pattern }) {
+export default memo(function PatternPicture({ pattern }) {
   const layers = [
     { color: PALETTE.card, path: UNLIT_STEPS },
     { color: PALETTE.teal, path: notesPath(pattern.channels[0]) },
@@ -65,7 +66,7 @@ export default function PatternPicture({ pattern }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   screen: { padding: GAP.sm, backgroundColor: PALETTE.well, pointerEvents: 'none' },

@@ -4,6 +4,7 @@
 //   drums  'x...|x..x'       x is a hit
 //   notes  'A2 - . ~C3'      a note, held on, a rest, and a note slid to with no new attack
 //   knobs  '300 - 900 -'     values in the destination's real units; - repeats the one before
+import keyBy from 'lodash/keyBy.js';
 import { STEPS_PER_BAR } from '../../constants/studio.js';
 import { noteName } from '../../utils/notes.js';
 import { STEP_RANGES } from '../destinations.js';
@@ -27,10 +28,9 @@ function knobPositions(words, toPosition) {
   return fillBar(words.map(valueAt).map(toPosition));
 }
 
-function notePosition(word) {
-  const { choices, toPosition } = STEP_RANGES.note;
-  return toPosition(choices.find((note) => noteName(note) === word.replace(SLIDE, '')));
-}
+const NOTES_BY_NAME = keyBy(STEP_RANGES.note.choices, noteName);
+
+const notePosition = (word) => STEP_RANGES.note.toPosition(NOTES_BY_NAME[word.replace(SLIDE, '')]);
 
 function switchOf(word) {
   if (word === REST) return 'off';
