@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../components/shared/EmptyState.js';
@@ -25,11 +25,13 @@ function renderFailure({ error, resetErrorBoundary }) {
 export default function RootScreen() {
   const [project, setProject] = useState(null);
   const { paddingTop } = useSafePadding();
-  const handleClose = useCallback(() => setProject(null), []);
+
+  // Unmounting six tabs and cleaning up after them would otherwise be one long pause.
+  const handleClose = useCallback(() => startTransition(() => setProject(null)), []);
 
   return (
     <View style={[styles.page, { paddingTop }]}>
-      <ErrorBoundary fallbackRender={renderFailure} onReset={handleClose}>
+      <ErrorBoundary fallbackRender={renderFailure} onReset={() => setProject(null)}>
         {project ? (
           <OpenProjectProvider key={project.id} project={project}>
             <WorkspaceScreen onClose={handleClose} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import SilentLane from '../../components/drums/SilentLane.js';
 import StepNumbers from '../../components/drums/StepNumbers.js';
 import AppText from '../../components/shared/AppText.js';
+import Deferred from '../../components/shared/Deferred.js';
 import Faceplate from '../../components/shared/Faceplate.js';
 import { useIsNarrow } from '../../components/shared/windowShape.js';
 import { GAP, PALETTE } from '../../constants/palette.js';
@@ -53,7 +54,9 @@ export default function PartRows({ isCompact, selectedRow, onSelect, onSample })
         />
         {!isCompact && <PartMuteSolo row={row} style={styles.muteSolo} />}
       </View>
-      <Lane row={row} onSample={onSample} />
+      <Deferred>
+        <Lane row={row} onSample={onSample} />
+      </Deferred>
     </View>
   ));
 

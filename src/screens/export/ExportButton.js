@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import PillButton from '../../components/shared/PillButton.js';
 import RoundButton from '../../components/shared/RoundButton.js';
 import { useIsCompact } from '../../components/shared/windowShape.js';
@@ -7,7 +7,8 @@ import ExportSheet from './ExportSheet.js';
 export default function ExportButton() {
   const [isOpen, setIsOpen] = useState(false);
   const isCompact = useIsCompact();
-  const button = { icon: 'export-variant', tone: 'main', onPress: () => setIsOpen(true) };
+  const handleOpen = () => startTransition(() => setIsOpen(true));
+  const button = { icon: 'export-variant', tone: 'main', onPress: handleOpen };
   return (
     <>
       {isCompact ? (

@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import range from 'lodash/range.js';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Deferred from '../../components/shared/Deferred.js';
 import { useIsNarrow } from '../../components/shared/windowShape.js';
 import { GAP } from '../../constants/palette.js';
 import { MIXER_STRIP_NAMES } from '../../constants/studio.js';
@@ -21,7 +22,9 @@ export default function MixerStrips({ isShort }) {
       {rows.map((strips) => (
         <View key={strips[0]} style={[styles.row, { gap }]}>
           {strips.map((strip) => (
-            <MixerStrip key={strip} strip={strip} isShort={areShort} />
+            <Deferred key={strip} placeStyle={styles.strip}>
+              <MixerStrip strip={strip} isShort={areShort} />
+            </Deferred>
           ))}
         </View>
       ))}
@@ -31,5 +34,6 @@ export default function MixerStrips({ isShort }) {
 
 const styles = StyleSheet.create({
   rows: { flex: 1 },
+  strip: { flex: 1 },
   row: { flex: 1, flexDirection: 'row' },
 });

@@ -6,13 +6,14 @@ import ProgramPill from './ProgramPill.js';
 /** A SynthWorkbench with the program pill and its browser. `besidePill` follows the pill. */
 export default function BrowsingWorkbench({ besidePill, onLoad, ...workbenchProps }) {
   const [isBrowsing, setIsBrowsing] = useState(false);
-  const stopBrowsing = () => startTransition(() => setIsBrowsing(false));
+  const browse = (isWanted) => startTransition(() => setIsBrowsing(isWanted));
+  const stopBrowsing = () => browse(false);
   return (
     <SynthWorkbench
       {...workbenchProps}
       toolbarStart={
         <>
-          <ProgramPill isBrowsing={isBrowsing} onChange={setIsBrowsing} />
+          <ProgramPill isBrowsing={isBrowsing} onChange={browse} />
           {besidePill}
         </>
       }

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ShelfRail from '../../components/programs/ShelfRail.js';
 import AppText from '../../components/shared/AppText.js';
 import ChoicePill from '../../components/shared/ChoicePill.js';
+import Deferred from '../../components/shared/Deferred.js';
 import Faceplate from '../../components/shared/Faceplate.js';
 import Notice from '../../components/shared/Notice.js';
 import PillButton from '../../components/shared/PillButton.js';
@@ -48,7 +49,9 @@ export default function ProgramBrowser({ onLoad, onClose }) {
     <View key={`${shelf} ${isTall} ${columns}`} style={styles.fill}>
       {shelf === OWN_SHELF && <OwnShelfNotice isEmpty={entries.length === 0} />}
       {entries.length > 0 && (
-        <ProgramShelf entries={entries} columns={isTall ? columns : undefined} onLoad={onLoad} />
+        <Deferred>
+          <ProgramShelf entries={entries} columns={isTall ? columns : undefined} onLoad={onLoad} />
+        </Deferred>
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import orderBy from 'lodash/orderBy.js';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import ProjectsHeader from '../../components/projects/ProjectsHeader.js';
@@ -26,7 +26,8 @@ export default function ProjectsScreen({ onOpen }) {
   const { paddingLeft, paddingRight } = useSafePadding(margin);
   const summaries = orderBy(summariesById, ({ updatedAt = '' }) => updatedAt, 'desc');
 
-  const newProps = { icon: 'plus', tone: 'selected', onPress: () => setIsChoosingNew(true) };
+  const handleNew = () => startTransition(() => setIsChoosingNew(true));
+  const newProps = { icon: 'plus', tone: 'selected', onPress: handleNew };
   const newButton = <PillButton label="New project" {...newProps} />;
   const headerButton = isNarrow ? <RoundButton name="New project" {...newProps} /> : newButton;
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/shared/AppText.js';
+import Deferred from '../../components/shared/Deferred.js';
 import Faceplate from '../../components/shared/Faceplate.js';
 import HelpLine from '../../components/shared/HelpLine.js';
 import { useIsCompact } from '../../components/shared/windowShape.js';
@@ -40,7 +41,9 @@ export default function ChannelPlate({ row }) {
         <ChannelSettings row={row} pillStyle={styles.pill} destinationStyle={styles.destination} />
         {!isCompact && <ChannelHelp row={row} style={styles.help} />}
       </View>
-      <ChannelSteps row={row} style={styles.steps} />
+      <Deferred>
+        <ChannelSteps row={row} style={styles.steps} />
+      </Deferred>
     </Faceplate>
   );
 }

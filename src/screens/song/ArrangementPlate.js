@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/shared/AppText.js';
+import Deferred from '../../components/shared/Deferred.js';
 import Faceplate from '../../components/shared/Faceplate.js';
 import { useMeasuredSize } from '../../components/shared/useMeasuredSize.js';
 import { useIsShort } from '../../components/shared/windowShape.js';
@@ -28,7 +29,11 @@ export default function ArrangementPlate({ isErasing }) {
   return (
     <Faceplate title="Arrangement" accessory={<SongLength />} style={styles.plate}>
       <View testID="Arrangement" onLayout={handleLayout} style={styles.bars}>
-        {size && <BarList {...size} isErasing={isErasing} />}
+        {size && (
+          <Deferred>
+            <BarList {...size} isErasing={isErasing} />
+          </Deferred>
+        )}
       </View>
     </Faceplate>
   );

@@ -1,6 +1,7 @@
 import range from 'lodash/range.js';
 import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import Deferred from '../../components/shared/Deferred.js';
 import BarRow from '../../components/song/BarRow.js';
 import { SONG_BARS } from '../../constants/studio.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';
@@ -12,5 +13,9 @@ export default memo(function ArrangementRow(rowProps) {
   const patternIndexes = useProjectValue(
     useShallow(({ arrangement }) => bars.map((bar) => arrangement[bar - 1]?.patternIndex ?? null))
   );
-  return <BarRow {...rowProps} patternIndexes={patternIndexes} />;
+  return (
+    <Deferred placeStyle={{ height: layout.rowHeight }}>
+      <BarRow {...rowProps} patternIndexes={patternIndexes} />
+    </Deferred>
+  );
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/shared/AppText.js';
+import Deferred from '../../components/shared/Deferred.js';
 import { useKnobSize } from '../../components/synth/useKnobSize.js';
 import { GAP } from '../../constants/palette.js';
 import { FRONT_PANEL_ROWS } from '../../constants/panels.js';
@@ -23,16 +24,22 @@ export default function FullWorkbench({ toolbarStart, playingStrip, cover, hint 
           <View style={styles.panels}>
             <View style={styles.frontPanel}>
               {FRONT_PANEL_ROWS.map((plateIds) => (
-                <PlateRow key={plateIds[0]} plateIds={plateIds} knobSize={knobSize} />
+                <Deferred key={plateIds[0]} placeStyle={styles.plateRow}>
+                  <PlateRow plateIds={plateIds} knobSize={knobSize} />
+                </Deferred>
               ))}
             </View>
             <View style={styles.patchPanel}>
-              <FullPatchPanel knobSize={knobSize} hint={hint} />
+              <Deferred>
+                <FullPatchPanel knobSize={knobSize} hint={hint} />
+              </Deferred>
             </View>
           </View>
         )}
       </View>
-      <View style={styles.strip}>{playingStrip}</View>
+      <View style={styles.strip}>
+        <Deferred>{playingStrip}</Deferred>
+      </View>
     </View>
   );
 }
@@ -46,5 +53,6 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 1, flexBasis: 94 },
   panels: { flex: 1, flexDirection: 'row', gap: GAP.sm },
   frontPanel: { flex: 11, gap: GAP.xs },
+  plateRow: { flex: 1 },
   patchPanel: { flex: 9 },
 });

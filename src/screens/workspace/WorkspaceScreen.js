@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Deferred from '../../components/shared/Deferred.js';
 import SlidingWhenCramped from '../../components/shared/SlidingWhenCramped.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import TopBar from './TopBar.js';
@@ -21,7 +22,9 @@ export default function WorkspaceScreen({ onClose }) {
     <SlidingWhenCramped>
       <View style={styles.workspace}>
         <TopBar onClose={onClose} />
-        <WorkspaceTabs />
+        <Deferred>
+          <WorkspaceTabs />
+        </Deferred>
       </View>
     </SlidingWhenCramped>
   );

@@ -1,6 +1,7 @@
 import { Fragment, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import Deferred from '../../../components/shared/Deferred.js';
 import Faceplate from '../../../components/shared/Faceplate.js';
 import TouchArea from '../../../components/shared/TouchArea.js';
 import { useMeasuredSize } from '../../../components/shared/useMeasuredSize.js';
@@ -74,8 +75,12 @@ export default function JackBoard({ rows, patcher, auditionKey }) {
             <Faceplate key={title} style={[styles.placed, frame]} />
           ))}
           <Sockets layout={layout} />
-          <PluggedCables layout={layout} patcher={patcher} />
-          <Print layout={layout} patcher={patcher} onOpenJack={setOpenJack} />
+          <Deferred>
+            <PluggedCables layout={layout} patcher={patcher} />
+          </Deferred>
+          <Deferred>
+            <Print layout={layout} patcher={patcher} onOpenJack={setOpenJack} />
+          </Deferred>
           <DraggedLead layout={layout} patcher={patcher} />
         </TouchArea>
       )}
