@@ -4,6 +4,7 @@ import { turn } from './fingers.js';
 import { redrawnBy } from './redraws.js';
 import { openProject, press, startApp } from './renderApp.js';
 import { storeProject } from './storedProjects.js';
+import { dragOnPanel, openSynth, TABLET_JACKS } from './synth.js';
 
 test('a hidden tab is not drawn again when what it shows is edited', async () => {
   await openProject({ tab: 'Song' });
@@ -28,4 +29,21 @@ test('a tap on one project draws no other project again', async () => {
   await screen.findByLabelText('Open Other');
 
   expect(await redrawnBy(() => press('Rename Tapped'))).not.toContain('Open Other');
+});
+
+test('a plug that has snapped into a jack is not drawn again as the finger moves', async () => {
+  const { pinkOut, triggerIn } = TABLET_JACKS.jacks;
+  await openSynth();
+  const finger = await dragOnPanel(pinkOut, triggerIn);
+
+  expect(await redrawnBy(() => finger.moveTo(triggerIn.x + 3, triggerIn.y))).toEqual([]);
+});
+
+test('opening the drum editor does not draw the parts under it again', async () => {
+  await openProject({ tab: 'Drums' });
+
+  const redrawn = await redrawnBy(() => press('Sample'));
+
+  expect(redrawn).toContain('Capture');
+  expect(redrawn.filter((name) => name.startsWith('Part '))).toEqual([]);
 });

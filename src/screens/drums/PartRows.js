@@ -41,7 +41,7 @@ const Lane = memo(function Lane({ row, onSample }) {
 });
 
 /** The six parts, each a pad and its steps. A phone has no room for mute and solo in the rows. */
-export default function PartRows({ isCompact, selectedRow, onSelect, onSample }) {
+export default memo(function PartRows({ isCompact, selectedRow, onSelect, onSample }) {
   const isNarrow = useIsNarrow();
   const rows = range(DRUM_PART_COUNT).map((row) => (
     <View key={row} style={isNarrow ? styles.stackedRow : styles.row}>
@@ -54,7 +54,7 @@ export default function PartRows({ isCompact, selectedRow, onSelect, onSample })
         />
         {!isCompact && <PartMuteSolo row={row} style={styles.muteSolo} />}
       </View>
-      <Deferred>
+      <Deferred placeStyle={styles.lane}>
         <Lane row={row} onSample={onSample} />
       </Deferred>
     </View>
@@ -74,7 +74,7 @@ export default function PartRows({ isCompact, selectedRow, onSelect, onSample })
       {rows}
     </Faceplate>
   );
-}
+});
 
 const styles = StyleSheet.create({
   plate: { flex: 1, gap: GAP.sm, padding: GAP.sm, paddingTop: 2 },
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
   },
   row: { flex: 1, flexDirection: 'row' },
   head: { width: 228, flexDirection: 'row', gap: GAP.sm, marginVertical: 2, marginRight: GAP.sm },
+  lane: { flex: 1 },
   stackedRow: { flex: 1, paddingBottom: GAP.xs },
   headAbove: { flex: 0.8, margin: 2 },
   compactHead: { width: 98, marginRight: 2 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Faceplate from '../../components/shared/Faceplate.js';
 import PillButton from '../../components/shared/PillButton.js';
@@ -38,7 +39,7 @@ function PartStepOrder({ row, pillStyle }) {
 }
 
 /** The selected part's sample, knobs and step order: a plate on a tablet, one line on a phone. */
-export default function PartSettings({ row, isCompact, onSample }) {
+export default memo(function PartSettings({ row, isCompact, onSample }) {
   const isNarrow = useIsNarrow();
   const sampleState = useSampleState(row);
   const isEmpty = sampleState === 'empty';
@@ -91,7 +92,7 @@ export default function PartSettings({ row, isCompact, onSample }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   plates: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.sm },
