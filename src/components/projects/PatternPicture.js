@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { GAP, PALETTE, PART_COLORS } from '../../constants/palette.js';
 import { DRUM_PART_COUNT, STEPS_PER_BAR } from '../../constants/studio.js';
+import Deferred from '../shared/Deferred.js';
 
 const STEPS = range(STEPS_PER_BAR);
 const STEP_WIDTH = 16;
@@ -50,19 +51,21 @@ export default memo(function PatternPicture({ pattern }) {
   return (
     <View style={styles.screen}>
       <View style={styles.drawing}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-          {layers.map(({ color, path }) => (
-            <Path
-              key={color}
-              d={path}
-              fill="none"
-              stroke={color}
-              strokeWidth={MARK.thickness}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          ))}
-        </Svg>
+        <Deferred>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+            {layers.map(({ color, path }) => (
+              <Path
+                key={color}
+                d={path}
+                fill="none"
+                stroke={color}
+                strokeWidth={MARK.thickness}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
+            ))}
+          </Svg>
+        </Deferred>
       </View>
     </View>
   );

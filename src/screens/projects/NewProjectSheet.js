@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import StarterCard from '../../components/projects/StarterCard.js';
 import Sheet from '../../components/shared/Sheet.js';
@@ -6,7 +6,7 @@ import { useServices } from '../../contexts/ServicesContext.js';
 import { listStarters } from '../../model/templates/starters.js';
 import { useTask } from '../useTask.js';
 
-export default function NewProjectSheet({ onCreated, onClose }) {
+export default memo(function NewProjectSheet({ onCreated, onClose }) {
   const { projects } = useServices();
   const { isBusy, run } = useTask();
   const [starters] = useState(listStarters);
@@ -39,7 +39,7 @@ export default function NewProjectSheet({ onCreated, onClose }) {
       </View>
     </Sheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },

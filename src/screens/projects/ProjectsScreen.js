@@ -1,5 +1,5 @@
 import orderBy from 'lodash/orderBy.js';
-import { startTransition, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import ProjectsHeader from '../../components/projects/ProjectsHeader.js';
@@ -20,12 +20,14 @@ export default function ProjectsScreen({ onOpen }) {
   const { projects } = useServices();
   const { summariesById, error } = useStore(projects.list);
   const [isChoosingNew, setIsChoosingNew] = useState(false);
+  const stopChoosingNew = useCallback(() => setIsChoosingNew(false), []);
   const problem = useLastingProblem();
   const isNarrow = useIsNarrow();
   const margin = useIsCompact() ? 12 : GAP.xl;
   const { paddingLeft, paddingRight } = useSafePadding(margin);
   const summaries = orderBy(summariesById, ({ updatedAt = '' }) => updatedAt, 'desc');
 
+  // The sheet is large, so it is built in slices.
   const handleNew = () => startTransition(() => setIsChoosingNew(true));
   const newProps = { icon: 'plus', tone: 'selected', onPress: handleNew };
   const newButton = <PillButton label="New project" {...newProps} />;
@@ -64,9 +66,7 @@ export default function ProjectsScreen({ onOpen }) {
       </ProjectsHeader>
       {problem && <ProblemBanner {...problem} style={styles.problem} />}
       {renderContent()}
-      {isChoosingNew && (
-        <NewProjectSheet onCreated={onOpen} onClose={() => setIsChoosingNew(false)} />
-      )}
+      {isChoosingNew && <NewProjectSheet onCreated={onOpen} onClose={stopChoosingNew} />}
     </View>
   );
 }
