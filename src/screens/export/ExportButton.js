@@ -1,4 +1,4 @@
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 import PillButton from '../../components/shared/PillButton.js';
 import RoundButton from '../../components/shared/RoundButton.js';
 import { useIsCompact } from '../../components/shared/windowShape.js';
@@ -7,8 +7,7 @@ import ExportSheet from './ExportSheet.js';
 export default function ExportButton() {
   const [isOpen, setIsOpen] = useState(false);
   const isCompact = useIsCompact();
-  const handleOpen = () => startTransition(() => setIsOpen(true));
-  const button = { icon: 'export-variant', tone: 'main', onPress: handleOpen };
+  const button = { icon: 'export-variant', tone: 'main', onPress: () => setIsOpen(true) };
   return (
     <>
       {isCompact ? (

@@ -21,11 +21,11 @@ export default function MixerStrips({ isShort }) {
     <View style={[styles.rows, { gap }]}>
       {rows.map((strips) => (
         <View key={strips[0]} style={[styles.row, { gap }]}>
-          {strips.map((strip) => (
-            <Deferred key={strip} placeStyle={styles.strip}>
-              <MixerStrip strip={strip} isShort={areShort} />
-            </Deferred>
-          ))}
+          <Deferred>
+            {strips.map((strip) => (
+              <MixerStrip key={strip} strip={strip} isShort={areShort} />
+            ))}
+          </Deferred>
         </View>
       ))}
     </View>
@@ -34,6 +34,5 @@ export default function MixerStrips({ isShort }) {
 
 const styles = StyleSheet.create({
   rows: { flex: 1 },
-  strip: { flex: 1 },
   row: { flex: 1, flexDirection: 'row' },
 });

@@ -6,6 +6,7 @@ import ProgramPill from './ProgramPill.js';
 /** A SynthWorkbench with the program pill and its browser. `besidePill` follows the pill. */
 export default function BrowsingWorkbench({ besidePill, onLoad, ...workbenchProps }) {
   const [isBrowsing, setIsBrowsing] = useState(false);
+  // Dozens of controls come or go, so the tap is answered first.
   const browse = (isWanted) => startTransition(() => setIsBrowsing(isWanted));
   const stopBrowsing = () => browse(false);
   return (
