@@ -10,7 +10,7 @@ export default function TrailStroke({ points, nowMs, lifeMs, ...strokeProps }) {
     const segments = points
       .get()
       .filter(({ ms }) => ms > oldestMs)
-      .map(({ text, isLanding }, index) => `${isLanding || index === 0 ? 'M' : 'L'} ${text}`);
+      .map(({ pathXY, isLanding }, index) => `${isLanding || index === 0 ? 'M' : 'L'} ${pathXY}`);
     return { d: segments.join(' ') || 'M 0 0' };
   });
   return (

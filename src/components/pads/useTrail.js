@@ -18,9 +18,9 @@ export function useTrail() {
   function extend({ x, y }, isLanding) {
     const ms = Date.now();
     const unfaded = recentRef.current.filter((point) => ms - point.ms < TRAIL_MS);
-    // Every stroke repeats a point on each frame of its life, so it is put into words only once.
-    const text = `${x.toFixed(1)} ${y.toFixed(1)}`;
-    recentRef.current = [...unfaded, { x, y, text, ms, isLanding }];
+    // Every stroke repeats a point on each frame of its life, so it is formatted only once.
+    const pathXY = `${x.toFixed(1)} ${y.toFixed(1)}`;
+    recentRef.current = [...unfaded, { x, y, pathXY, ms, isLanding }];
     points.set(recentRef.current);
     nowMs.set(ms);
     nowMs.set(withTiming(ms + TRAIL_MS, FADE));

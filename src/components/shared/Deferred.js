@@ -2,16 +2,27 @@ import pull from 'lodash/pull.js';
 import { startTransition, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+// React starts a transition over at each edit, so a moving finger could hold a part up for seconds.
+const PATIENCE_MS = 400;
+
 const waiting = [];
+let deadline;
+
+function buildFirst() {
+  startTransition(waiting[0]);
+  deadline = setTimeout(waiting[0], PATIENCE_MS);
+}
 
 /** Calls `build` once all that came earlier have left the queue. Gives the function that leaves. */
 function joinQueue(build) {
   waiting.push(build);
-  if (waiting.length === 1) startTransition(build);
+  if (waiting.length === 1) buildFirst();
   return () => {
     const wasFirst = waiting[0] === build;
     pull(waiting, build);
-    if (wasFirst && waiting.length > 0) startTransition(waiting[0]);
+    if (!wasFirst) return;
+    clearTimeout(deadline);
+    if (waiting.length > 0) buildFirst();
   };
 }
 
@@ -22,6 +33,7 @@ function joinQueue(build) {
  */
 export default function Deferred({ placeStyle, children }) {
   const [isBuilt, setIsBuilt] = useState(false);
+  // The clean-up leaves the queue, whether the part has been built or has gone.
   useEffect(() => (isBuilt ? undefined : joinQueue(() => setIsBuilt(true))), [isBuilt]);
   return isBuilt ? children : <View testID="being built" style={placeStyle} />;
 }

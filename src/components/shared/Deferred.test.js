@@ -29,26 +29,31 @@ test('a part is mounted before the next is rendered', async () => {
   expect(events).toEqual(['render a', 'mount a', 'render b', 'mount b']);
 });
 
-test('a part that goes before it is built does not hold up the next', async () => {
-  const [onSecond, onThird] = [jest.fn(), jest.fn()];
+/** The parts of a, b, c and d that get mounted, if a's mounting takes `leaver` away. */
+async function mountedWithout(leaver) {
+  const mounted = new Set();
   function Screen() {
-    const [hasSecond, setHasSecond] = useState(true);
-    const part = (onMount) => (
-      <Deferred>
-        <Part onMount={onMount} />
-      </Deferred>
-    );
-    return (
-      <>
-        {part(() => setHasSecond(false))}
-        {hasSecond && part(onSecond)}
-        {part(onThird)}
-      </>
-    );
+    const [gone, setGone] = useState(null);
+    const handleMount = (name) => {
+      mounted.add(name);
+      setGone(leaver);
+    };
+    return [...'abcd']
+      .filter((name) => name !== gone)
+      .map((name) => (
+        <Deferred key={name}>
+          <Part onMount={() => handleMount(name)} />
+        </Deferred>
+      ));
   }
-
   await render(<Screen />);
+  return [...mounted].join('');
+}
 
-  expect(onSecond).not.toHaveBeenCalled();
-  expect(onThird).toHaveBeenCalled();
+test('a part that goes when its turn has come does not hold up the next', async () => {
+  expect(await mountedWithout('b')).toBe('acd');
+});
+
+test('a part that goes from the middle of the queue takes no other with it', async () => {
+  expect(await mountedWithout('c')).toBe('abd');
 });

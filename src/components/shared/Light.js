@@ -6,7 +6,7 @@ import { LIGHT_MS, PALETTE, withOpacity } from '../../constants/palette.js';
 export default function Light({ level, color = PALETTE.teal, size = 8, testID }) {
   const brightness = useAnimatedStyle(() => {
     const opacity = level.get();
-    // A level between the two is already gliding. Easing it too would redraw on every frame.
+    // A level between off and on is already gliding. Easing it too would redraw on every frame.
     if (opacity > 0 && opacity < 1) return { opacity };
     return { opacity: withTiming(opacity, { duration: opacity > 0 ? LIGHT_MS.on : LIGHT_MS.off }) };
   });

@@ -1,4 +1,4 @@
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 import SynthWorkbench from '../synth/SynthWorkbench.js';
 import ProgramBrowser from './ProgramBrowser.js';
 import ProgramPill from './ProgramPill.js';
@@ -6,15 +6,13 @@ import ProgramPill from './ProgramPill.js';
 /** A SynthWorkbench with the program pill and its browser. `besidePill` follows the pill. */
 export default function BrowsingWorkbench({ besidePill, onLoad, ...workbenchProps }) {
   const [isBrowsing, setIsBrowsing] = useState(false);
-  // Dozens of controls come or go, so the tap is answered first.
-  const browse = (isWanted) => startTransition(() => setIsBrowsing(isWanted));
-  const stopBrowsing = () => browse(false);
+  const stopBrowsing = () => setIsBrowsing(false);
   return (
     <SynthWorkbench
       {...workbenchProps}
       toolbarStart={
         <>
-          <ProgramPill isBrowsing={isBrowsing} onChange={browse} />
+          <ProgramPill isBrowsing={isBrowsing} onChange={setIsBrowsing} />
           {besidePill}
         </>
       }

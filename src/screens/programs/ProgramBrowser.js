@@ -46,14 +46,14 @@ export default function ProgramBrowser({ onLoad, onClose }) {
   const shelfChoice = { name: 'Category', options, value: shelf, onChange: choose };
 
   const openShelf = (
-    <View key={`${shelf} ${isTall} ${columns}`} style={styles.fill}>
-      {shelf === OWN_SHELF && <OwnShelfNotice isEmpty={entries.length === 0} />}
-      {entries.length > 0 && (
-        <Deferred>
+    <Deferred placeStyle={styles.fill}>
+      <View key={`${shelf} ${isTall} ${columns}`} style={styles.fill}>
+        {shelf === OWN_SHELF && <OwnShelfNotice isEmpty={entries.length === 0} />}
+        {entries.length > 0 && (
           <ProgramShelf entries={entries} columns={isTall ? columns : undefined} onLoad={onLoad} />
-        </Deferred>
-      )}
-    </View>
+        )}
+      </View>
+    </Deferred>
   );
 
   if (isNarrow || !isTall) {

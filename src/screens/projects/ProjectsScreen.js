@@ -1,5 +1,5 @@
 import orderBy from 'lodash/orderBy.js';
-import { startTransition, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import ProjectsHeader from '../../components/projects/ProjectsHeader.js';
@@ -27,9 +27,7 @@ export default function ProjectsScreen({ onOpen }) {
   const { paddingLeft, paddingRight } = useSafePadding(margin);
   const summaries = orderBy(summariesById, ({ updatedAt = '' }) => updatedAt, 'desc');
 
-  // The sheet is large, so it is built in slices.
-  const handleNew = () => startTransition(() => setIsChoosingNew(true));
-  const newProps = { icon: 'plus', tone: 'selected', onPress: handleNew };
+  const newProps = { icon: 'plus', tone: 'selected', onPress: () => setIsChoosingNew(true) };
   const newButton = <PillButton label="New project" {...newProps} />;
   const headerButton = isNarrow ? <RoundButton name="New project" {...newProps} /> : newButton;
 

@@ -1,7 +1,6 @@
 import range from 'lodash/range.js';
 import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import Deferred from '../../components/shared/Deferred.js';
 import BarRow from '../../components/song/BarRow.js';
 import { SONG_BARS } from '../../constants/studio.js';
 import { useProjectValue } from '../../contexts/OpenProjectContext.js';
@@ -13,9 +12,5 @@ export default memo(function ArrangementRow(rowProps) {
   const patternIndexes = useProjectValue(
     useShallow(({ arrangement }) => bars.map((bar) => arrangement[bar - 1]?.patternIndex ?? null))
   );
-  return (
-    <Deferred placeStyle={{ height: layout.rowHeight }}>
-      <BarRow {...rowProps} patternIndexes={patternIndexes} />
-    </Deferred>
-  );
+  return <BarRow {...rowProps} patternIndexes={patternIndexes} />;
 });

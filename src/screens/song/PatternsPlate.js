@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/shared/AppText.js';
-import Deferred from '../../components/shared/Deferred.js';
 import Faceplate from '../../components/shared/Faceplate.js';
 import StepMarker from '../../components/shared/StepMarker.js';
 import { useIsCompact, useIsUpright } from '../../components/shared/windowShape.js';
@@ -25,23 +24,17 @@ export default function PatternsPlate({ copied, onCopy }) {
   const playingSlot = usePlayingSlot();
   return (
     <Faceplate title="Patterns" accessory={<EditedPatternName />} style={layout.plate}>
-      <Deferred>
-        <View style={[styles.content, layout.content]}>
-          <PatternSlots columns={SLOTS_PER_SIDE} style={layout.slots}>
-            <StepMarker
-              testID="Playing pattern"
-              step={playingSlot}
-              columns={SLOTS_PER_SIDE}
-              rows={SLOTS_PER_SIDE}
-            />
-          </PatternSlots>
-          <PatternActions
-            copied={copied}
-            onCopy={onCopy}
-            style={[styles.actions, layout.actions]}
+      <View style={[styles.content, layout.content]}>
+        <PatternSlots columns={SLOTS_PER_SIDE} style={layout.slots}>
+          <StepMarker
+            testID="Playing pattern"
+            step={playingSlot}
+            columns={SLOTS_PER_SIDE}
+            rows={SLOTS_PER_SIDE}
           />
-        </View>
-      </Deferred>
+        </PatternSlots>
+        <PatternActions copied={copied} onCopy={onCopy} style={[styles.actions, layout.actions]} />
+      </View>
     </Faceplate>
   );
 }

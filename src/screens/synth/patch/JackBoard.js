@@ -75,9 +75,7 @@ export default function JackBoard({ rows, patcher, auditionKey }) {
             <Faceplate key={title} style={[styles.placed, frame]} />
           ))}
           <Sockets layout={layout} />
-          <Deferred>
-            <PluggedCables layout={layout} patcher={patcher} />
-          </Deferred>
+          <PluggedCables layout={layout} patcher={patcher} />
           <Deferred>
             <Print layout={layout} patcher={patcher} onOpenJack={setOpenJack} />
           </Deferred>
