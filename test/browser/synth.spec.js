@@ -100,3 +100,14 @@ test('a key and two knobs work at once', async ({ page, fingers }) => {
   await expect.poll(heard(page, harmonicDb(1))).toBeGreaterThan(-25);
   await expect.poll(heard(page, harmonicDb(30))).toBeLessThan(-60);
 });
+
+test('a control beside a toast still takes a tap', async ({ page, fingers }) => {
+  await openProject(page);
+  const pill = await pointOn(button(page, /^Program: /), 0.2);
+  await fingers.turn(page.getByRole('slider', { name: 'Wheel' }), 20);
+  await page.getByText('Patch the Wheel jack').hover();
+
+  await (await fingers.press(pill)).lift();
+
+  await expect(button(page, /^Load /).first()).toBeVisible();
+});

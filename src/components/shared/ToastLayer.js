@@ -28,26 +28,29 @@ export default function ToastLayer() {
     // A toast that was fading out would keep its closed sheet over the screen.
     <LayoutAnimationConfig skipExiting>
       <View collapsable={false} style={[StyleSheet.absoluteFill, styles.layer]}>
-        <Toaster
-          theme="dark"
-          offset={isNarrow ? BELOW_STACKED_TOP_BAR : BELOW_TOP_BAR}
-          visibleToasts={2}
-          animation={ANIMATION}
-          toastOptions={toastStyles}
-          // That overlay hides the whole app from VoiceOver for as long as a toast shows.
-          fullWindowOverlay={false}
-        />
+        <View style={styles.column}>
+          <Toaster
+            theme="dark"
+            offset={isNarrow ? BELOW_STACKED_TOP_BAR : BELOW_TOP_BAR}
+            visibleToasts={2}
+            animation={ANIMATION}
+            toastOptions={toastStyles}
+            // That overlay hides the whole app from VoiceOver for as long as a toast shows.
+            fullWindowOverlay={false}
+          />
+        </View>
       </View>
     </LayoutAnimationConfig>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { pointerEvents: 'box-none' },
+  layer: { alignItems: 'center', pointerEvents: 'box-none' },
+  // A toast takes the touches across the whole width that it is given.
+  column: { flex: 1, width: '100%', maxWidth: 460, pointerEvents: 'box-none' },
 });
 
 const toastStyles = StyleSheet.create({
-  toastContainerStyle: { maxWidth: 460, alignSelf: 'center' },
   style: {
     backgroundColor: PALETTE.card,
     borderColor: PALETTE.purpleText,
