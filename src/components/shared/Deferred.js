@@ -1,9 +1,12 @@
 import pull from 'lodash/pull.js';
-import { startTransition, useEffect, useState } from 'react';
+import { createContext, startTransition, use, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 // React starts a transition over at each edit, so a moving finger could hold a part up for seconds.
 const PATIENCE_MS = 400;
+
+/** True around a screen that is mounted but not shown. Its unbuilt parts wait until it is. */
+export const IsHiddenContext = createContext(false);
 
 const waiting = [];
 let deadline;
@@ -33,7 +36,8 @@ function joinQueue(build) {
  */
 export default function Deferred({ placeStyle, children }) {
   const [isBuilt, setIsBuilt] = useState(false);
-  // The clean-up leaves the queue, whether the part has been built or has gone.
-  useEffect(() => (isBuilt ? undefined : joinQueue(() => setIsBuilt(true))), [isBuilt]);
+  const isDue = !isBuilt && !use(IsHiddenContext);
+  // The clean-up leaves the queue, whether the part has been built, been hidden or gone.
+  useEffect(() => (isDue ? joinQueue(() => setIsBuilt(true)) : undefined), [isDue]);
   return isBuilt ? children : <View testID="being built" style={placeStyle} />;
 }

@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { useLayoutEffect, useState } from 'react';
-import Deferred from './Deferred.js';
+import Deferred, { IsHiddenContext } from './Deferred.js';
 
 function Part({ onRender, onMount }) {
   onRender?.();
@@ -56,4 +56,21 @@ test('a part that goes when its turn has come does not hold up the next', async 
 
 test('a part that goes from the middle of the queue takes no other with it', async () => {
   expect(await mountedWithout('c')).toBe('abd');
+});
+
+test('a part of a hidden screen is built only once that is shown', async () => {
+  const onMount = jest.fn();
+  const screenThat = (isHidden) => (
+    <IsHiddenContext value={isHidden}>
+      <Deferred>
+        <Part onMount={onMount} />
+      </Deferred>
+    </IsHiddenContext>
+  );
+  const { rerender } = await render(screenThat(true));
+  expect(onMount).not.toHaveBeenCalled();
+
+  await rerender(screenThat(false));
+
+  expect(onMount).toHaveBeenCalled();
 });

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
-import Deferred from '../../components/shared/Deferred.js';
+import { DarkTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import Deferred, { IsHiddenContext } from '../../components/shared/Deferred.js';
 import { useSafePadding } from '../../components/shared/useSafePadding.js';
 import { useIsCompact } from '../../components/shared/windowShape.js';
 import TabBar from '../../components/workspace/TabBar.js';
@@ -29,11 +29,17 @@ function BottomBar({ state, navigation }) {
 
 const renderTabBar = (props) => <BottomBar {...props} />;
 
-const renderTab = ({ children }) => (
-  <ProjectWhileShown>
-    <Deferred>{children}</Deferred>
-  </ProjectWhileShown>
-);
+function Tab({ children }) {
+  return (
+    <IsHiddenContext value={!useIsFocused()}>
+      <ProjectWhileShown>
+        <Deferred>{children}</Deferred>
+      </ProjectWhileShown>
+    </IsHiddenContext>
+  );
+}
+
+const renderTab = ({ children }) => <Tab>{children}</Tab>;
 
 export default function WorkspaceTabs() {
   const { sound } = useServices();
