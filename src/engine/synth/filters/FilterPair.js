@@ -100,7 +100,7 @@ export class FilterPair {
   chooseSteps(frames) {
     const steps = this.isInLoop ? FEWEST_STEPS : this.board.stepsNeededFor(this.pitchHz);
     this.lingerFramesLeft -= frames;
-    if (steps < this.steps && this.lingerFramesLeft > 0) return;
+    if (steps < this.steps && this.lingerFramesLeft > 0 && !this.isInLoop) return;
     this.steps = steps;
     this.lingerFramesLeft = this.lingerFrames;
   }

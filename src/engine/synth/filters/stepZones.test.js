@@ -41,6 +41,13 @@ test('a feedback cable keeps the fewest steps, and so its delay', () => {
   expect(stepsOf(holdNote({ set: HIGH_WHISTLE, cables: [['phonesOut', 'audioIn']] }))).toBe(2);
 });
 
+test('the steps fall as soon as a feedback cable goes in', () => {
+  const rig = holdNote({ set: HIGH_WHISTLE });
+  rig.voice.setCables([{ fromJack: 'phonesOut', toJack: 'audioIn' }]);
+  rig.record(0.01);
+  expect(stepsOf(rig)).toBe(2);
+});
+
 test.each([
   ['slow vibrato around a limit', 86, { set: { pitchLfoDepth: 0.15, lfoRate: 0.2 } }],
   ['an LFO that sweeps past a limit', 60, { set: { ...HIGH_WHISTLE, lowpassLfoDepth: 2 } }],
