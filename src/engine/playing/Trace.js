@@ -94,7 +94,8 @@ export class Trace {
     const latestStart = LENGTH - 1 - span;
     // Scrolling by whole strides keeps each point on the same recorded value, so none flickers.
     let start = latestStart - (this.oldest % stride);
-    for (let cycle = 0; standsStill && cycle < cycles.count; cycle++) {
+    const candidates = standsStill ? cycles.count : 0;
+    for (let cycle = 0; cycle < candidates; cycle++) {
       const time = cycles.starts[cycle];
       if (time <= latestStart && time > latestStart - span) start = time;
     }

@@ -27,8 +27,8 @@ export class FilterSection {
     const { highpassOctaves, lowpassOctaves } = this.inputs;
     const { filtered } = this.outputs;
     this.mix(frames);
-    this.filters.pitchHz = this.highestPitchHz();
     this.filters.isInLoop = filtered.slot.isSliced;
+    if (!this.filters.isInLoop) this.filters.pitchHz = this.highestPitchHz();
     this.filters.process(filtered.values, highpassOctaves.read(), lowpassOctaves.read(), frames);
     filtered.finish(false);
   }
